@@ -1,0 +1,94 @@
+import { transformAsync } from '@babel/core';
+import { defineConfig, runnerImport, type Connect, type Plugin } from 'vite';
+
+const EXTENSIONS = [
+  '.web.tsx',
+  '.web.ts',
+  '.web.js',
+  '.tsx',
+  '.ts',
+  '.mjs',
+  '.js',
+  '.json',
+];
+// react-native-toast-message publishes JSX in .js files.
+const MODULE_TYPES = { '.js': 'jsx' } as const;
+
+const WORKLET_PATH_PATTERN =
+  /\.tsx?$|node_modules\/(@gorhom\/bottom-sheet|react-native-(reanimated|worklets|keyboard-controller))\/.*\.js$/;
+const WORKLET_CODE_PATTERN =
+  /['"]worklet['"]|from ['"]react-native-(reanimated|gesture-handler)['"]|use(Animated\w+|DerivedValue)\(/;
+
+// Reanimated hooks derive their dependencies from the closure that this Babel plugin records.
+const workletsPlugin: Plugin = {
+  name: 'worklets',
+  transform: {
+    filter: { id: WORKLET_PATH_PATTERN, code: WORKLET_CODE_PATTERN },
+    async handler(code, filename) {
+      const result = await transformAsync(code, {
+        filename,
+        configFile: false,
+        retainLines: true,
+        parserOpts: { plugins: ['jsx'] },
+        plugins: [
+          ['react-native-worklets/plugin', { omitNativeOnlyData: true }],
+        ],
+      });
+      return { code: result?.code ?? code, map: null };
+    },
+  },
+};
+
+// A static import would make Vite warn, because the package's .ts files count as CommonJS.
+async function mountRelay(server: {
+  middlewares: Connect.Server;
+}): Promise<void> {
+  const { module } = await runnerImport<{
+    relayMiddleware: Connect.NextHandleFunction;
+  }>(`${import.meta.dirname}/relay/relayMiddleware.ts`);
+  server.middlewares.use(module.relayMiddleware);
+}
+
+const relayPlugin: Plugin = {
+  name: 'relay',
+  configureServer: mountRelay,
+  configurePreviewServer: mountRelay,
+};
+
+const address = {
+  host: '127.0.0.1',
+  port: Number(process.env.PORT ?? 5173),
+  strictPort: true,
+};
+
+export default defineConfig({
+  root: import.meta.dirname,
+  plugins: [workletsPlugin, relayPlugin],
+  server: address,
+  preview: address,
+  define: { global: 'globalThis', __DEV__: 'true' },
+  oxc: { jsx: { runtime: 'automatic' } },
+  resolve: {
+    alias: { 'react-native': 'react-native-web' },
+    extensions: EXTENSIONS,
+  },
+  optimizeDeps: {
+    include: ['react/jsx-dev-runtime', 'react-native-svg'],
+    // Each icon is its own entry point, so using a new one would force a re-optimization.
+    exclude: ['lucide-react-native'],
+    rolldownOptions: {
+      moduleTypes: MODULE_TYPES,
+      resolve: { extensions: EXTENSIONS },
+      plugins: [workletsPlugin],
+    },
+  },
+  // Only the end-to-end tests use the build.
+  build: {
+    outDir: '../../out/preview',
+    emptyOutDir: true,
+    minify: false,
+    reportCompressedSize: false,
+    chunkSizeWarningLimit: Infinity,
+    rolldownOptions: { moduleTypes: MODULE_TYPES },
+  },
+});
