@@ -1,0 +1,94 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { t } from '../../i18n';
+import { spacing, TOUCH_TARGET_SIZE, useTheme } from '../../theme';
+import { AppText } from '../shared/AppText';
+import { IconButton } from '../shared/IconButton';
+
+interface ScreenHeaderProps {
+  title: string;
+  subtitle?: string;
+  /** Adds the back button. */
+  onBack?: () => void;
+  /** Makes the title a button, such as for renaming; `label` is its accessible name. */
+  titleAction?: { label: string; onPress: () => void };
+  /** `IconButton`s or a `StatusChip`. */
+  trailing?: ReactNode;
+}
+
+export function ScreenHeader({
+  title,
+  subtitle,
+  onBack,
+  titleAction,
+  trailing,
+}: ScreenHeaderProps): ReactElement {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const titleText = (
+    <>
+      <AppText role="heading" variant="title" numberOfLines={1}>
+        {title}
+      </AppText>
+      {subtitle ? (
+        <AppText variant="caps" tone="muted" numberOfLines={1}>
+          {subtitle}
+        </AppText>
+      ) : null}
+    </>
+  );
+
+  return (
+    <View
+      style={[
+        styles.header,
+        {
+          paddingTop: insets.top + spacing.sm,
+          backgroundColor: colors.bar,
+          borderColor: colors.border,
+        },
+      ]}
+    >
+      {onBack && (
+        <IconButton
+          icon={ChevronLeft}
+          label={t('common.back')}
+          onPress={onBack}
+        />
+      )}
+      {titleAction ? (
+        <Pressable
+          role="button"
+          aria-label={titleAction.label}
+          onPress={() => titleAction.onPress()}
+          style={({ pressed }) => [styles.title, pressed && styles.pressed]}
+        >
+          {titleText}
+        </Pressable>
+      ) : (
+        <View style={styles.title}>{titleText}</View>
+      )}
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.md,
+    paddingBottom: spacing.sm,
+    borderBottomWidth: 1,
+  },
+  title: {
+    flex: 1,
+    minHeight: TOUCH_TARGET_SIZE,
+    justifyContent: 'center',
+    paddingLeft: spacing.xs,
+    paddingRight: spacing.sm,
+  },
+  pressed: { opacity: 0.6 },
+});

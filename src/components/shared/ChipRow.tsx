@@ -1,0 +1,35 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
+import { spacing } from '../../theme';
+
+interface ChipRowProps extends Pick<ViewProps, 'role' | 'aria-label'> {
+  /** Scrolls on one line, to the edges of a parent with 16 dp of padding, instead of wrapping. */
+  isScrollable?: boolean;
+  children: ReactNode;
+}
+
+export function ChipRow({
+  isScrollable = false,
+  ...viewProps
+}: ChipRowProps): ReactElement {
+  if (!isScrollable) {
+    return <View {...viewProps} style={[styles.row, styles.wrapping]} />;
+  }
+  return (
+    <ScrollView
+      {...viewProps}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroll}
+      contentContainerStyle={[styles.row, styles.scrollContent]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.sm },
+  wrapping: { flexWrap: 'wrap' },
+  scroll: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
+  scrollContent: { paddingHorizontal: spacing.lg },
+});

@@ -1,0 +1,28 @@
+import {
+  Children,
+  Fragment,
+  isValidElement,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { StyleSheet } from 'react-native';
+import { Card } from './Card';
+import { Divider } from './Divider';
+
+/** A card with a divider between its direct children, usually `ListRow`s. */
+export function ListGroup({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <Card style={styles.group}>
+      {Children.toArray(children)
+        .filter(isValidElement)
+        .map((child, index) => (
+          <Fragment key={child.key}>
+            {index > 0 && <Divider />}
+            {child}
+          </Fragment>
+        ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ group: { padding: 0 } });

@@ -1,0 +1,101 @@
+import type { ReactElement } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import {
+  getTint,
+  radii,
+  spacing,
+  TOUCH_TARGET_SIZE,
+  useTheme,
+} from '../../theme';
+import { AppText } from './AppText';
+
+interface SegmentedControlProps<Value extends string> {
+  /** The group's accessible name; not displayed. */
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onValueChange: (value: Value) => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function SegmentedControl<Value extends string>({
+  label,
+  options,
+  value,
+  onValueChange,
+  style,
+}: SegmentedControlProps<Value>): ReactElement {
+  const { colors } = useTheme();
+  const selectedColor = getTint(colors.primary).backgroundColor;
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[
+        styles.group,
+        { backgroundColor: colors.input, borderColor: colors.border },
+        style,
+      ]}
+    >
+      {options.map(option => {
+        const isSelected = option.value === value;
+        return (
+          <Pressable
+            key={option.value}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onValueChange(option.value)}
+            style={styles.target}
+          >
+            {({ pressed }) => (
+              <View
+                style={[
+                  styles.segment,
+                  pressed && { backgroundColor: colors.pressed },
+                  isSelected && { backgroundColor: selectedColor },
+                ]}
+              >
+                <AppText
+                  variant={isSelected ? 'button' : 'bodyStrong'}
+                  tone={isSelected ? 'primary' : 'muted'}
+                  numberOfLines={2}
+                  style={styles.label}
+                >
+                  {option.label}
+                </AppText>
+              </View>
+            )}
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: {
+    flexDirection: 'row',
+    paddingHorizontal: 2,
+    borderRadius: radii.control,
+    borderWidth: 1,
+  },
+  target: {
+    flex: 1,
+    minHeight: TOUCH_TARGET_SIZE,
+    paddingHorizontal: 2,
+    paddingVertical: spacing.xs,
+  },
+  segment: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    borderRadius: 7,
+  },
+  label: { textAlign: 'center' },
+});

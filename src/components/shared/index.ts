@@ -1,0 +1,33 @@
+export { AppText } from './AppText';
+export { Banner } from './Banner';
+export { Button } from './Button';
+export { ButtonRow } from './ButtonRow';
+export { Card } from './Card';
+export { Checkbox, CheckboxIndicator } from './Checkbox';
+export { Chip } from './Chip';
+export { ChipRow } from './ChipRow';
+export { CodeBlock } from './CodeBlock';
+export { CollapsibleSection } from './CollapsibleSection';
+export { Divider } from './Divider';
+export { EmptyState } from './EmptyState';
+export { ErrorState } from './ErrorState';
+export { Field } from './Field';
+export {
+  FLOATING_BUTTON_CLEARANCE,
+  FloatingActionButton,
+} from './FloatingActionButton';
+export { IconBadge } from './IconBadge';
+export { IconButton } from './IconButton';
+export { ListGroup } from './ListGroup';
+export { getRowPosition, ListRow, type RowPosition } from './ListRow';
+export { LoadingState } from './LoadingState';
+export { ProgressBar } from './ProgressBar';
+export { SearchField } from './SearchField';
+export { Section } from './Section';
+export { SegmentedControl } from './SegmentedControl';
+export { ActionMenuSheet, type MenuAction } from './sheet/ActionMenuSheet';
+export { OptionSheet, type SheetOption } from './sheet/OptionSheet';
+export { Sheet } from './sheet/Sheet';
+export { StatusChip } from './StatusChip';
+export { Switch } from './Switch';
+export { TextField, type TextFieldProps } from './TextField';

@@ -1,0 +1,52 @@
+import { create } from 'zustand';
+import type { SheetOptions } from './SheetContext';
+
+export interface SheetEntry {
+  id: number;
+  /** False during the closing animation, which shows the last `options`. */
+  isOpen: boolean;
+  options: SheetOptions;
+}
+
+/** Presented sheets, bottom first. */
+export const useSheetStore = create<{ entries: SheetEntry[] }>(() => ({
+  entries: [],
+}));
+
+let nextSheetId = 0;
+
+/** Presents a sheet above the others and returns its id. */
+export function addSheet(options: SheetOptions): number {
+  const id = nextSheetId++;
+  useSheetStore.setState(({ entries }) => ({
+    entries: [...entries, { id, isOpen: true, options }],
+  }));
+  return id;
+}
+
+export function updateSheet(
+  id: number,
+  changes: Partial<Omit<SheetEntry, 'id'>>,
+): void {
+  useSheetStore.setState(({ entries }) => ({
+    entries: entries.map(entry =>
+      entry.id === id ? { ...entry, ...changes } : entry,
+    ),
+  }));
+}
+
+export function removeSheet(id: number): void {
+  useSheetStore.setState(({ entries }) => ({
+    entries: entries.filter(entry => entry.id !== id),
+  }));
+}
+
+export function removeAllSheets(): void {
+  useSheetStore.setState({ entries: [] });
+}
+
+export function isSheetOpen(id: number): boolean {
+  return useSheetStore
+    .getState()
+    .entries.some(entry => entry.id === id && entry.isOpen);
+}
