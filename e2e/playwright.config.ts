@@ -1,7 +1,8 @@
 import { defineConfig } from '@playwright/test';
 import { getLaunchOptions, PHONE_OPTIONS, PORT } from './support/browser';
 
-const VITE_OPTIONS = '--config dev/preview/vite.config.mts --mode development';
+const VITE_OPTIONS =
+  '--config dev/preview/vite.config.mts --mode development --logLevel error';
 
 export default defineConfig({
   testDir: '.',

@@ -11,7 +11,10 @@ export const relayedHttpAdapter: AxiosAdapter = async config => {
   const request: RelayedRequest = {
     method: config.method,
     url: axios.getUri(config),
-    headers: config.headers.toJSON(true) as Record<string, string>,
+    headers: AxiosHeaders.from(config.headers).toJSON(true) as Record<
+      string,
+      string
+    >,
     body: config.data,
   };
   const relayResponse = await axios.post(RELAY_ROUTES.httpRequest, request, {
