@@ -1,0 +1,139 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import {
+  ActionMenuSheet,
+  AppText,
+  Button,
+  OptionSheet,
+  Sheet,
+  TextField,
+} from '..';
+import {
+  pressBackButton,
+  renderInShell,
+} from '../../../../dev/testing/renderInShell';
+import { confirmDiscardChanges } from '../../../store/dialogs';
+
+function FormScreen() {
+  const [isFormOpen, setIsFormOpen] = useState(true);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [name, setName] = useState('');
+  const [method, setMethod] = useState('GET');
+
+  async function closeForm() {
+    if (name === '' || (await confirmDiscardChanges())) {
+      setIsFormOpen(false);
+    }
+  }
+
+  return (
+    <>
+      <AppText>Canvas</AppText>
+      <Sheet isOpen={isFormOpen} title="Request" onRequestClose={closeForm}>
+        <TextField
+          label="Name"
+          value={name}
+          onChangeText={text => setName(text.trim())}
+        />
+        <Button
+          label={`Method: ${method}`}
+          onPress={() => setIsPickerOpen(true)}
+        />
+        <OptionSheet
+          isOpen={isPickerOpen}
+          title="Choose a method"
+          value={method}
+          onValueChange={setMethod}
+          options={['GET', 'POST'].map(value => ({ value, label: value }))}
+          onRequestClose={() => setIsPickerOpen(false)}
+        />
+      </Sheet>
+    </>
+  );
+}
+
+function pressButton(name: string) {
+  return act(async () => {
+    fireEvent.press(screen.getByRole('button', { name }));
+  });
+}
+
+beforeEach(() => jest.useFakeTimers());
+
+it('hides the screen behind it from screen readers', () => {
+  renderInShell(<FormScreen />);
+  expect(screen.getByText('Request')).toBeOnTheScreen();
+  expect(screen.queryByText('Canvas')).toBeNull();
+});
+
+it('unmounts its content after the close button is pressed', async () => {
+  renderInShell(<FormScreen />);
+  await pressButton('Close');
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  expect(screen.getByText('Canvas')).toBeOnTheScreen();
+  expect(
+    screen.queryByText('Request', { includeHiddenElements: true }),
+  ).toBeNull();
+});
+
+it('closes only the top sheet on the back button', async () => {
+  renderInShell(<FormScreen />);
+  await pressButton('Method: GET');
+  pressBackButton();
+  expect(screen.queryByText('Choose a method')).toBeNull();
+  expect(screen.getByText('Request')).toBeOnTheScreen();
+});
+
+it('keeps its edits when the owner declines to close', async () => {
+  renderInShell(<FormScreen />);
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Weather');
+  pressBackButton();
+  await pressButton('Keep editing');
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Weather');
+});
+
+it('leaves the back button to a dialog above it', async () => {
+  renderInShell(<FormScreen />);
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Weather');
+  await pressButton('Close');
+  pressBackButton();
+  expect(screen.queryByText('Discard changes?')).toBeNull();
+  expect(screen.getByText('Request')).toBeOnTheScreen();
+});
+
+it("shows the owner's value in a field when it differs from the typed text", () => {
+  renderInShell(<FormScreen />);
+  fireEvent.changeText(screen.getByLabelText('Name'), ' Weather ');
+  expect(screen.getByLabelText('Name').props.value).toBe('Weather');
+});
+
+it('returns the chosen option to the sheet below', async () => {
+  renderInShell(<FormScreen />);
+  await pressButton('Method: GET');
+  fireEvent.press(screen.getByRole('radio', { name: 'POST', checked: false }));
+  expect(screen.getByText('Method: POST')).toBeOnTheScreen();
+});
+
+it('closes when its owner unmounts', () => {
+  renderInShell(<FormScreen />);
+  screen.rerender(<AppText>Workflows</AppText>);
+  expect(screen.queryByText('Request')).toBeNull();
+  expect(screen.getByText('Workflows')).toBeOnTheScreen();
+});
+
+it('closes an action menu before it runs the action', async () => {
+  const calls: string[] = [];
+  renderInShell(
+    <ActionMenuSheet
+      isOpen
+      title="Weather"
+      onRequestClose={() => calls.push('close')}
+      actions={[
+        { label: 'Delete', icon: Trash, onPress: () => calls.push('delete') },
+      ]}
+    />,
+  );
+  await pressButton('Delete');
+  expect(calls).toEqual(['close', 'delete']);
+});

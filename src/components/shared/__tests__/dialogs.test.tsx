@@ -1,0 +1,132 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppText } from '..';
+import {
+  pressBackButton,
+  renderInShell,
+} from '../../../../dev/testing/renderInShell';
+import {
+  showConfirmation,
+  showDialog,
+  showPrompt,
+  useDialogStore,
+} from '../../../store/dialogs';
+import { showToast } from '../../../store/toasts';
+
+function openDialog<Result>(show: () => Promise<Result>) {
+  let result!: Promise<Result>;
+  act(() => {
+    result = show();
+  });
+  return result;
+}
+
+function openUnsavedDialog() {
+  return openDialog(() =>
+    showDialog({
+      title: 'Save changes?',
+      actions: [
+        { id: 'save', label: 'Save' },
+        { id: 'discard', label: 'Discard' },
+      ],
+    }),
+  );
+}
+
+function openRenamePrompt() {
+  return openDialog(() =>
+    showPrompt({
+      title: 'Rename',
+      label: 'Name',
+      initialValue: 'Weather',
+      validate: text => (text === '' ? 'Enter a name' : null),
+    }),
+  );
+}
+
+function pressButton(name: string) {
+  fireEvent.press(screen.getByRole('button', { name }));
+}
+
+function pressBackdrop() {
+  fireEvent.press(
+    screen.getByTestId('backdrop', { includeHiddenElements: true }),
+  );
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  useDialogStore.setState(useDialogStore.getInitialState());
+  renderInShell(<AppText>Workflows</AppText>);
+});
+
+describe('a dialog', () => {
+  it('resolves to the id of the chosen action', async () => {
+    const result = openUnsavedDialog();
+    pressButton('Discard');
+    await expect(result).resolves.toBe('discard');
+  });
+
+  it('resolves to null on the back button', async () => {
+    const result = openUnsavedDialog();
+    pressBackButton();
+    await expect(result).resolves.toBeNull();
+  });
+
+  it('hides the screen from screen readers until it closes', () => {
+    openUnsavedDialog();
+    expect(screen.queryByText('Workflows')).toBeNull();
+    pressButton('Save');
+    expect(screen.getByText('Workflows')).toBeOnTheScreen();
+  });
+
+  it('treats a dismissed confirmation as declined', async () => {
+    const result = openDialog(() =>
+      showConfirmation({ title: 'Delete?', confirmLabel: 'Delete' }),
+    );
+    pressBackdrop();
+    await expect(result).resolves.toBe(false);
+  });
+});
+
+describe('a prompt', () => {
+  it('resolves to the trimmed text', async () => {
+    const result = openRenamePrompt();
+    fireEvent.changeText(screen.getByLabelText('Name'), ' Forecast ');
+    pressButton('Save');
+    await expect(result).resolves.toBe('Forecast');
+  });
+
+  it('stays open with an inline error while the text is invalid', () => {
+    openRenamePrompt();
+    fireEvent.changeText(screen.getByLabelText('Name'), '  ');
+    pressButton('Save');
+    expect(screen.getByRole('alert')).toHaveTextContent('Enter a name');
+  });
+
+  it('keeps typed text after a tap outside and after another dialog', () => {
+    openRenamePrompt();
+    fireEvent.changeText(screen.getByLabelText('Name'), 'Forecast');
+    pressBackdrop();
+    openUnsavedDialog();
+    pressBackButton();
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Forecast');
+  });
+});
+
+describe('a toast', () => {
+  it('disappears by itself', () => {
+    act(() => showToast({ message: 'Saved' }));
+    expect(screen.getByRole('alert')).toHaveTextContent('Saved');
+    act(() => jest.advanceTimersByTime(3000));
+    expect(screen.queryByText('Saved')).toBeNull();
+  });
+
+  it('runs its action', () => {
+    const onPress = jest.fn();
+    act(() =>
+      showToast({ message: 'Deleted', action: { label: 'Undo', onPress } }),
+    );
+    pressButton('Undo');
+    expect(onPress).toHaveBeenCalledTimes(1);
+  });
+});
