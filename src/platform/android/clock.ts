@@ -1,0 +1,23 @@
+import type { Clock } from '../scheduling';
+import type { Spec as TimerModule } from '../specs/NativeTimer';
+
+export function createClock(timerModule: TimerModule): Clock {
+  let nextTimerId = 0;
+  return {
+    now: () => Date.now(),
+    startTimer(delayMs, onExpire) {
+      const timerId = nextTimerId++;
+      let isCanceled = false;
+      // The native timer counts whole milliseconds, and must not expire early.
+      void timerModule.startTimer(timerId, Math.ceil(delayMs)).then(() => {
+        if (!isCanceled) {
+          onExpire();
+        }
+      });
+      return () => {
+        isCanceled = true;
+        timerModule.cancelTimer(timerId);
+      };
+    },
+  };
+}
