@@ -14,6 +14,7 @@ import { deviceControls } from './deviceControls';
 import { deviceInfo } from './deviceInfo';
 import { documentStorage } from './documentStorage';
 import { createHttpAdapter } from './httpAdapter';
+import { createKeyValueStore } from './keyValueStore';
 import { nativeEventQueue } from './nativeEventQueue';
 import { createNetworkStatus } from './networkStatus';
 import { createNotificationPoster } from './notificationPoster';
@@ -23,7 +24,7 @@ import { tcpServer } from './tcpServer';
 /** Call it while the bundle loads: it registers the handler of notification presses. */
 export function createAndroidPlatform(): Platform {
   return {
-    keyValueStore: createAsyncStorage('cuewire'),
+    keyValueStore: createKeyValueStore(createAsyncStorage('cuewire')),
     secretStore: NativeSecretStore,
     httpAdapter: createHttpAdapter(getAdapter('xhr')),
     networkStatus: createNetworkStatus(),
