@@ -9,6 +9,7 @@ import logic from './locales/logic/en.json';
 import permissions from './locales/permissions/en.json';
 import runs from './locales/runs/en.json';
 import settings from './locales/settings/en.json';
+import shell from './locales/shell/en.json';
 import templates from './locales/templates/en.json';
 import transfer from './locales/transfer/en.json';
 import triggers from './locales/triggers/en.json';
@@ -29,6 +30,7 @@ export const englishTranslation = {
   permissions,
   runs,
   settings,
+  shell,
   templates,
   transfer,
   triggers,

@@ -4,8 +4,10 @@ export interface KeyValueStore {
   getMany(keys: string[]): Promise<Record<string, string | null>>;
   /** Writes all entries in one transaction. */
   setMany(entries: Record<string, string>): Promise<void>;
-  /** Removes all keys in one transaction. */
+  /** Removes up to 999 keys per transaction, in the given order. */
   removeMany(keys: string[]): Promise<void>;
+  /** Costs a read of every key, so it serves recovery only. */
+  getAllKeys(): Promise<string[]>;
   clear(): Promise<void>;
 }
 

@@ -1,0 +1,105 @@
+import { parse } from 'lossless-json';
+import { AppError } from './appError';
+import { MAX_JSON_DEPTH } from './limits';
+
+export type JsonValue =
+  string | number | boolean | null | JsonValue[] | JsonObject;
+export type JsonObject = { [key: string]: JsonValue };
+
+export function isJsonObject(value: unknown): value is JsonObject {
+  return typeof value === 'object' && value !== null && !Array.isArray(value);
+}
+
+/** Renders `value` inside text: objects as JSON, `null` and absence as empty. */
+export function formatValue(value: JsonValue | undefined): string {
+  if (typeof value === 'string') {
+    return value;
+  }
+  if (value === undefined || value === null) {
+    return '';
+  }
+  return typeof value === 'object' ? JSON.stringify(value) : String(value);
+}
+
+/** Returns a copy of `value` with `mapText` applied to each nested string. */
+export function mapStrings(
+  value: JsonValue,
+  mapText: (text: string) => string,
+): JsonValue {
+  if (typeof value === 'string') {
+    return mapText(value);
+  }
+  if (Array.isArray(value)) {
+    return value.map(item => mapStrings(item, mapText));
+  }
+  if (isJsonObject(value)) {
+    return Object.fromEntries(
+      Object.entries(value).map(([key, item]) => [
+        key,
+        mapStrings(item, mapText),
+      ]),
+    );
+  }
+  return value;
+}
+
+/** Lists each string nested in `value`. */
+export function listStrings(value: JsonValue | undefined): string[] {
+  if (typeof value === 'string') {
+    return [value];
+  }
+  return typeof value === 'object' && value !== null
+    ? Object.values(value).flatMap(listStrings)
+    : [];
+}
+
+function assertDepth(value: JsonValue, remainingDepth: number): void {
+  if (typeof value !== 'object' || value === null) {
+    return;
+  }
+  if (remainingDepth === 0) {
+    throw new AppError('engine.jsonTooDeep', { limit: MAX_JSON_DEPTH });
+  }
+  for (const item of Object.values(value)) {
+    assertDepth(item, remainingDepth - 1);
+  }
+}
+
+function parseNumber(literal: string): number | string {
+  const value = Number(literal);
+  const isUnsafeInteger =
+    /^-?\d+$/.test(literal) && !Number.isSafeInteger(value);
+  return isUnsafeInteger || !Number.isFinite(value) ? literal : value;
+}
+
+// Only a number of 16 digits or more, or with a 3-digit exponent, can overflow.
+const LARGE_NUMBER_PATTERN = /(?:^|[:,[])\s*-?(?:\d{16}|[\d.]+[eE]\+?\d{3})/;
+
+function parseNatively(text: string): JsonValue {
+  try {
+    return JSON.parse(text);
+  } catch (error) {
+    throw error instanceof RangeError
+      ? new AppError('engine.jsonTooDeep', { limit: MAX_JSON_DEPTH })
+      : new AppError('engine.invalidJson', {
+          detail: (error as Error).message,
+        });
+  }
+}
+
+/**
+ * Parses JSON from outside the app. A byte-order mark is ignored, and an
+ * integer beyond 2^53 becomes a string with every digit.
+ */
+export function parseJson(source: string): JsonValue {
+  const text = source.replace(/^\uFEFF/, '');
+  const value = parseNatively(text);
+  assertDepth(value, MAX_JSON_DEPTH);
+  if (!LARGE_NUMBER_PATTERN.test(text)) {
+    return value;
+  }
+  return parse(text, null, {
+    parseNumber,
+    onDuplicateKey: ({ newValue }) => newValue,
+  }) as JsonValue;
+}

@@ -1,0 +1,93 @@
+import type { JsonObject, JsonValue } from './json';
+import { exceedsByteCount, getByteCount, truncateText } from './text';
+
+// Below this, a truncated value would show nothing useful.
+const MIN_BYTE_COUNT = 32;
+
+function measureJson(value: JsonValue): number {
+  return getByteCount(JSON.stringify(value));
+}
+
+function truncateString(text: string, maxByteCount: number): string {
+  let prefix = truncateText(text, maxByteCount);
+  for (
+    let byteCount = measureJson(prefix);
+    byteCount > maxByteCount;
+    byteCount = measureJson(prefix)
+  ) {
+    prefix = truncateText(
+      prefix,
+      Math.floor((prefix.length * maxByteCount) / byteCount),
+    );
+  }
+  return prefix;
+}
+
+/** Keeps the leading items. */
+function truncateArray(items: JsonValue[], maxByteCount: number): JsonValue[] {
+  const keptItems: JsonValue[] = [];
+  let remainingByteCount = maxByteCount - '[]'.length;
+  for (const item of items) {
+    if (remainingByteCount < MIN_BYTE_COUNT) {
+      break;
+    }
+    const keptItem = truncateJson(item, remainingByteCount - ','.length);
+    keptItems.push(keptItem);
+    remainingByteCount =
+      keptItem === item
+        ? remainingByteCount - measureJson(item) - ','.length
+        : 0;
+  }
+  return keptItems;
+}
+
+/** Keeps small properties whole, and divides the rest among the large ones. */
+function truncateObject(object: JsonObject, maxByteCount: number): JsonObject {
+  const entries = Object.entries(object)
+    .map(([key, value]) => ({
+      key,
+      value,
+      length: JSON.stringify(value).length,
+    }))
+    .sort((first, second) => first.length - second.length);
+  const keptValues = new Map<string, JsonValue>();
+  let remainingByteCount = maxByteCount - '{}'.length;
+  entries.forEach(({ key, value }, index) => {
+    const keyByteCount = measureJson(key) + ':,'.length;
+    const byteCount = Math.max(
+      MIN_BYTE_COUNT,
+      Math.floor(remainingByteCount / (entries.length - index)) - keyByteCount,
+    );
+    if (keyByteCount + byteCount <= remainingByteCount) {
+      const keptValue = truncateJson(value, byteCount);
+      keptValues.set(key, keptValue);
+      remainingByteCount -= keyByteCount + measureJson(keptValue);
+    }
+  });
+  return Object.fromEntries(
+    Object.keys(object)
+      .filter(key => keptValues.has(key))
+      .map(key => [key, keptValues.get(key) ?? null]),
+  );
+}
+
+/**
+ * Shortens `value` to at most `maxByteCount` bytes of JSON while keeping its
+ * structure. A value that fits is returned itself.
+ */
+export function truncateJson<Value extends JsonValue>(
+  value: Value,
+  maxByteCount: number,
+): Value {
+  if (!exceedsByteCount(JSON.stringify(value), maxByteCount)) {
+    return value;
+  }
+  if (typeof value === 'string') {
+    return truncateString(value, maxByteCount) as Value;
+  }
+  return (
+    Array.isArray(value)
+      ? truncateArray(value, maxByteCount)
+      : truncateObject(value as JsonObject, maxByteCount)
+  ) as Value;
+}
