@@ -1,0 +1,268 @@
+import type { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import {
+  getRunSummary,
+  isRunFinished,
+  type Run,
+  type RunSummary,
+} from '../../model/run';
+import { jsonObjectSchema } from '../../model/workflow';
+import { createMutex } from '../mutex';
+import type { RecordEntries, RecordStore } from '../recordStore';
+import {
+  buildIndex,
+  EMPTY_RUN_INDEX,
+  getRunCount,
+  listSequenceNumbers,
+  pruneIndex,
+  runIndexSchema,
+  type RunIndex,
+} from './runIndex';
+import {
+  getLastRunKey,
+  getLoggedStep,
+  getRunKeys,
+  getSummaryKey,
+  INDEX_KEY,
+  logSchema,
+  SUMMARY_KEY_PREFIX,
+  summarySchema,
+} from './runRecords';
+
+export interface RunHistoryState {
+  runCount: number;
+  /** The most recently started run of each workflow, by workflow id. It outlives pruning. */
+  lastRuns: ReadonlyMap<string, RunSummary>;
+}
+
+export interface RunSummaryPage {
+  summaries: RunSummary[];
+  /** Continues the listing; `null` after the oldest run. */
+  nextCursor: number | null;
+}
+
+export interface RunRepository {
+  state: StoreApi<RunHistoryState>;
+  /** Reads summaries only. Resolves to the unfinished runs, oldest first. */
+  load(workflowIds: string[]): Promise<RunSummary[]>;
+  /** Resolves to `false`, and writes nothing, when a run has this id already. */
+  insertRun(run: Run, snapshot: unknown): Promise<boolean>;
+  /** Updates an unfinished run. Finishing it deletes its snapshot and checkpoint. */
+  updateRun(run: Run, checkpoint: unknown): Promise<void>;
+  getRun(runId: string): Promise<Run | null>;
+  readResumeRecord<Value>(
+    runId: string,
+    kind: 'snapshot' | 'checkpoint',
+    schema: z.ZodType<Value>,
+  ): Promise<Value | null>;
+  listSummaries(
+    cursor: number | null,
+    maxCount: number,
+  ): Promise<RunSummaryPage>;
+  pruneRuns(maxRunCount: number): Promise<void>;
+  deleteLastRun(workflowId: string): Promise<void>;
+}
+
+export function createRunRepository(records: RecordStore): RunRepository {
+  const state = createStore<RunHistoryState>(() => ({
+    runCount: 0,
+    lastRuns: new Map(),
+  }));
+  const runExclusively = createMutex();
+  const unfinishedNumbersById = new Map<string, number>();
+  let index = EMPTY_RUN_INDEX;
+
+  function readSummaries(
+    sequenceNumbers: number[],
+  ): Promise<(RunSummary | null)[]> {
+    return records.readRecords(
+      sequenceNumbers.map(getSummaryKey),
+      summarySchema,
+    );
+  }
+
+  async function rebuildIndex(): Promise<RunIndex> {
+    const suffixes = await records.listKeySuffixes(SUMMARY_KEY_PREFIX);
+    const numbers = suffixes
+      .map(Number)
+      .sort((first, second) => first - second);
+    const summaries = await readSummaries(numbers);
+    return buildIndex(
+      numbers,
+      numbers.filter(
+        (_, position) =>
+          !isRunFinished(summaries[position] ?? { status: 'failed' }),
+      ),
+    );
+  }
+
+  async function load(workflowIds: string[]): Promise<RunSummary[]> {
+    const storedIndex = await records.readRecord(INDEX_KEY, runIndexSchema);
+    index =
+      storedIndex ??
+      (records.isCorrupt(INDEX_KEY) ? await rebuildIndex() : EMPTY_RUN_INDEX);
+    const unfinishedRuns = await readSummaries(index.unfinished);
+    unfinishedNumbersById.clear();
+    index.unfinished.forEach((sequenceNumber, position) => {
+      const summary = unfinishedRuns[position];
+      if (summary) {
+        unfinishedNumbersById.set(summary.id, sequenceNumber);
+      }
+    });
+    index = { ...index, unfinished: [...unfinishedNumbersById.values()] };
+    const lastRuns = await records.readRecords(
+      workflowIds.map(getLastRunKey),
+      summarySchema,
+    );
+    state.setState({
+      runCount: getRunCount(index),
+      lastRuns: new Map(
+        lastRuns.flatMap(summary =>
+          summary ? [[summary.workflowId, summary]] : [],
+        ),
+      ),
+    });
+    return unfinishedRuns.filter(summary => summary !== null);
+  }
+
+  async function writeRun(
+    run: Run,
+    sequenceNumber: number,
+    newIndex: RunIndex,
+    relatedEntries: RecordEntries,
+  ): Promise<void> {
+    const summary = getRunSummary(run);
+    const { lastRuns } = state.getState();
+    const isLastRun =
+      sequenceNumber === index.next ||
+      lastRuns.get(run.workflowId)?.id === run.id;
+    await records.writeRecords({
+      ...relatedEntries,
+      ...(newIndex !== index && { [INDEX_KEY]: newIndex }),
+      ...(isLastRun && { [getLastRunKey(run.workflowId)]: summary }),
+      [getSummaryKey(sequenceNumber)]: summary,
+      [getRunKeys(run.id).log]: {
+        sequenceNumber,
+        steps: run.steps.map(getLoggedStep),
+      },
+    });
+    index = newIndex;
+    state.setState({
+      runCount: getRunCount(index),
+      lastRuns: isLastRun
+        ? new Map(lastRuns).set(run.workflowId, summary)
+        : lastRuns,
+    });
+  }
+
+  async function insertRun(run: Run, snapshot: unknown): Promise<boolean> {
+    const keys = getRunKeys(run.id);
+    if (await records.readRecord(keys.log, logSchema)) {
+      return false;
+    }
+    const sequenceNumber = index.next;
+    const isFinished = isRunFinished(run);
+    const unfinished = isFinished
+      ? index.unfinished
+      : [...index.unfinished, sequenceNumber];
+    await writeRun(
+      run,
+      sequenceNumber,
+      { ...index, next: sequenceNumber + 1, unfinished },
+      {
+        [keys.payload]: run.triggerPayload,
+        ...(!isFinished && { [keys.snapshot]: snapshot }),
+      },
+    );
+    if (!isFinished) {
+      unfinishedNumbersById.set(run.id, sequenceNumber);
+    }
+    return true;
+  }
+
+  async function updateRun(run: Run, checkpoint: unknown): Promise<void> {
+    const keys = getRunKeys(run.id);
+    const sequenceNumber = unfinishedNumbersById.get(run.id);
+    if (sequenceNumber === undefined) {
+      throw new Error(`Run "${run.id}" is not stored as unfinished`);
+    }
+    if (!isRunFinished(run)) {
+      return writeRun(run, sequenceNumber, index, {
+        [keys.checkpoint]: checkpoint,
+      });
+    }
+    const unfinished = index.unfinished.filter(
+      number => number !== sequenceNumber,
+    );
+    await writeRun(run, sequenceNumber, { ...index, unfinished }, {});
+    unfinishedNumbersById.delete(run.id);
+    await records.removeRecords([keys.snapshot, keys.checkpoint]);
+  }
+
+  async function pruneRuns(maxRunCount: number): Promise<void> {
+    const { prunedNumbers, prunedIndex } = pruneIndex(index, maxRunCount);
+    if (prunedNumbers.length === 0) {
+      return;
+    }
+    const summaries = await readSummaries(prunedNumbers);
+    const runKeys = summaries.flatMap(summary =>
+      summary ? Object.values(getRunKeys(summary.id)) : [],
+    );
+    // If the process dies before the index is written, the next pruning finds these runs absent.
+    await records.removeRecords([
+      ...runKeys,
+      ...prunedNumbers.map(getSummaryKey),
+    ]);
+    await records.writeRecords({ [INDEX_KEY]: prunedIndex });
+    index = prunedIndex;
+    state.setState({ runCount: getRunCount(index) });
+  }
+
+  return {
+    state,
+    load: workflowIds => runExclusively(() => load(workflowIds)),
+    insertRun: (run, snapshot) =>
+      runExclusively(() => insertRun(run, snapshot)),
+    updateRun: (run, checkpoint) =>
+      runExclusively(() => updateRun(run, checkpoint)),
+    pruneRuns: maxRunCount => runExclusively(() => pruneRuns(maxRunCount)),
+    async getRun(runId) {
+      const keys = getRunKeys(runId);
+      const log = await records.readRecord(keys.log, logSchema);
+      if (!log) {
+        return null;
+      }
+      const [summary] = await readSummaries([log.sequenceNumber]);
+      const triggerPayload = await records.readRecord(
+        keys.payload,
+        jsonObjectSchema,
+      );
+      return summary && triggerPayload
+        ? { ...summary, triggerPayload, steps: log.steps }
+        : null;
+    },
+    readResumeRecord: (runId, kind, schema) =>
+      records.readRecord(getRunKeys(runId)[kind], schema),
+    async listSummaries(cursor, maxCount) {
+      const numbers = listSequenceNumbers(
+        index,
+        cursor ?? Infinity,
+        maxCount + 1,
+      );
+      const pageNumbers = numbers.slice(0, maxCount);
+      const summaries = await readSummaries(pageNumbers);
+      return {
+        summaries: summaries.filter(summary => summary !== null),
+        nextCursor:
+          numbers.length > maxCount ? (pageNumbers.at(-1) ?? null) : null,
+      };
+    },
+    deleteLastRun: workflowId =>
+      runExclusively(async () => {
+        await records.removeRecords([getLastRunKey(workflowId)]);
+        const lastRuns = new Map(state.getState().lastRuns);
+        lastRuns.delete(workflowId);
+        state.setState({ lastRuns });
+      }),
+  };
+}
