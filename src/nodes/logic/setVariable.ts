@@ -1,0 +1,101 @@
+import { z } from 'zod';
+import { t } from '../../i18n';
+import { formatValue } from '../../model/json';
+import { defineNode, type ConfigProblem } from '../definition';
+import { operandSchema } from '../operandSchema';
+import { formatLine, formatTemplateSummary } from '../summaryText';
+import { getTokenNameProblem } from '../tokenName';
+import { evaluateFormula, isValidFormula } from './formula';
+
+const MODES = ['text', 'formula'] as const;
+
+export const setVariableNode = defineNode({
+  type: 'data.set',
+  category: 'logic',
+  configSchema: z.object({
+    name: z.string().default(''),
+    expression: operandSchema.default(''),
+    mode: z.enum(MODES).default('text'),
+  }),
+  getVariants: () => [
+    {
+      id: 'default',
+      iconName: 'variable',
+      ...t('logic.set.palette', { returnObjects: true }),
+    },
+  ],
+  getFields: ({ mode }) => [
+    {
+      kind: 'text',
+      name: 'name',
+      label: t('logic.set.name'),
+      example: t('logic.set.nameExample'),
+      hint: t('logic.set.nameHint'),
+      requiredMessage: t('logic.set.nameRequired'),
+      isCode: true,
+    },
+    {
+      kind: 'choice',
+      name: 'mode',
+      label: t('logic.set.mode'),
+      options: MODES.map(value => ({
+        value,
+        label: t(`logic.set.modes.${value}`),
+      })),
+    },
+    mode === 'text'
+      ? {
+          kind: 'template',
+          name: 'expression',
+          label: t('logic.set.value'),
+          example: t('logic.set.valueExample'),
+          isMultiline: true,
+        }
+      : {
+          kind: 'template',
+          name: 'expression',
+          label: t('logic.set.modes.formula'),
+          example: 'round(42.5 * 1.2, 2)',
+          hint: t('logic.set.formulaHint'),
+          requiredMessage: t('logic.set.formulaRequired'),
+          isCode: true,
+        },
+  ],
+  validateConfig({ name, expression, mode }) {
+    const problems: ConfigProblem[] = [];
+    const nameProblem = getTokenNameProblem(name);
+    if (nameProblem) {
+      problems.push({ fieldName: 'name', message: nameProblem });
+    }
+    if (mode === 'formula' && !isValidFormula(expression)) {
+      problems.push({
+        fieldName: 'expression',
+        message: t('logic.errors.invalidFormula'),
+      });
+    }
+    return problems;
+  },
+  getOutputFields: ({ mode }) => [
+    mode === 'text'
+      ? {
+          path: ['value'],
+          valueType: 'text',
+          example: t('logic.set.valueExample'),
+        }
+      : { path: ['value'], valueType: 'number', example: 51 },
+  ],
+  getVariableName: ({ name }) => name,
+  getSummary: ({ name, expression }) =>
+    `${name} = ${formatTemplateSummary(expression)}`,
+  getStepSummary: ({ input, output }) =>
+    `${formatValue(input.name)} = ${formatLine(formatValue(output.value))}`,
+  executeNode({ name, expression, mode }, context) {
+    context.recordInput({ name, expression });
+    const value =
+      mode === 'text'
+        ? context.resolveValue(expression)
+        : evaluateFormula(expression, token => context.resolveToken(token));
+    context.setVariable(name, value);
+    return { output: { value } };
+  },
+});

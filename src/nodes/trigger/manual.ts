@@ -1,0 +1,26 @@
+import { z } from 'zod';
+import { t } from '../../i18n';
+import { defineNode } from '../definition';
+
+export const manualTriggerNode = defineNode({
+  type: 'trigger.manual',
+  category: 'trigger',
+  configSchema: z.object({}),
+  trigger: {
+    payloadEditor: 'none',
+    createSamplePayload: () => ({}),
+    getDescription: () => t('triggers.manual.description'),
+  },
+  getVariants: () => [
+    {
+      id: 'default',
+      iconName: 'pointer',
+      ...t('triggers.manual.palette', { returnObjects: true }),
+    },
+  ],
+  getFields: () => [],
+  getOutputFields: () => [],
+  getSummary: () => t('triggers.manual.summary'),
+  getStepSummary: () => t('triggers.manual.result'),
+  executeNode: (_config, context) => ({ output: context.run.triggerPayload }),
+});

@@ -1,0 +1,60 @@
+import { t } from '../i18n';
+import { MAX_NAME_LENGTH } from '../model/limits';
+import { normalizeText, truncateText } from '../model/text';
+import type { WorkflowNode } from '../model/workflow';
+import { getTokenNameProblem } from '../nodes/tokenName';
+import { getConfig, getDefinition } from '../nodes/registry';
+
+/** Returns the name of the variable that `node` sets, or empty text. */
+export function getVariableName(node: WorkflowNode): string {
+  return (
+    getDefinition(node.type).getVariableName?.(getConfig(node)).trim() ?? ''
+  );
+}
+
+/** Returns why the node `nodeId` cannot have `label`, or `null` if it can. */
+export function getLabelProblem(
+  label: string,
+  nodeId: string,
+  nodes: readonly WorkflowNode[],
+): string | null {
+  const syntaxProblem = getTokenNameProblem(label);
+  if (syntaxProblem) {
+    return syntaxProblem;
+  }
+  const key = normalizeText(label);
+  if (
+    nodes.some(node => node.id !== nodeId && normalizeText(node.label) === key)
+  ) {
+    return t('validation.labelInUse');
+  }
+  return nodes.some(node => normalizeText(getVariableName(node)) === key)
+    ? t('validation.labelIsVariable')
+    : null;
+}
+
+/** Returns why a workflow cannot have `name`, or `null` if it can. */
+export function getWorkflowNameProblem(name: string): string | null {
+  const { length } = name.trim();
+  if (length === 0) {
+    return t('validation.nameRequired');
+  }
+  return length > MAX_NAME_LENGTH
+    ? t('validation.nameTooLong', { limit: MAX_NAME_LENGTH })
+    : null;
+}
+
+/** Returns `baseName`, numbered if `usedNames` holds it: "Price", "Price 2". */
+export function createUniqueName(
+  baseName: string,
+  usedNames: readonly string[],
+): string {
+  const usedKeys = new Set(usedNames.map(normalizeText));
+  let name = truncateText(baseName, MAX_NAME_LENGTH);
+  const stem = baseName.replace(/ \d{1,3}$/, '');
+  for (let number = 2; usedKeys.has(normalizeText(name)); number++) {
+    const suffix = ` ${number}`;
+    name = truncateText(stem, MAX_NAME_LENGTH - suffix.length) + suffix;
+  }
+  return name;
+}
