@@ -1,0 +1,143 @@
+import { t } from '../i18n';
+import { toAppError } from '../model/appError';
+import type { Step } from '../model/run';
+import type { NodeResult, NodeServices, RunIdentity } from '../nodes/execution';
+import type { RunProgress } from './runProgress';
+import { StepContext } from './stepContext';
+import { expireDeadline, findWrappingDeadline, startDeadline } from './timers';
+
+/** What the engine needs from the owner of a run. */
+export interface ExecutionHost {
+  services: NodeServices;
+  run: RunIdentity;
+  /** Cancels the run. */
+  signal: AbortSignal;
+  shouldSkipDelays: boolean;
+  /** Called whenever the engine is about to wait for a step. */
+  onProgress(): void;
+  /** Persists the progress. A rejection fails the run. */
+  saveCheckpoint(): Promise<void>;
+}
+
+function applyResult(
+  progress: RunProgress,
+  host: ExecutionHost,
+  index: number,
+  result: NodeResult,
+): void {
+  const step = progress.findStep(index) as Step;
+  const { suspendMs, deadlineMs } = result;
+  step.output = result.loggedOutput ?? result.output;
+  progress.setOutput(index, result.output);
+
+  if (suspendMs !== undefined && !host.shouldSkipDelays) {
+    const startedAtMs = host.services.platform.clock.now();
+    progress.traversal.suspensions.push({
+      nodeIndex: index,
+      startedAtMs,
+      resumeAtMs: startedAtMs + suspendMs,
+    });
+    return;
+  }
+  if (suspendMs !== undefined) {
+    step.warnings = [...step.warnings, t('engine.delaySkipped')];
+  }
+  step.status = 'ok';
+  if (deadlineMs === undefined) {
+    progress.takePort(index, result.port ?? 'out');
+  } else {
+    startDeadline(
+      progress,
+      index,
+      host.services.platform.clock.now() + deadlineMs,
+    );
+  }
+}
+
+/** Resolves to the step's result, or to `null` on cancel or at `abortAtMs`. */
+function waitForResult(
+  pendingResult: Promise<NodeResult>,
+  { services, signal }: ExecutionHost,
+  abortAtMs: number,
+): Promise<NodeResult | null> {
+  const { clock } = services.platform;
+  let abort = (): void => undefined;
+  const abortion = new Promise<null>(resolve => {
+    abort = () => resolve(null);
+  });
+  const cancelTimer = clock.startTimer(
+    Math.max(0, abortAtMs - clock.now()),
+    abort,
+  );
+  signal.addEventListener('abort', abort);
+  return Promise.race([pendingResult, abortion]).finally(() => {
+    cancelTimer();
+    signal.removeEventListener('abort', abort);
+  });
+}
+
+async function finishAsyncStep(
+  progress: RunProgress,
+  host: ExecutionHost,
+  index: number,
+  context: StepContext,
+  pendingResult: Promise<NodeResult>,
+  limitAtMs: number,
+): Promise<boolean> {
+  const deadline = findWrappingDeadline(progress, index);
+  const isDeadlineFirst =
+    deadline !== undefined && deadline.expiresAtMs < limitAtMs;
+  const outcome = waitForResult(
+    pendingResult,
+    host,
+    isDeadlineFirst ? deadline.expiresAtMs : limitAtMs,
+  );
+  host.onProgress();
+  try {
+    const result = await outcome;
+    if (result) {
+      applyResult(progress, host, index, result);
+      return true;
+    }
+  } catch (error) {
+    progress.failStep(index, toAppError(error));
+    return true;
+  }
+  context.abort();
+  if (isDeadlineFirst && !host.signal.aborted) {
+    expireDeadline(progress, deadline);
+    return true;
+  }
+  return false;
+}
+
+/**
+ * Executes the started step at `index`, and applies its result or failure.
+ * A synchronous node allocates no promise, which keeps logic steps fast.
+ * @param limitAtMs When the run reaches its execution time limit.
+ * @returns False when cancel or `limitAtMs` aborted the step.
+ */
+export function executeStep(
+  progress: RunProgress,
+  host: ExecutionHost,
+  index: number,
+  limitAtMs: number,
+): boolean | Promise<boolean> {
+  const { definition, config } = progress.getNode(index);
+  const context = new StepContext(
+    host.services,
+    host.run,
+    progress.values,
+    progress.findStep(index) as Step,
+  );
+  try {
+    const result = definition.executeNode(config, context);
+    if ('then' in result) {
+      return finishAsyncStep(progress, host, index, context, result, limitAtMs);
+    }
+    applyResult(progress, host, index, result);
+  } catch (error) {
+    progress.failStep(index, toAppError(error));
+  }
+  return true;
+}
