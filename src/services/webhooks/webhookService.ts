@@ -1,0 +1,19 @@
+// SCAFFOLD: the owner replaces this body and keeps the exported names.
+import type { Platform } from '../../platform/platform';
+import type { SettingsRepository } from '../../storage/settingsRepository';
+import type { WorkflowService } from '../../services/workflowService';
+import type { RunService } from '../../services/runs/runService';
+
+export interface WebhookService {
+  start(): Promise<void>;
+  stop(): Promise<void>;
+}
+
+export function createWebhookService(_dependencies: {
+  platform: Platform;
+  settings: SettingsRepository;
+  workflows: WorkflowService;
+  runs: RunService;
+}): WebhookService {
+  return { start: async () => undefined, stop: async () => undefined };
+}
