@@ -1,0 +1,14 @@
+import type { JsonObject, JsonValue } from '../../model/json';
+import type { FieldDescriptor } from '../../nodes/fields';
+
+/** What the form hands to the component of each field. */
+export interface FieldProps<Field extends FieldDescriptor = FieldDescriptor> {
+  field: Field;
+  value: JsonValue | undefined;
+  onChange(value: JsonValue): void;
+  error: string | undefined;
+  /** The whole form's current values. */
+  config: JsonObject;
+  /** Resolves `template` from the latest upstream values, or else from examples. */
+  resolveSample(template: string): JsonValue;
+}

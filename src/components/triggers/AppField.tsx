@@ -1,0 +1,7 @@
+// SCAFFOLD: the owner replaces this body and keeps the exported names.
+import type { ReactNode } from 'react';
+import type { FieldProps } from '../fields/fieldProps';
+
+export function AppField(_props: FieldProps): ReactNode {
+  return null;
+}

@@ -1,0 +1,51 @@
+import {
+  useNavigation,
+  useRoute,
+  type NavigatorScreenParams,
+  type RouteProp,
+} from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import type { Workflow } from '../model/workflow';
+import type { Permission } from '../platform/device';
+
+export type TabRouteParams = {
+  Workflows: undefined;
+  Runs: { workflowId?: string } | undefined;
+  Data: undefined;
+  Settings: undefined;
+};
+
+export type RootRouteParams = {
+  Tabs: NavigatorScreenParams<TabRouteParams> | undefined;
+  Editor: {
+    workflowId: string;
+    /** A workflow that is not saved yet. */
+    draft?: Workflow;
+    /** Centers this node and opens its form. */
+    focusNodeId?: string;
+    /** Leads through the missing fields to a test run. */
+    isGuided?: boolean;
+  };
+  Run: { runId: string };
+  SamplePayload: { workflow: Workflow; origin: 'test' | 'manual' };
+  Table: { tableId: string };
+  Templates: { templateId?: string } | undefined;
+  ProviderSettings: { provider: 'openai' | 'gemini' };
+  WebhookSettings: undefined;
+  Secrets: undefined;
+  Permission: { permission: Permission };
+  About: undefined;
+  Licenses: undefined;
+};
+
+export function useAppNavigation(): NativeStackNavigationProp<RootRouteParams> {
+  return useNavigation();
+}
+
+/** Returns the params of the enclosing screen, whose route name is `Name`. */
+export function useRouteParams<
+  Name extends keyof RootRouteParams,
+>(): RootRouteParams[Name] {
+  return useRoute<RouteProp<RootRouteParams, Name>>()
+    .params as RootRouteParams[Name];
+}

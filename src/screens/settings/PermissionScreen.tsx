@@ -1,0 +1,6 @@
+// SCAFFOLD: the owner replaces this body and keeps the exported names.
+import type { ReactNode } from 'react';
+
+export function PermissionScreen(): ReactNode {
+  return null;
+}
