@@ -12,11 +12,18 @@ jest.mock('react-native/Libraries/Utilities/BackHandler', () =>
   jest.requireActual('react-native/Libraries/Utilities/BackHandler.android'),
 );
 
-// @gorhom/bottom-sheet passes dependency arrays to Reanimated's hooks, which logs this once per hook.
-const DEPENDENCY_WARNING = 'Dependencies should only be used on the web';
+// Caused by @gorhom/bottom-sheet: it passes dependency arrays to Reanimated's
+// hooks, and looks up a native node, which the test renderer does not have.
+const LIBRARY_WARNING_PATTERN =
+  /Dependencies should only be used on the web|find the scrollable node handle/;
 const logWarning = console.warn;
 console.warn = (...args) => {
-  if (!String(args[0]).includes(DEPENDENCY_WARNING)) {
+  if (!LIBRARY_WARNING_PATTERN.test(args[0])) {
     logWarning(...args);
   }
 };
+
+// Metro bundles the library's source. In its CommonJS build, worklets capture all of react-native.
+jest.mock('@gorhom/bottom-sheet', () =>
+  jest.requireActual('@gorhom/bottom-sheet/src'),
+);

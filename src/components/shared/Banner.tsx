@@ -24,9 +24,18 @@ export function Banner({
   action,
   style,
 }: BannerProps): ReactElement {
-  const color = useTheme().colors[tone];
+  const { colors } = useTheme();
+  const color = colors[tone];
+  const { backgroundColor, borderColor } = getTint(color);
   return (
-    <View style={[styles.banner, getTint(color), style]}>
+    <View
+      style={[
+        styles.banner,
+        { backgroundColor: colors.surface, borderColor },
+        style,
+      ]}
+    >
+      <View style={[StyleSheet.absoluteFill, { backgroundColor }]} />
       <View
         accessible
         role={tone === 'error' ? 'alert' : undefined}
@@ -49,7 +58,7 @@ export function Banner({
 }
 
 const styles = StyleSheet.create({
-  banner: { borderRadius: radii.card, borderWidth: 1 },
+  banner: { borderRadius: radii.card, borderWidth: 1, overflow: 'hidden' },
   message: { flexDirection: 'row', gap: 10, padding: spacing.md },
   icon: { paddingTop: 1 },
   text: { flex: 1, gap: 2 },

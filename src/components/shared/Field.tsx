@@ -32,7 +32,7 @@ export function Field({
       {children}
       {error ? (
         <View accessible role="alert" aria-live="polite" style={styles.error}>
-          <View style={styles.errorIcon}>
+          <View>
             <CircleAlert size={14} color={colors.error} />
           </View>
           <AppText variant="caption" tone="error" style={styles.errorText}>
@@ -51,7 +51,6 @@ export function Field({
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
-  error: { flexDirection: 'row', gap: spacing.xs },
-  errorIcon: { paddingTop: 2 },
+  error: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   errorText: { flex: 1 },
 });

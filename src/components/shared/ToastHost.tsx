@@ -24,7 +24,7 @@ function ToastCard({
         styles.card,
         {
           backgroundColor: colors.surface,
-          borderColor: colors.border,
+          borderColor: colors[tone],
           boxShadow: shadows.floating,
         },
       ]}

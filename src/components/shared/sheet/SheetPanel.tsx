@@ -48,7 +48,7 @@ export const SheetPanel = memo(function SheetPanelContent(
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
-  const { sheetRef, backdropOpacity, handleAnimate } =
+  const { sheetRef, backdropOpacity, handleAnimate, handleClose } =
     useSheetTransition(entry);
   const backdropStyle = useAnimatedStyle(() => ({
     opacity: backdropOpacity.get(),
@@ -100,6 +100,7 @@ export const SheetPanel = memo(function SheetPanelContent(
           handleComponent={SheetHeader}
           backgroundComponent={SheetBackground}
           onAnimate={handleAnimate}
+          onClose={handleClose}
         >
           <View
             onLayout={event =>

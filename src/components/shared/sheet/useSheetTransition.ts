@@ -21,6 +21,7 @@ interface SheetTransition {
   sheetRef: RefObject<BottomSheet | null>;
   backdropOpacity: SharedValue<number>;
   handleAnimate: (fromIndex: number, toIndex: number) => void;
+  handleClose: () => void;
 }
 
 /** Keeps the library's imperative sheet in step with the entry's `isOpen`. */
@@ -60,16 +61,33 @@ export function useSheetTransition({
     onRequestCloseRef.current = onRequestClose;
   });
 
-  // Stable, because the library rebuilds its worklets when `onAnimate` changes.
+  // The handlers are stable, because the library rebuilds its worklets when they change.
+  const requestClose = useCallback(() => {
+    if (isSheetOpen(id)) {
+      onRequestCloseRef.current();
+    }
+  }, [id]);
+  const wasSwipeReportedRef = useRef(false);
+
   const handleAnimate = useCallback(
     (_fromIndex: number, toIndex: number) => {
-      if (toIndex === CLOSED_INDEX && isSheetOpen(id)) {
-        onRequestCloseRef.current();
+      if (toIndex === CLOSED_INDEX) {
+        wasSwipeReportedRef.current = true;
+        requestClose();
         setSwipeCount(count => count + 1);
       }
     },
-    [id],
+    [requestClose],
   );
 
-  return { sheetRef, backdropOpacity, handleAnimate };
+  // Under reduced motion, or while the sheet is opening, a swipe closes it without `onAnimate`.
+  const handleClose = useCallback(() => {
+    if (!wasSwipeReportedRef.current) {
+      requestClose();
+    }
+    wasSwipeReportedRef.current = false;
+    setSwipeCount(count => count + 1);
+  }, [requestClose]);
+
+  return { sheetRef, backdropOpacity, handleAnimate, handleClose };
 }
