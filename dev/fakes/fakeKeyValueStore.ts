@@ -91,6 +91,7 @@ export function createFakeKeyValueStore(
     entries,
     metrics: createMetrics(),
     beforeWrite: null,
+    getAllKeys: async () => [...entries.keys()],
     getMany: async keys =>
       Object.fromEntries(keys.map(key => [key, readValue(key)])),
     setMany: newEntries => commitChanges(Object.entries(newEntries)),

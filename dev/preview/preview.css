@@ -30,6 +30,11 @@ body > div:not([id]) {
   }
 }
 
+/* On Android `pointerEvents: 'none'` covers a whole subtree; here the `box-none` descendants of a closing sheet would take taps. */
+[aria-hidden='true'] > [role='dialog'] * {
+  pointer-events: none !important;
+}
+
 /* Keep in step with WIDE_WINDOW_QUERY in panel/PhonePanel.tsx. */
 @media (min-width: 800px) {
   body {

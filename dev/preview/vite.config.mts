@@ -14,30 +14,33 @@ const EXTENSIONS = [
 // react-native-toast-message publishes JSX in .js files.
 const MODULE_TYPES = { '.js': 'jsx' } as const;
 
-const WORKLET_PATH_PATTERN =
-  /\.tsx?$|node_modules\/(@gorhom\/bottom-sheet|react-native-(reanimated|worklets|keyboard-controller))\/.*\.js$/;
+const SOURCE_PATH_PATTERN = /\.tsx?$/;
+const LIBRARY_PATH_PATTERN =
+  /node_modules\/(@gorhom\/bottom-sheet|react-native-(reanimated|worklets|keyboard-controller))\/.*\.js$/;
 const WORKLET_CODE_PATTERN =
   /['"]worklet['"]|from ['"]react-native-(reanimated|gesture-handler)['"]|use(Animated\w+|DerivedValue)\(/;
 
 // Reanimated hooks derive their dependencies from the closure that this Babel plugin records.
-const workletsPlugin: Plugin = {
-  name: 'worklets',
-  transform: {
-    filter: { id: WORKLET_PATH_PATTERN, code: WORKLET_CODE_PATTERN },
-    async handler(code, filename) {
-      const result = await transformAsync(code, {
-        filename,
-        configFile: false,
-        retainLines: true,
-        parserOpts: { plugins: ['jsx'] },
-        plugins: [
-          ['react-native-worklets/plugin', { omitNativeOnlyData: true }],
-        ],
-      });
-      return { code: result?.code ?? code, map: null };
+function createWorkletsPlugin(pathPatterns: RegExp[]): Plugin {
+  return {
+    name: 'worklets',
+    transform: {
+      filter: { id: pathPatterns, code: WORKLET_CODE_PATTERN },
+      async handler(code, filename) {
+        const result = await transformAsync(code, {
+          filename,
+          configFile: false,
+          retainLines: true,
+          parserOpts: { plugins: ['jsx'] },
+          plugins: [
+            ['react-native-worklets/plugin', { omitNativeOnlyData: true }],
+          ],
+        });
+        return { code: result?.code ?? code, map: null };
+      },
     },
-  },
-};
+  };
+}
 
 // A static import would make Vite warn, because the package's .ts files count as CommonJS.
 async function mountRelay(server: {
@@ -63,7 +66,10 @@ const address = {
 
 export default defineConfig({
   root: import.meta.dirname,
-  plugins: [workletsPlugin, relayPlugin],
+  plugins: [
+    createWorkletsPlugin([SOURCE_PATH_PATTERN, LIBRARY_PATH_PATTERN]),
+    relayPlugin,
+  ],
   server: address,
   preview: address,
   define: { global: 'globalThis', __DEV__: 'true' },
@@ -79,7 +85,7 @@ export default defineConfig({
     rolldownOptions: {
       moduleTypes: MODULE_TYPES,
       resolve: { extensions: EXTENSIONS },
-      plugins: [workletsPlugin],
+      plugins: [createWorkletsPlugin([LIBRARY_PATH_PATTERN])],
     },
   },
   // Only the end-to-end tests use the build.

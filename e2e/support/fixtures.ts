@@ -2,9 +2,13 @@ import { test as baseTest, expect, type CDPSession } from '@playwright/test';
 import { PreviewApp } from './previewApp';
 import { Touch } from './touch';
 
-/** Deprecations that only react-native-web has; the same code is correct on Android. */
-const WEB_ONLY_WARNING_PATTERN =
-  /props\.pointerEvents is deprecated|"shadow\*" style props are deprecated|`useNativeDriver` is not supported/;
+/** Notices of react-native-web and of Reanimated's development build, about code that is correct on Android. */
+const IGNORED_WARNINGS = [
+  'props.pointerEvents is deprecated',
+  '"shadow*" style props are deprecated',
+  '`useNativeDriver` is not supported',
+  'Reduced motion setting is enabled',
+];
 
 interface Fixtures {
   /** The page that `app` opens, such as `/?fontScale=1.3`. */
@@ -30,7 +34,7 @@ export const test = baseTest.extend<Fixtures>({
       page.on('console', message => {
         if (
           ['error', 'warning'].includes(message.type()) &&
-          !WEB_ONLY_WARNING_PATTERN.test(message.text())
+          !IGNORED_WARNINGS.some(warning => message.text().includes(warning))
         ) {
           problems.push(message.text());
         }
