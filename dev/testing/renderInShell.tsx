@@ -4,7 +4,7 @@ import { DeviceEventEmitter } from 'react-native';
 import { AppProviders } from '../../src/app/AppProviders';
 import { ThemedNavigationContainer } from '../../src/app/navigation/ThemedNavigationContainer';
 
-function Shell({ children }: { children: ReactNode }) {
+export function Shell({ children }: { children: ReactNode }) {
   return (
     <AppProviders themePreference="light">
       <ThemedNavigationContainer>{children}</ThemedNavigationContainer>

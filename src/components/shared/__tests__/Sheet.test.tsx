@@ -1,3 +1,5 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
@@ -136,4 +138,71 @@ it('closes an action menu before it runs the action', async () => {
   );
   await pressButton('Delete');
   expect(calls).toEqual(['close', 'delete']);
+});
+
+describe('a sheet that links to another screen', () => {
+  const Stack = createNativeStackNavigator();
+
+  function LinkingForm() {
+    const navigation = useNavigation();
+    const route = useRoute();
+    const [prompt, setPrompt] = useState('');
+    return (
+      <>
+        <TextField
+          label="Prompt"
+          hint={`Opened from ${route.name}`}
+          value={prompt}
+          onChangeText={setPrompt}
+        />
+        <Button
+          label="Add a key"
+          onPress={() => navigation.navigate('Provider')}
+        />
+      </>
+    );
+  }
+
+  function EditorScreen() {
+    const [isOpen, setIsOpen] = useState(true);
+    return (
+      <Sheet
+        isOpen={isOpen}
+        title="Summarize"
+        onRequestClose={() => setIsOpen(false)}
+      >
+        <LinkingForm />
+      </Sheet>
+    );
+  }
+
+  function ProviderScreen() {
+    return <AppText>API key</AppText>;
+  }
+
+  beforeEach(() => {
+    renderInShell(
+      <Stack.Navigator>
+        <Stack.Screen name="Editor" component={EditorScreen} />
+        <Stack.Screen name="Provider" component={ProviderScreen} />
+      </Stack.Navigator>,
+    );
+  });
+
+  it("gives its content the owning screen's route", () => {
+    expect(screen.getByText('Opened from Editor')).toBeOnTheScreen();
+  });
+
+  it('hides while the other screen has the focus', async () => {
+    await pressButton('Add a key');
+    expect(screen.getByText('API key')).toBeOnTheScreen();
+    expect(screen.queryByText('Summarize')).toBeNull();
+  });
+
+  it('returns with its edits after the back button', async () => {
+    fireEvent.changeText(screen.getByLabelText('Prompt'), 'In one line');
+    await pressButton('Add a key');
+    pressBackButton();
+    expect(screen.getByLabelText('Prompt')).toHaveDisplayValue('In one line');
+  });
 });

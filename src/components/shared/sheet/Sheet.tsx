@@ -1,4 +1,9 @@
-import { useLayoutEffect, useRef, type ReactElement } from 'react';
+import {
+  NavigationContext,
+  NavigationRouteContext,
+  useIsFocused,
+} from '@react-navigation/native';
+import { useContext, useLayoutEffect, useRef, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import type { SheetOptions } from './SheetContext';
 import { addSheet, updateSheet } from './sheetStore';
@@ -11,7 +16,9 @@ export interface SheetProps extends SheetOptions {
  * A modal bottom sheet. Unmounting it closes it, as `isOpen={false}` does.
  *
  * The content mounts in `SheetHost` on each opening. It sees the app's root
- * contexts, but no provider that a screen renders around this component.
+ * contexts and its screen's navigation and route, but no other provider that
+ * the screen renders. It is hidden, with its state kept, while another screen
+ * has the focus.
  */
 export function Sheet({ isOpen, ...options }: SheetProps): ReactElement | null {
   return isOpen ? <SheetPortal {...options} /> : null;
@@ -19,20 +26,31 @@ export function Sheet({ isOpen, ...options }: SheetProps): ReactElement | null {
 
 function SheetPortal(options: SheetOptions): null {
   const sheetIdRef = useRef<number | null>(null);
+  const navigation = useContext(NavigationContext);
+  const route = useContext(NavigationRouteContext);
+  const isScreenFocused = useIsFocused();
+
+  // The keyboard belongs to whatever was on top before this sheet appeared or disappeared.
+  useLayoutEffect(() => {
+    if (!isScreenFocused) {
+      return undefined;
+    }
+    Keyboard.dismiss();
+    return () => Keyboard.dismiss();
+  }, [isScreenFocused]);
 
   useLayoutEffect(() => {
+    const content = { options, navigation, route, isScreenFocused };
     if (sheetIdRef.current === null) {
-      Keyboard.dismiss();
-      sheetIdRef.current = addSheet(options);
+      sheetIdRef.current = addSheet(content);
     } else {
-      updateSheet(sheetIdRef.current, { options });
+      updateSheet(sheetIdRef.current, content);
     }
-  }, [options]);
+  }, [isScreenFocused, navigation, options, route]);
 
   useLayoutEffect(
     () => () => {
       if (sheetIdRef.current !== null) {
-        Keyboard.dismiss();
         updateSheet(sheetIdRef.current, { isOpen: false });
         sheetIdRef.current = null;
       }

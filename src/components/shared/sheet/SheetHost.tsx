@@ -1,3 +1,7 @@
+import {
+  NavigationContext,
+  NavigationRouteContext,
+} from '@react-navigation/native';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useBackButton } from '../../../hooks/useBackButton';
 import { useDialogStore } from '../../../store/dialogs';
@@ -9,7 +13,9 @@ import { removeAllSheets, useSheetStore } from './sheetStore';
 export function SheetHost({ children }: { children: ReactNode }): ReactElement {
   const entries = useSheetStore(state => state.entries);
   const isDialogOpen = useDialogStore(state => state.requests.length > 0);
-  const topEntry = entries.filter(entry => entry.isOpen).at(-1);
+  const topEntry = entries
+    .filter(entry => entry.isOpen && entry.isScreenFocused)
+    .at(-1);
   useBackButton(topEntry !== undefined && !isDialogOpen, () =>
     topEntry?.options.onRequestClose(),
   );
@@ -20,8 +26,16 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
     <>
       <OverlayLayer isActive={!topEntry}>{children}</OverlayLayer>
       {entries.map(entry => (
-        <OverlayLayer key={entry.id} isActive={entry === topEntry}>
-          <SheetPanel {...entry} />
+        <OverlayLayer
+          key={entry.id}
+          isActive={entry === topEntry}
+          isHidden={!entry.isScreenFocused}
+        >
+          <NavigationContext value={entry.navigation}>
+            <NavigationRouteContext value={entry.route}>
+              <SheetPanel {...entry} />
+            </NavigationRouteContext>
+          </NavigationContext>
         </OverlayLayer>
       ))}
     </>

@@ -1,11 +1,23 @@
+import type {
+  NavigationContext,
+  NavigationRouteContext,
+} from '@react-navigation/native';
+import type { ContextType } from 'react';
 import { create } from 'zustand';
 import type { SheetOptions } from './SheetContext';
 
-export interface SheetEntry {
+/** What a `Sheet` passes from its screen to the host. */
+export interface SheetContent {
+  options: SheetOptions;
+  navigation: ContextType<typeof NavigationContext>;
+  route: ContextType<typeof NavigationRouteContext>;
+  isScreenFocused: boolean;
+}
+
+export interface SheetEntry extends SheetContent {
   id: number;
   /** False during the closing animation, which shows the last `options`. */
   isOpen: boolean;
-  options: SheetOptions;
 }
 
 /** Presented sheets, bottom first. */
@@ -16,10 +28,10 @@ export const useSheetStore = create<{ entries: SheetEntry[] }>(() => ({
 let nextSheetId = 0;
 
 /** Presents a sheet above the others and returns its id. */
-export function addSheet(options: SheetOptions): number {
+export function addSheet(content: SheetContent): number {
   const id = nextSheetId++;
   useSheetStore.setState(({ entries }) => ({
-    entries: [...entries, { id, isOpen: true, options }],
+    entries: [...entries, { ...content, id, isOpen: true }],
   }));
   return id;
 }
