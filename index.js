@@ -8,7 +8,8 @@ import { createAndroidPlatform } from './src/platform/android/createAndroidPlatf
 // dagre calls structuredClone, which Hermes lacks.
 global.structuredClone ??= cloneValue;
 
-const services = createAppServices(createAndroidPlatform());
+const platform = createAndroidPlatform();
+const services = createAppServices(platform);
 
 function Root() {
   return <App services={services} />;
@@ -21,6 +22,7 @@ async function runBackgroundTask() {
     // React Native never finishes a rejected task, which would hold the wake lock.
     console.error('runInBackground failed', error);
   }
+  await platform.backgroundExecution.waitUntilReleased();
 }
 
 AppRegistry.registerComponent(appName, () => Root);

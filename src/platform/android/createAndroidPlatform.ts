@@ -8,6 +8,7 @@ import { NativeSecretStore } from '../specs/NativeSecretStore';
 import { NativeSecureRandom } from '../specs/NativeSecureRandom';
 import { NativeTimer } from '../specs/NativeTimer';
 import { alarmScheduler } from './alarmScheduler';
+import { createBackgroundExecution, type AndroidBackgroundExecution } from './backgroundExecution';
 import { clipboard } from './clipboard';
 import { createClock } from './clock';
 import { deviceControls } from './deviceControls';
@@ -21,8 +22,12 @@ import { createNotificationPoster } from './notificationPoster';
 import { permissions } from './permissions';
 import { tcpServer } from './tcpServer';
 
+interface AndroidPlatform extends Platform {
+  backgroundExecution: AndroidBackgroundExecution;
+}
+
 /** Call it while the bundle loads: it registers the handler of notification presses. */
-export function createAndroidPlatform(): Platform {
+export function createAndroidPlatform(): AndroidPlatform {
   return {
     keyValueStore: createKeyValueStore(createAsyncStorage('cuewire')),
     secretStore: NativeSecretStore,
@@ -41,6 +46,6 @@ export function createAndroidPlatform(): Platform {
     deviceInfo,
     secureRandom: NativeSecureRandom,
     nativeEventQueue,
-    backgroundExecution: NativeBackgroundExecution,
+    backgroundExecution: createBackgroundExecution(NativeBackgroundExecution),
   };
 }

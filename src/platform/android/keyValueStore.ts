@@ -21,6 +21,7 @@ export function createKeyValueStore(asyncStorage: KeyValueStore): KeyValueStore 
         await asyncStorage.removeMany(batch);
       }
     },
+    getAllKeys: () => asyncStorage.getAllKeys(),
     clear: () => asyncStorage.clear(),
   };
 }
