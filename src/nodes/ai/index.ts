@@ -1,3 +1,4 @@
 import type { NodeDefinition } from '../definition';
+import { promptNode } from './prompt';
 
-export const AI_NODES: NodeDefinition[] = [];
+export const AI_NODES: NodeDefinition[] = [promptNode];
