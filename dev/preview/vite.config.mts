@@ -79,9 +79,22 @@ export default defineConfig({
     extensions: EXTENSIONS,
   },
   optimizeDeps: {
-    include: ['react/jsx-dev-runtime', 'react-native-svg'],
-    // Each icon is its own entry point, so using a new one would force a re-optimization.
-    exclude: ['lucide-react-native'],
+    // Vite skips its scan while its cache is valid, and reloads the page for an unlisted new import.
+    include: [
+      '@dagrejs/dagre',
+      '@hookform/resolvers/zod',
+      '@shopify/flash-list',
+      'fuse.js',
+      'http-parser-js',
+      'papaparse',
+      'react-hook-form',
+      'react-native-svg',
+      'react/jsx-dev-runtime',
+      'whatwg-url-minimum',
+      'zustand/react/shallow',
+    ],
+    // These have an entry point per function or icon, and work unbundled.
+    exclude: ['date-fns', 'lucide-react-native'],
     rolldownOptions: {
       moduleTypes: MODULE_TYPES,
       resolve: { extensions: EXTENSIONS },
