@@ -1,4 +1,5 @@
 import { createAppServices } from '../../src/app/createAppServices';
+import { AI_PROVIDERS } from '../../src/model/aiProvider';
 import { AppError } from '../../src/model/appError';
 import { getErrorMessage } from '../../src/nodes/getErrorMessage';
 import { createValidationContext } from '../../src/services/validationContext';
@@ -14,9 +15,14 @@ const platform = createFakePlatform({
 });
 
 async function runFirstWorkflow(args: string[]): Promise<void> {
-  const { workflows, triggerPayloads } = readInput(args);
+  const { workflows, triggerPayloads, aiKey } = readInput(args);
   const services = createAppServices(platform);
   await services.start();
+  if (aiKey !== undefined) {
+    for (const provider of AI_PROVIDERS) {
+      await services.ai.saveKey(provider, aiKey);
+    }
+  }
 
   const [workflow] = await services.workflows.addWorkflows(workflows);
   if (!workflow) {
