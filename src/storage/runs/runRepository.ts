@@ -199,6 +199,22 @@ export function createRunRepository(records: RecordStore): RunRepository {
     await records.removeRecords([keys.snapshot, keys.checkpoint]);
   }
 
+  async function getRun(runId: string): Promise<Run | null> {
+    const keys = getRunKeys(runId);
+    const log = await records.readRecord(keys.log, logSchema);
+    if (!log) {
+      return null;
+    }
+    const [summary] = await readSummaries([log.sequenceNumber]);
+    const triggerPayload = await records.readRecord(
+      keys.payload,
+      jsonObjectSchema,
+    );
+    return summary && triggerPayload
+      ? { ...summary, triggerPayload, steps: log.steps }
+      : null;
+  }
+
   async function pruneRuns(maxRunCount: number): Promise<void> {
     const { prunedNumbers, prunedIndex } = pruneIndex(index, maxRunCount);
     if (prunedNumbers.length === 0) {
@@ -226,21 +242,8 @@ export function createRunRepository(records: RecordStore): RunRepository {
     updateRun: (run, checkpoint) =>
       runExclusively(() => updateRun(run, checkpoint)),
     pruneRuns: maxRunCount => runExclusively(() => pruneRuns(maxRunCount)),
-    async getRun(runId) {
-      const keys = getRunKeys(runId);
-      const log = await records.readRecord(keys.log, logSchema);
-      if (!log) {
-        return null;
-      }
-      const [summary] = await readSummaries([log.sequenceNumber]);
-      const triggerPayload = await records.readRecord(
-        keys.payload,
-        jsonObjectSchema,
-      );
-      return summary && triggerPayload
-        ? { ...summary, triggerPayload, steps: log.steps }
-        : null;
-    },
+    // Exclusive, so that the steps and the summary come from the same write.
+    getRun: runId => runExclusively(() => getRun(runId)),
     readResumeRecord: (runId, kind, schema) =>
       records.readRecord(getRunKeys(runId)[kind], schema),
     async listSummaries(cursor, maxCount) {
