@@ -26,7 +26,13 @@ export async function executeSingleNode(
   }
   await executeWorkflow(progress, {
     services,
-    run: { id: node.id, workflowId, origin: 'test', triggerPayload: {} },
+    run: {
+      id: node.id,
+      workflowId,
+      origin: 'test',
+      startedAt: new Date(services.platform.clock.now()).toISOString(),
+      triggerPayload: {},
+    },
     signal,
     shouldSkipDelays: true,
     onProgress: () => undefined,

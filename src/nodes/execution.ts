@@ -22,6 +22,7 @@ export interface RunIdentity {
   id: string;
   workflowId: string;
   origin: RunOrigin;
+  startedAt: string;
   triggerPayload: JsonObject;
 }
 
