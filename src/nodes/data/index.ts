@@ -1,3 +1,10 @@
 import type { NodeDefinition } from '../definition';
+import { extractNumberNode } from './extractNumber';
+import { insertRowNode } from './insertRow';
+import { queryTableNode } from './queryTable';
 
-export const DATA_NODES: NodeDefinition[] = [];
+export const DATA_NODES: NodeDefinition[] = [
+  extractNumberNode,
+  insertRowNode,
+  queryTableNode,
+];

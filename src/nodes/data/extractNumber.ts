@@ -1,0 +1,89 @@
+import { z } from 'zod';
+import { t } from '../../i18n';
+import { AppError } from '../../model/appError';
+import { formatValue } from '../../model/json';
+import { defineNode } from '../definition';
+import { operandSchema } from '../operandSchema';
+import { formatLine, formatTemplateSummary } from '../summaryText';
+import {
+  DECIMAL_SEPARATORS,
+  findNumber,
+  SELECTION_MODES,
+} from './amount/findNumber';
+
+const SEPARATOR_NAMES = { auto: 'auto', '.': 'point', ',': 'comma' } as const;
+
+export const extractNumberConfigSchema = z.object({
+  source: operandSchema.default(''),
+  selectionMode: z.enum(SELECTION_MODES).default('amount'),
+  decimalSeparator: z.enum(DECIMAL_SEPARATORS).default('auto'),
+});
+
+export const extractNumberNode = defineNode({
+  type: 'data.extractNumber',
+  category: 'data',
+  configSchema: extractNumberConfigSchema,
+  getVariants: () => [
+    {
+      id: 'default',
+      iconName: 'hash',
+      ...t('data.extract.palette', { returnObjects: true }),
+    },
+  ],
+  getFields: () => [
+    {
+      kind: 'template',
+      name: 'source',
+      label: t('data.extract.source'),
+      example: t('data.extract.sourceExample'),
+      requiredMessage: t('data.extract.sourceRequired'),
+      isMultiline: true,
+      prefillType: 'text',
+    },
+    {
+      kind: 'choice',
+      name: 'selectionMode',
+      label: t('data.extract.selectionMode'),
+      options: SELECTION_MODES.map(value => ({
+        value,
+        label: t(`data.extract.modes.${value}.label`),
+      })),
+    },
+    {
+      kind: 'amountPreview',
+      name: 'preview',
+      label: t('data.extract.preview.label'),
+    },
+    {
+      kind: 'choice',
+      name: 'decimalSeparator',
+      label: t('data.extract.decimalSeparator'),
+      isAdvanced: true,
+      options: DECIMAL_SEPARATORS.map(value => ({
+        value,
+        label: t(`data.extract.separators.${SEPARATOR_NAMES[value]}`),
+      })),
+    },
+  ],
+  getOutputFields: () => [
+    { path: ['value'], valueType: 'number', example: 42.5 },
+    { path: ['candidates'], valueType: 'list', example: [42.5] },
+  ],
+  getSummary: ({ source, selectionMode }) =>
+    t(`data.extract.modes.${selectionMode}.summary`, {
+      source: formatTemplateSummary(source),
+    }),
+  getStepSummary: ({ output }) => formatValue(output.value),
+  executeNode({ source: template, ...options }, context) {
+    const source = context.resolveValue(template);
+    context.recordInput({ source, ...options });
+    const { value, candidates } = findNumber(source, options);
+    if (value === null) {
+      const text = formatLine(formatValue(source));
+      throw new AppError(text === '' ? 'data.emptySource' : 'data.noNumber', {
+        text,
+      });
+    }
+    return { output: { value, candidates } };
+  },
+});
