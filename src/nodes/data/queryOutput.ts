@@ -45,7 +45,11 @@ export function createQueryOutput(
 
 export function listQueryOutputFields(sumField: string): OutputField[] {
   const row = { [sumField || t('data.columnExample')]: 42.5 };
-  const sum: OutputField = { path: ['sum'], valueType: 'number', example: 87.3 };
+  const sum: OutputField = {
+    path: ['sum'],
+    valueType: 'number',
+    example: 87.3,
+  };
   return [
     ...(sumField === '' ? [] : [sum]),
     {

@@ -18,11 +18,10 @@ export interface TableServiceDependencies {
   workflows: WorkflowService;
 }
 
-export interface TableService
-  extends Pick<
-    TableRepository,
-    'state' | 'load' | 'findTable' | 'createTable' | 'deleteTable' | 'insertRow'
-  > {
+export interface TableService extends Pick<
+  TableRepository,
+  'state' | 'load' | 'findTable' | 'createTable' | 'deleteTable' | 'insertRow'
+> {
   /** Renames the table and rewrites the workflows that name it, in one write. */
   renameTable(tableId: string, name: string): Promise<void>;
   /** Does nothing if the table or the row is absent. */
