@@ -1,10 +1,81 @@
-// SCAFFOLD: the owner replaces this body and keeps the exported names.
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useServices } from '../../hooks/useServices';
+import { t } from '../../i18n';
 import type { Workflow } from '../../model/workflow';
+import { showConfirmation, showDialog } from '../../store/dialogs';
+import { showErrorToast } from '../../store/showErrorToast';
+import { useCostWarning } from '../ai/useCostWarning';
+import { usePermissionPrompt } from '../permissions/usePermissionPrompt';
+import { useRunLauncher } from '../runs/useRunLauncher';
+
+function offerTestRun(): Promise<'test' | 'enable' | 'cancel' | null> {
+  return showDialog({
+    title: t('workflows.untested.title'),
+    message: t('workflows.untested.message'),
+    actions: [
+      { id: 'test', label: t('workflows.untested.test'), variant: 'primary' },
+      {
+        id: 'enable',
+        label: t('workflows.untested.enable'),
+        variant: 'outline',
+      },
+      { id: 'cancel', label: t('common.cancel') },
+    ],
+  });
+}
 
 /** Returns a function that switches a saved workflow on or off, with every prompt and refusal that this involves. */
 export function useWorkflowSwitch(): (
   workflow: Workflow,
   isEnabled: boolean,
 ) => Promise<void> {
-  return async () => undefined;
+  const { workflows, runs } = useServices();
+  const navigation = useAppNavigation();
+  const confirmCosts = useCostWarning();
+  const promptForPermissions = usePermissionPrompt();
+  const launchRun = useRunLauncher();
+
+  async function showRefusal(
+    workflow: Workflow,
+    reason: string,
+  ): Promise<void> {
+    const shouldOpenEditor = await showConfirmation({
+      title: t('workflows.refusal.title'),
+      message: reason,
+      confirmLabel: t('workflows.refusal.openEditor'),
+      cancelLabel: t('common.close'),
+    });
+    if (shouldOpenEditor) {
+      navigation.navigate(
+        'Editor',
+        { workflowId: workflow.id },
+        { pop: true, merge: true },
+      );
+    }
+  }
+
+  async function enableWorkflow(workflow: Workflow): Promise<void> {
+    const reason = workflows.getEnableRefusal(workflow);
+    if (reason !== null) {
+      return showRefusal(workflow, reason);
+    }
+    const hasRun = runs.state.getState().lastRuns.has(workflow.id);
+    const choice = hasRun ? 'enable' : await offerTestRun();
+    if (choice === 'test') {
+      return launchRun(workflow, 'test');
+    }
+    if (
+      choice === 'enable' &&
+      (await confirmCosts(workflow.id, workflow.nodes))
+    ) {
+      await workflows.setEnabled(workflow.id, true);
+      await promptForPermissions(workflow, 'enable');
+    }
+  }
+
+  return (workflow, isEnabled) =>
+    (isEnabled
+      ? enableWorkflow(workflow)
+      : workflows.setEnabled(workflow.id, false)
+    ).catch(showErrorToast);
 }

@@ -1,0 +1,94 @@
+import Copy from 'lucide-react-native/icons/copy';
+import History from 'lucide-react-native/icons/history';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useServices } from '../../hooks/useServices';
+import { t } from '../../i18n';
+import type { Workflow } from '../../model/workflow';
+import { showConfirmation, showPrompt } from '../../store/dialogs';
+import { showErrorToast } from '../../store/showErrorToast';
+import { showToast } from '../../store/toasts';
+import { getWorkflowNameProblem } from '../../workflow/names';
+import { ActionMenuSheet } from '../shared';
+
+interface WorkflowMenuSheetProps {
+  workflow: Workflow;
+  onRequestClose: () => void;
+}
+
+export function WorkflowMenuSheet({
+  workflow,
+  onRequestClose,
+}: WorkflowMenuSheetProps): ReactElement {
+  const { workflows } = useServices();
+  const navigation = useAppNavigation();
+  const { id: workflowId, name } = workflow;
+
+  async function renameWorkflow(): Promise<void> {
+    const newName = await showPrompt({
+      title: t('workflows.rename.title'),
+      label: t('workflows.rename.label'),
+      initialValue: name,
+      confirmLabel: t('common.rename'),
+      validate: getWorkflowNameProblem,
+    });
+    if (newName !== null) {
+      await workflows.renameWorkflow(workflowId, newName);
+    }
+  }
+
+  async function duplicateWorkflow(): Promise<void> {
+    const copy = await workflows.duplicateWorkflow(workflowId);
+    showToast({ message: t('workflows.duplicated', { name: copy.name }) });
+  }
+
+  async function deleteWorkflow(): Promise<void> {
+    const isConfirmed = await showConfirmation({
+      title: t('workflows.delete.title', { name }),
+      message: t('workflows.delete.message'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await workflows.deleteWorkflow(workflowId);
+      showToast({ message: t('workflows.delete.done', { name }) });
+    }
+  }
+
+  return (
+    <ActionMenuSheet
+      isOpen
+      title={name}
+      onRequestClose={onRequestClose}
+      actions={[
+        {
+          label: t('common.rename'),
+          icon: Pencil,
+          onPress: () => renameWorkflow().catch(showErrorToast),
+        },
+        {
+          label: t('common.duplicate'),
+          icon: Copy,
+          onPress: () => duplicateWorkflow().catch(showErrorToast),
+        },
+        {
+          label: t('workflows.menu.history'),
+          icon: History,
+          onPress: () =>
+            navigation.navigate('Tabs', {
+              screen: 'Runs',
+              params: { workflowId },
+            }),
+        },
+        {
+          label: t('common.delete'),
+          icon: Trash,
+          isDestructive: true,
+          onPress: () => deleteWorkflow().catch(showErrorToast),
+        },
+      ]}
+    />
+  );
+}
