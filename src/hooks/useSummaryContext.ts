@@ -1,12 +1,25 @@
-// SCAFFOLD: the owner replaces this body and keeps the exported names.
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
 import type { SummaryContext } from '../nodes/definition';
+import { useServices } from './useServices';
 
-const CONTEXT: SummaryContext = {
-  getAppLabel: packageName => packageName,
-  nowMs: 0,
-};
-
-/** The result keeps its identity until an app label changes. */
+/** The result keeps its identity until an app label changes; `nowMs` is read on access. */
 export function useSummaryContext(): SummaryContext {
-  return CONTEXT;
+  const { installedApps, platform } = useServices();
+  const labels = useStore(installedApps.state, state => state.labels);
+  return useMemo(
+    () => ({
+      getAppLabel(packageName) {
+        // A draft or an imported file can name a package that launch did not read.
+        if (!labels.has(packageName)) {
+          void installedApps.loadLabels([packageName]);
+        }
+        return labels.get(packageName) ?? packageName;
+      },
+      get nowMs() {
+        return platform.clock.now();
+      },
+    }),
+    [installedApps, labels, platform],
+  );
 }
