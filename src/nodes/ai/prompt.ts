@@ -3,6 +3,7 @@ import {
   type AiMode,
   type ExtractionField,
 } from '../../api/ai/aiClient';
+import { listDistinctLabels } from '../../api/ai/classification';
 import { t } from '../../i18n';
 import { getProviderName } from '../../model/aiProvider';
 import { formatValue } from '../../model/json';
@@ -56,9 +57,10 @@ function listOutputs({ mode, labels, fields }: PromptConfig): OutputField[] {
     example,
   });
   if (mode === 'classify') {
-    const example = labels[0] ?? t('ai.form.labels.example');
+    const options = listDistinctLabels(labels);
+    const example = options[0] ?? t('ai.form.labels.example');
     return [
-      { ...createTextOutput('label', example), options: labels },
+      { ...createTextOutput('label', example), options },
       createTextOutput('text', example),
     ];
   }

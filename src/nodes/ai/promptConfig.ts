@@ -4,6 +4,10 @@ import {
   EXTRACTION_TYPES,
   type ExtractionField,
 } from '../../api/ai/aiClient';
+import {
+  listDistinctLabels,
+  MIN_LABEL_COUNT,
+} from '../../api/ai/classification';
 import { t } from '../../i18n';
 import {
   AI_PROVIDERS,
@@ -11,13 +15,11 @@ import {
   normalizeModelId,
 } from '../../model/aiProvider';
 import { MAX_NAME_LENGTH } from '../../model/limits';
-import { normalizeText } from '../../model/text';
 import type { ConfigProblem } from '../definition';
 import type { FieldDescriptor } from '../fields';
 import { operandSchema } from '../operandSchema';
 
 export const MAX_EXTRACTION_FIELD_COUNT = 20;
-const MIN_LABEL_COUNT = 2;
 const MAX_LABEL_COUNT = 50;
 const MAX_TOKEN_LIMIT = 4000;
 
@@ -148,7 +150,7 @@ function getFieldsProblem({ mode, fields }: PromptConfig): string | null {
 }
 
 function getLabelsProblem({ mode, labels }: PromptConfig): string | null {
-  const labelCount = new Set(labels.map(normalizeText).filter(Boolean)).size;
+  const labelCount = listDistinctLabels(labels).length;
   return mode === 'classify' && labelCount < MIN_LABEL_COUNT
     ? t('ai.form.labels.requiredMessage')
     : null;
