@@ -1,15 +1,44 @@
-// SCAFFOLD: the owner replaces this body and keeps the exported names.
-import type { ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
+import type { JsonObject } from '../../model/json';
 import type { Workflow, WorkflowNode } from '../../model/workflow';
+import { NodeFormSheet } from './NodeFormSheet';
 
-export function NodeConfigSheet(_props: {
+interface NodeConfigSheetProps {
   workflow: Workflow;
-  /** The node being edited; `null` closes the sheet. */ nodeId: string | null;
-  /** Shows the errors at once, for "Fix in editor" and guided setup. */ shouldShowErrors?: boolean;
-  /** Receives the node with its new label and config. */ onSave(
-    node: WorkflowNode,
-  ): void;
+  /** The node being edited; `null` closes the sheet. */
+  nodeId: string | null;
+  /** Shows the errors at once, for "Fix in editor" and guided setup. */
+  shouldShowErrors?: boolean;
+  /** Receives the node with its new label and config. `onClose` follows. */
+  onSave(node: WorkflowNode): void;
   onClose(): void;
-}): ReactNode {
-  return null;
+}
+
+/** The form of one node. Keep it mounted: it holds the Try it outputs for downstream forms. */
+export function NodeConfigSheet({
+  workflow,
+  nodeId,
+  shouldShowErrors = false,
+  onSave,
+  onClose,
+}: NodeConfigSheetProps): ReactElement | null {
+  const [triedOutputs, setTriedOutputs] = useState<
+    ReadonlyMap<string, JsonObject>
+  >(new Map());
+  const node = workflow.nodes.find(({ id }) => id === nodeId);
+
+  return node ? (
+    <NodeFormSheet
+      key={node.id}
+      workflow={workflow}
+      node={node}
+      triedOutputs={triedOutputs}
+      shouldShowErrors={shouldShowErrors}
+      onTried={output =>
+        setTriedOutputs(outputs => new Map(outputs).set(node.id, output))
+      }
+      onSave={onSave}
+      onClose={onClose}
+    />
+  ) : null;
 }

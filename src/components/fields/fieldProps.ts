@@ -1,5 +1,5 @@
 import type { JsonObject, JsonValue } from '../../model/json';
-import type { FieldDescriptor } from '../../nodes/fields';
+import type { FieldDescriptor, FieldKind } from '../../nodes/fields';
 
 /** What the form hands to the component of each field. */
 export interface FieldProps<Field extends FieldDescriptor = FieldDescriptor> {
@@ -12,3 +12,8 @@ export interface FieldProps<Field extends FieldDescriptor = FieldDescriptor> {
   /** Resolves `template` from the latest upstream values, or else from examples. */
   resolveSample(template: string): JsonValue;
 }
+
+/** The props of the component for fields of `Kind`. */
+export type FieldKindProps<Kind extends FieldKind> = FieldProps<
+  FieldDescriptor & { kind: Kind }
+>;

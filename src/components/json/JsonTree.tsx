@@ -1,13 +1,33 @@
-// SCAFFOLD: the owner replaces this body and keeps the exported names.
-import type { ReactNode } from 'react';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import type { JsonValue } from '../../model/json';
 import type { Path } from '../../model/path';
+import { JsonNode } from './JsonNode';
+import { SelectableJsonNode } from './SelectableJsonNode';
 
-export function JsonTree(_props: {
+interface JsonTreeProps {
   value: JsonValue;
-  /** Makes each value tappable, for the token picker and the JSON path picker. */ onSelectPath?(
-    path: Path,
-  ): void;
-}): ReactNode {
-  return null;
+  /** Makes each value tappable, for the token picker and the JSON path picker. */
+  onSelectPath?(path: Path): void;
+}
+
+/**
+ * A collapsible view of `value`. It has no scroll view of its own, and mounts
+ * a bounded number of rows until the user expands more.
+ */
+export function JsonTree({ value, onSelectPath }: JsonTreeProps): ReactElement {
+  return (
+    <View>
+      {onSelectPath ? (
+        <SelectableJsonNode
+          value={value}
+          path={[]}
+          isInitiallyExpanded
+          onSelectPath={onSelectPath}
+        />
+      ) : (
+        <JsonNode value={value} path={[]} isInitiallyExpanded />
+      )}
+    </View>
+  );
 }

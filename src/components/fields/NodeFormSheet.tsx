@@ -1,0 +1,159 @@
+import Check from 'lucide-react-native/icons/check';
+import Play from 'lucide-react-native/icons/play';
+import X from 'lucide-react-native/icons/x';
+import { useMemo, useState, type ReactElement } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { t } from '../../i18n';
+import type { JsonObject } from '../../model/json';
+import type { Workflow, WorkflowNode } from '../../model/workflow';
+import { getErrorMessage } from '../../nodes/getErrorMessage';
+import { getDefinition } from '../../nodes/registry';
+import { confirmDiscardChanges } from '../../store/dialogs';
+import { spacing } from '../../theme';
+import { NODE_ICONS } from '../nodes/nodeIcons';
+import { Banner, Button, ButtonRow, Sheet } from '../shared';
+import { FormScrollContext, useFormScroll } from './FormScroll';
+import { NodeFields } from './NodeFields';
+import { getDraftVariant } from './nodeFormRules';
+import { TokenScopeContext } from './tokens/TokenScope';
+import { useTokenSources } from './tokens/useTokenSources';
+import { RESULT_TARGET_NAME, TryItPanel } from './tryIt/TryItPanel';
+import { useTryIt } from './tryIt/useTryIt';
+import { useNodeForm } from './useNodeForm';
+
+interface NodeFormSheetProps {
+  workflow: Workflow;
+  node: WorkflowNode;
+  triedOutputs: ReadonlyMap<string, JsonObject>;
+  shouldShowErrors: boolean;
+  onTried(output: JsonObject): void;
+  onSave(node: WorkflowNode): void;
+  onClose(): void;
+}
+
+/** The open sheet of `NodeConfigSheet`. Its state lasts for one opening. */
+export function NodeFormSheet({
+  workflow,
+  node,
+  triedOutputs,
+  shouldShowErrors,
+  onTried,
+  onSave,
+  onClose,
+}: NodeFormSheetProps): ReactElement {
+  const { category, canTry, acceptsSecrets = false } = getDefinition(node.type);
+  const form = useNodeForm(workflow, node);
+  const sources = useTokenSources(workflow, node.id, triedOutputs);
+  const scope = useMemo(
+    () => ({ sources, acceptsSecrets }),
+    [sources, acceptsSecrets],
+  );
+  const [areErrorsVisible, setAreErrorsVisible] = useState(shouldShowErrors);
+  const [isSaving, setIsSaving] = useState(false);
+  const [saveError, setSaveError] = useState<string | null>(null);
+  const [firstProblem] = form.problems;
+  const scroll = useFormScroll(
+    shouldShowErrors ? firstProblem?.fieldName : undefined,
+  );
+  const tryIt = useTryIt({
+    workflowId: workflow.id,
+    form,
+    sources,
+    onOutput: onTried,
+    onProgress: () => scroll.scrollToTarget(RESULT_TARGET_NAME),
+  });
+  const variant = getDraftVariant(node.type, form.config);
+
+  /** Runs `action` if the form is valid, and shows the first problem otherwise. */
+  function submitForm(action: () => Promise<void>): void {
+    Keyboard.dismiss();
+    setAreErrorsVisible(firstProblem !== undefined);
+    if (firstProblem) {
+      scroll.scrollToTarget(firstProblem.fieldName);
+    } else {
+      void action();
+    }
+  }
+
+  async function saveNode(): Promise<void> {
+    setIsSaving(true);
+    try {
+      const preparedNode = await form.prepareNode();
+      const isPreparedConfigChanged =
+        JSON.stringify(preparedNode.config) !== JSON.stringify(form.config);
+      if (form.isDirty || isPreparedConfigChanged) {
+        onSave(preparedNode);
+      }
+      onClose();
+    } catch (error) {
+      setSaveError(getErrorMessage(error));
+    } finally {
+      setIsSaving(false);
+    }
+  }
+
+  async function requestClose(): Promise<void> {
+    if (!isSaving && (!form.isDirty || (await confirmDiscardChanges()))) {
+      onClose();
+    }
+  }
+
+  const footer = (
+    <>
+      {saveError && (
+        <Banner tone="error" title={t('forms.saveFailed')} text={saveError} />
+      )}
+      <ButtonRow>
+        {canTry && (
+          <Button
+            variant="outline"
+            icon={tryIt.isRunning ? X : Play}
+            label={t(tryIt.isRunning ? 'common.cancel' : 'forms.tryIt.action')}
+            isDisabled={isSaving}
+            onPress={
+              tryIt.isRunning ? tryIt.cancel : () => submitForm(tryIt.start)
+            }
+          />
+        )}
+        <Button
+          icon={Check}
+          label={t('common.save')}
+          isLoading={isSaving}
+          onPress={() => submitForm(saveNode)}
+        />
+      </ButtonRow>
+    </>
+  );
+
+  return (
+    <Sheet
+      isOpen
+      title={form.draftNode.label.trim() || variant.title}
+      subtitle={
+        form.draftNode.label === variant.title
+          ? t(`forms.nodeTypes.${category}`)
+          : `${t(`forms.nodeTypes.${category}`)} · ${variant.title}`
+      }
+      icon={NODE_ICONS[variant.iconName]}
+      tone={category}
+      size={canTry ? 'tall' : 'content'}
+      scrollRef={scroll.scrollRef}
+      footer={footer}
+      onRequestClose={() => void requestClose()}
+    >
+      <TokenScopeContext value={scope}>
+        <FormScrollContext value={scroll}>
+          <View ref={scroll.contentRef} collapsable={false} style={styles.form}>
+            <NodeFields
+              form={form}
+              problems={areErrorsVisible ? form.problems : []}
+            />
+            {canTry && <TryItPanel tryIt={tryIt} />}
+          </View>
+        </FormScrollContext>
+      </TokenScopeContext>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ form: { gap: spacing.lg } });

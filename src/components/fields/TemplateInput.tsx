@@ -1,0 +1,128 @@
+import Braces from 'lucide-react-native/icons/braces';
+import { useContext, useState, type ReactElement } from 'react';
+import { Text, View } from 'react-native';
+import { t } from '../../i18n';
+import {
+  listTokens,
+  parseTemplate,
+  SECRETS_KEY,
+  type Token,
+} from '../../model/template';
+import { getTint, useTheme, type Tone } from '../../theme';
+import { findTokenSource } from '../../workflow/samples/tokenSources';
+import { AppText, IconButton, TextField } from '../shared';
+import { TokenChips } from './tokens/TokenChips';
+import { TokenPickerSheet } from './tokens/TokenPickerSheet';
+import { TokenScopeContext, type TokenScope } from './tokens/TokenScope';
+import { useTokenInsertion } from './tokens/useTokenInsertion';
+
+export interface TemplateInputProps {
+  value: string;
+  onChange(value: string): void;
+  label: string;
+  example?: string;
+  hint?: string;
+  error?: string;
+  isMultiline?: boolean;
+  isCode?: boolean;
+  /** For a row of a list: `label` is only announced, and a button replaces the chips. */
+  isCompact?: boolean;
+}
+
+/** Returns the tone of the token's source, or `null` if `scope` has no such source. */
+function getTokenTone(token: Token, scope: TokenScope): Tone | null {
+  if (token.key === SECRETS_KEY) {
+    return scope.acceptsSecrets ? 'primary' : null;
+  }
+  const source = findTokenSource(scope.sources, token);
+  return source ? (source.category ?? 'primary') : null;
+}
+
+/** A text input with highlighted tokens, which it offers from the enclosing node form. */
+export function TemplateInput({
+  value,
+  onChange,
+  label,
+  example,
+  hint,
+  error,
+  isMultiline = false,
+  isCode = false,
+  isCompact = false,
+}: TemplateInputProps): ReactElement {
+  const { colors } = useTheme();
+  const scope = useContext(TokenScopeContext);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { inputProps, insertAtCursor } = useTokenInsertion(value, onChange);
+  const unknownToken = listTokens(value).find(
+    token => getTokenTone(token, scope) === null,
+  );
+
+  function renderToken(token: Token, index: number): ReactElement {
+    const tone = getTokenTone(token, scope);
+    const color = colors[tone ?? 'warning'];
+    const { backgroundColor } = getTint(color);
+    const textDecorationLine = tone ? 'none' : 'underline';
+    return (
+      <Text key={index} style={{ color, backgroundColor, textDecorationLine }}>
+        {token.source}
+      </Text>
+    );
+  }
+
+  return (
+    <View>
+      <TextField
+        {...inputProps}
+        label={isCompact ? undefined : label}
+        aria-label={label}
+        placeholder={example}
+        hint={hint}
+        error={error}
+        multiline={isMultiline}
+        isMono={isCode}
+        trailing={
+          isCompact && (
+            <IconButton
+              variant="plain"
+              tone="primary"
+              icon={Braces}
+              label={t('forms.tokens.insertInto', { label })}
+              onPress={() => setIsPickerOpen(true)}
+            />
+          )
+        }
+      >
+        {parseTemplate(value).map((part, index) =>
+          typeof part === 'string' ? part : renderToken(part, index),
+        )}
+      </TextField>
+      {unknownToken && !error && (
+        <AppText variant="caption" tone="warning" aria-live="polite">
+          {unknownToken.key === SECRETS_KEY
+            ? t('validation.secretNotAllowed')
+            : t('forms.tokens.unknown', { name: unknownToken.name })}
+        </AppText>
+      )}
+      {!isCompact && (
+        <TokenChips
+          fieldLabel={label}
+          sources={scope.sources}
+          onInsert={insertAtCursor}
+          onOpenPicker={() => setIsPickerOpen(true)}
+        />
+      )}
+      {isPickerOpen && (
+        <TokenPickerSheet
+          fieldLabel={label}
+          scope={scope}
+          onSelect={token => {
+            setIsPickerOpen(false);
+            insertAtCursor(token);
+          }}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </View>
+  );
+}

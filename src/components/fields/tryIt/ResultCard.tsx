@@ -1,0 +1,109 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { t } from '../../../i18n';
+import { formatDuration } from '../../../i18n/formatTime';
+import { formatValue } from '../../../model/json';
+import { readPath } from '../../../model/path';
+import type { Step } from '../../../model/run';
+import { truncateText } from '../../../model/text';
+import type { WorkflowNode } from '../../../model/workflow';
+import { getConfig, getDefinition } from '../../../nodes/registry';
+import { spacing } from '../../../theme';
+import { JsonTree } from '../../json/JsonTree';
+import { RecoveryActionButton } from '../../runs/RecoveryActionButton';
+import { AppText, Banner, Card, Divider, StatusChip } from '../../shared';
+
+const MAX_INPUT_LENGTH = 600;
+
+interface StepResultProps {
+  /** The node as it was tried. */
+  node: WorkflowNode;
+  step: Step;
+}
+
+/** Returns the resolved text of the node's first token field, such as a prompt or a URL. */
+function getResolvedInput({ node, step }: StepResultProps): string {
+  const field = getDefinition(node.type)
+    .getFields(getConfig(node))
+    .find(({ kind }) => kind === 'template');
+  const input = field && step.input[field.name];
+  return typeof input === 'string' ? truncateText(input, MAX_INPUT_LENGTH) : '';
+}
+
+function formatCost({ ms, usage }: Step): string {
+  const tokenCount = usage && usage.inputTokenCount + usage.outputTokenCount;
+  return tokenCount
+    ? `${formatDuration(ms)} · ${t('forms.tryIt.tokenCount', { value: tokenCount.toLocaleString() })}`
+    : formatDuration(ms);
+}
+
+/** One of fixed options as a chip, prose in full, and anything else as a summary and a tree. */
+function StepAnswer({ node, step }: StepResultProps): ReactElement {
+  const definition = getDefinition(node.type);
+  const { output } = step;
+  const optionField = definition
+    .getOutputFields(getConfig(node))
+    .find(({ options }) => options);
+  if (optionField) {
+    return (
+      <View style={styles.option}>
+        <StatusChip
+          label={formatValue(readPath(output, optionField.path))}
+          tone={definition.category}
+        />
+      </View>
+    );
+  }
+  if (typeof output.text === 'string' && Object.keys(output).length === 1) {
+    return <AppText selectable>{output.text}</AppText>;
+  }
+  return (
+    <>
+      <AppText variant="bodyStrong">{definition.getStepSummary(step)}</AppText>
+      <Divider />
+      <JsonTree value={output} />
+    </>
+  );
+}
+
+export function ResultCard({
+  isOutdated,
+  ...result
+}: StepResultProps & { isOutdated: boolean }): ReactElement {
+  const { step } = result;
+  const input = getResolvedInput(result);
+  const title = step.error ? t('forms.tryIt.failed') : t('forms.tryIt.result');
+  return (
+    <Card
+      variant="inset"
+      role="group"
+      aria-label={t('forms.tryIt.result')}
+      style={styles.card}
+    >
+      <View aria-live="polite" style={styles.header}>
+        <AppText variant="caps" tone="muted" style={styles.title}>
+          {isOutdated ? t('forms.tryIt.outdated') : title}
+        </AppText>
+        <AppText variant="monoSmall" tone="muted">
+          {formatCost(step)}
+        </AppText>
+      </View>
+      {input !== '' && <AppText tone="muted">{input}</AppText>}
+      {step.status === 'ok' && <StepAnswer {...result} />}
+      {step.error && <Banner tone="error" text={step.error} />}
+      {step.recoveryAction && (
+        <RecoveryActionButton action={step.recoveryAction} />
+      )}
+      {step.warnings.map(warning => (
+        <Banner key={warning} tone="warning" text={warning} />
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flex: 1 },
+  option: { flexDirection: 'row' },
+});

@@ -1,0 +1,215 @@
+import { t } from '../../i18n';
+import { findUpstreamNodeIds } from '../../model/graph';
+import { formatValue, type JsonObject, type JsonValue } from '../../model/json';
+import { readPath } from '../../model/path';
+import type { Run } from '../../model/run';
+import {
+  getSoleToken,
+  NOW_KEY,
+  replaceTokens,
+  type Token,
+} from '../../model/template';
+import { normalizeText } from '../../model/text';
+import type { Workflow, WorkflowNode } from '../../model/workflow';
+import type {
+  NodeCategory,
+  OutputField,
+  SummaryContext,
+} from '../../nodes/definition';
+import type { NodeIconName } from '../../nodes/iconNames';
+import {
+  getConfig,
+  getDefinition,
+  getVariant,
+  getVariantId,
+} from '../../nodes/registry';
+import { getVariableName } from '../names';
+import { writePath } from './writePath';
+
+/** Something that a token can name: an upstream node, a variable or `now`. */
+export interface TokenSource {
+  name: string;
+  /** `name` in normalized form, as in `Token.key`. */
+  key: string;
+  /** `null` for `now`, which belongs to no node. */
+  category: NodeCategory | null;
+  iconName: NodeIconName;
+  origin: 'tried' | 'run' | 'example' | 'variable' | 'now';
+  value: JsonValue;
+  /** The declared outputs, likeliest first. */
+  fields: OutputField[];
+}
+
+/** What is known about the values of a workflow's nodes. */
+export interface SampleData {
+  /** The output of each node's latest Try it, by node id. */
+  triedOutputs: ReadonlyMap<string, JsonObject>;
+  latestRun: Run | null;
+  /** The trigger payload that the user last entered for a test. */
+  samplePayload: JsonObject | null;
+  summaryContext: SummaryContext;
+  nowValue: JsonObject;
+}
+
+type Sample = Pick<TokenSource, 'origin' | 'value'>;
+
+function getErrorFields(): OutputField[] {
+  return [
+    {
+      path: ['error'],
+      valueType: 'text',
+      example: t('engine.errors.timedOut'),
+    },
+    { path: ['errorCode'], valueType: 'text', example: 'engine.timedOut' },
+  ];
+}
+
+function findStepOutput(
+  run: Run | null,
+  nodeId: string,
+  status: 'ok' | 'error',
+): JsonObject | undefined {
+  return run?.steps.find(
+    step => step.nodeId === nodeId && step.status === status,
+  )?.output;
+}
+
+function getSuccessSample(node: WorkflowNode, data: SampleData): Sample {
+  const triedOutput = data.triedOutputs.get(node.id);
+  if (triedOutput) {
+    return { origin: 'tried', value: triedOutput };
+  }
+  const runOutput = findStepOutput(data.latestRun, node.id, 'ok');
+  if (runOutput) {
+    return { origin: 'run', value: runOutput };
+  }
+  const { trigger } = getDefinition(node.type);
+  return {
+    origin: 'example',
+    value: trigger
+      ? (data.samplePayload ??
+        trigger.createSamplePayload(getConfig(node), data.summaryContext))
+      : {},
+  };
+}
+
+/** Adds the example of each of `fields` that `value` lacks. */
+function addExamples(value: JsonValue, fields: OutputField[]): JsonValue {
+  return fields.reduce(
+    (result, { path, example }) =>
+      readPath(result, path) === undefined
+        ? writePath(result, path, example)
+        : result,
+    value,
+  );
+}
+
+/** `ports` are the node's ports that lead to the node being edited. */
+function createNodeSource(
+  node: WorkflowNode,
+  ports: string[],
+  data: SampleData,
+): TokenSource {
+  const definition = getDefinition(node.type);
+  const errorOutput = findStepOutput(data.latestRun, node.id, 'error');
+  const canSucceed = ports.some(port => port !== 'error');
+  const sample: Sample = canSucceed
+    ? getSuccessSample(node, data)
+    : { origin: errorOutput ? 'run' : 'example', value: errorOutput ?? {} };
+  const fields = [
+    ...(canSucceed ? definition.getOutputFields(getConfig(node)) : []),
+    ...(ports.includes('error') ? getErrorFields() : []),
+  ];
+  return {
+    name: node.label,
+    key: normalizeText(node.label),
+    category: definition.category,
+    iconName: getVariant(node.type, getVariantId(node)).iconName,
+    origin: sample.origin,
+    value: addExamples(sample.value, fields),
+    fields,
+  };
+}
+
+/** Returns the variable that a node sets to its `value` output, if it does. */
+function createVariableSources(
+  name: string,
+  nodeSource: TokenSource,
+): TokenSource[] {
+  const value = readPath(nodeSource.value, ['value']);
+  if (name === '' || value === undefined) {
+    return [];
+  }
+  const fields = nodeSource.fields
+    .filter(({ path }) => path[0] === 'value')
+    .map(field => ({ ...field, path: field.path.slice(1) }));
+  const key = normalizeText(name);
+  return [{ ...nodeSource, name, key, origin: 'variable', value, fields }];
+}
+
+/** Lists what the tokens of node `nodeId` can name, nearest first and `now` last. */
+export function listTokenSources(
+  { nodes, edges }: Workflow,
+  nodeId: string,
+  data: SampleData,
+): TokenSource[] {
+  const upstreamIds = findUpstreamNodeIds(edges, nodeId);
+  const incomingEdges = edges.filter(
+    ({ toNodeId }) => toNodeId === nodeId || upstreamIds.has(toNodeId),
+  );
+  const nodesById = new Map(nodes.map(node => [node.id, node]));
+  const sourcesByKey = new Map<string, TokenSource>();
+  for (const node of [...upstreamIds].flatMap(id => nodesById.get(id) ?? [])) {
+    const ports = incomingEdges
+      .filter(({ fromNodeId }) => fromNodeId === node.id)
+      .map(({ fromPort }) => fromPort);
+    const nodeSource = createNodeSource(node, ports, data);
+    const variableSources = createVariableSources(
+      getVariableName(node),
+      nodeSource,
+    );
+    // A variable that several nodes set has the value of the nearest.
+    for (const source of [...variableSources, nodeSource]) {
+      if (!sourcesByKey.has(source.key)) {
+        sourcesByKey.set(source.key, source);
+      }
+    }
+  }
+  return [
+    ...sourcesByKey.values(),
+    {
+      name: NOW_KEY,
+      key: NOW_KEY,
+      category: null,
+      iconName: 'alarm-clock',
+      origin: 'now',
+      value: data.nowValue,
+      fields: [],
+    },
+  ];
+}
+
+export function findTokenSource(
+  sources: readonly TokenSource[],
+  { key }: Pick<Token, 'key'>,
+): TokenSource | undefined {
+  return sources.find(source => source.key === key);
+}
+
+export function readSample(
+  sources: readonly TokenSource[],
+  token: Pick<Token, 'key' | 'path'>,
+): JsonValue | undefined {
+  return readPath(findTokenSource(sources, token)?.value, token.path);
+}
+
+/** Resolves `template` as a step would: a sole token keeps its type. */
+export function resolveSample(
+  sources: readonly TokenSource[],
+  template: string,
+): JsonValue {
+  const soleToken = getSoleToken(template);
+  return soleToken
+    ? (readSample(sources, soleToken) ?? '')
+    : replaceTokens(template, token => formatValue(readSample(sources, token)));
+}
