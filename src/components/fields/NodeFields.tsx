@@ -64,6 +64,7 @@ export function NodeFields({ form, problems }: NodeFieldsProps): ReactElement {
           field={field}
           value={config[field.name]}
           onChange={value => form.setFieldValue(field.name, value)}
+          onChangeField={form.setFieldValue}
           error={errors.get(field.name)}
           config={config}
           resolveSample={template => resolveSample(sources, template)}

@@ -137,9 +137,8 @@ export function NodeFormSheet({
       icon={NODE_ICONS[variant.iconName]}
       tone={category}
       size={canTry ? 'tall' : 'content'}
-      scrollRef={scroll.scrollRef}
       footer={footer}
-      onRequestClose={() => void requestClose()}
+      onRequestClose={requestClose}
     >
       <TokenScopeContext value={scope}>
         <FormScrollContext value={scroll}>

@@ -6,6 +6,8 @@ export interface FieldProps<Field extends FieldDescriptor = FieldDescriptor> {
   field: Field;
   value: JsonValue | undefined;
   onChange(value: JsonValue): void;
+  /** Sets another property of the config, such as one that this field invalidates. */
+  onChangeField(name: string, value: JsonValue): void;
   error: string | undefined;
   /** The whole form's current values. */
   config: JsonObject;

@@ -28,9 +28,9 @@ export function useTokenSources(
   useEffect(() => {
     Promise.all([
       runs.findLatestRun({ workflowId }),
-      workflows.getSamplePayload(workflowId),
+      workflows.getLocalState(workflowId),
     ]).then(
-      ([latestRun, samplePayload]) => {
+      ([latestRun, { samplePayload }]) => {
         if (latestRun || samplePayload) {
           setStoredSamples({ latestRun, samplePayload });
         }
