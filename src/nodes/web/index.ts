@@ -1,3 +1,5 @@
 import type { NodeDefinition } from '../definition';
+import { httpRequestNode } from './httpRequest';
+import { parseJsonNode } from './parseJson';
 
-export const WEB_NODES: NodeDefinition[] = [];
+export const WEB_NODES: NodeDefinition[] = [httpRequestNode, parseJsonNode];
