@@ -9,6 +9,7 @@ import { normalizeText } from '../../model/text';
 import type { Workflow } from '../../model/workflow';
 import { spacing } from '../../theme';
 import { EmptyState, FLOATING_BUTTON_CLEARANCE } from '../shared';
+import { ExportSheet } from '../transfer/ExportSheet';
 import { describeTrigger } from './describeTrigger';
 import { WorkflowCard } from './WorkflowCard';
 import { WorkflowMenuSheet } from './WorkflowMenuSheet';
@@ -26,6 +27,7 @@ export function WorkflowList({
   const nowMs = useNow();
   const summaryContext = useSummaryContext();
   const [menuWorkflow, setMenuWorkflow] = useState<Workflow | null>(null);
+  const [workflowToExport, setWorkflowToExport] = useState<Workflow | null>(null);
   const normalizedQuery = normalizeText(query);
 
   function matchesQuery(workflow: Workflow): boolean {
@@ -65,8 +67,12 @@ export function WorkflowList({
       {menuWorkflow && (
         <WorkflowMenuSheet
           workflow={menuWorkflow}
+          onExport={() => setWorkflowToExport(menuWorkflow)}
           onRequestClose={() => setMenuWorkflow(null)}
         />
+      )}
+      {workflowToExport && (
+        <ExportSheet workflows={[workflowToExport]} onRequestClose={() => setWorkflowToExport(null)} />
       )}
     </>
   );

@@ -2,6 +2,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import History from 'lucide-react-native/icons/history';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
+import Upload from 'lucide-react-native/icons/upload';
 import type { ReactElement } from 'react';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useServices } from '../../hooks/useServices';
@@ -15,11 +16,13 @@ import { ActionMenuSheet } from '../shared';
 
 interface WorkflowMenuSheetProps {
   workflow: Workflow;
+  onExport: () => void;
   onRequestClose: () => void;
 }
 
 export function WorkflowMenuSheet({
   workflow,
+  onExport,
   onRequestClose,
 }: WorkflowMenuSheetProps): ReactElement {
   const { workflows } = useServices();
@@ -82,6 +85,7 @@ export function WorkflowMenuSheet({
               params: { workflowId },
             }),
         },
+        { label: t('workflows.menu.export'), icon: Upload, onPress: onExport },
         {
           label: t('common.delete'),
           icon: Trash,

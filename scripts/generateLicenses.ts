@@ -1,0 +1,73 @@
+// Writes the notices of the Licenses screen. Run `npm run bundle:android` first:
+// its source map names the indirect dependencies that ship in the app.
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+const SOURCE_MAP_PATH = 'out/android/index.android.bundle.map';
+const OUTPUT_PATH = 'src/screens/settings/licenses.json';
+const FONT_DIRECTORY = 'assets/fonts';
+const FONT_NAMES = ['Inter', 'JetBrains Mono', 'Space Grotesk'];
+const PACKAGE_DIRECTORY_PATTERN = /^.*node_modules\/(?:@[^/]+\/)?[^/]+/;
+
+interface Notice {
+  name: string;
+  license: string;
+  /** `null` when the package publishes no license file. */
+  text: string | null;
+}
+
+/** Joins hard-wrapped lines, so that paragraphs reflow on a phone. */
+function readLicenseText(path: string): string {
+  return readFileSync(path, 'utf8')
+    .trim()
+    .split(/\n\s*\n/)
+    .map(paragraph => paragraph.trim().replace(/\s+/g, ' '))
+    .join('\n\n');
+}
+
+function listPackageDirectories(): string[] {
+  const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
+  const { sources } = JSON.parse(readFileSync(SOURCE_MAP_PATH, 'utf8'));
+  return [
+    ...Object.keys(dependencies).map(name => `node_modules/${name}`),
+    ...(sources as string[]).flatMap(
+      path =>
+        PACKAGE_DIRECTORY_PATTERN.exec(path.replaceAll('\\', '/'))?.[0] ?? [],
+    ),
+  ];
+}
+
+function readPackageNotice(directory: string): Notice {
+  const { name, license } = JSON.parse(
+    readFileSync(join(directory, 'package.json'), 'utf8'),
+  );
+  const fileName = readdirSync(directory).find(entry =>
+    /^licen[sc]e/i.test(entry),
+  );
+  return {
+    name,
+    license,
+    text: fileName ? readLicenseText(join(directory, fileName)) : null,
+  };
+}
+
+function readFontNotice(name: string): Notice {
+  const fileName = `${name.replaceAll(' ', '')}-OFL.txt`;
+  return {
+    name,
+    license: 'OFL-1.1',
+    text: readLicenseText(join(FONT_DIRECTORY, fileName)),
+  };
+}
+
+const noticesByName = new Map(
+  [
+    ...[...new Set(listPackageDirectories())].map(readPackageNotice),
+    ...FONT_NAMES.map(readFontNotice),
+  ].map(notice => [notice.name, notice]),
+);
+const notices = [...noticesByName.values()].sort((first, second) =>
+  first.name.localeCompare(second.name, 'en'),
+);
+writeFileSync(OUTPUT_PATH, `${JSON.stringify({ notices }, null, 2)}\n`);
+console.log(`${OUTPUT_PATH}: ${notices.length} notices`);
