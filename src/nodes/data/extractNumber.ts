@@ -1,15 +1,12 @@
 import { z } from 'zod';
 import { t } from '../../i18n';
 import { AppError } from '../../model/appError';
-import { formatValue } from '../../model/json';
+import { formatValue, type JsonValue } from '../../model/json';
 import { defineNode } from '../definition';
 import { operandSchema } from '../operandSchema';
 import { formatLine, formatTemplateSummary } from '../summaryText';
-import {
-  DECIMAL_SEPARATORS,
-  findNumber,
-  SELECTION_MODES,
-} from './amount/findNumber';
+import { findNumber, SELECTION_MODES } from './amount/findNumber';
+import { DECIMAL_SEPARATORS } from './amount/numberFormats';
 
 const SEPARATOR_NAMES = { auto: 'auto', '.': 'point', ',': 'comma' } as const;
 
@@ -18,6 +15,19 @@ export const extractNumberConfigSchema = z.object({
   selectionMode: z.enum(SELECTION_MODES).default('amount'),
   decimalSeparator: z.enum(DECIMAL_SEPARATORS).default('auto'),
 });
+
+export function createMissingNumberError(
+  source: JsonValue,
+  candidateCount: number,
+): AppError {
+  const text = formatLine(formatValue(source));
+  if (text === '') {
+    return new AppError('data.emptySource');
+  }
+  return new AppError(candidateCount > 0 ? 'data.noAmount' : 'data.noNumber', {
+    text,
+  });
+}
 
 export const extractNumberNode = defineNode({
   type: 'data.extractNumber',
@@ -79,10 +89,7 @@ export const extractNumberNode = defineNode({
     context.recordInput({ source, ...options });
     const { value, candidates } = findNumber(source, options);
     if (value === null) {
-      const text = formatLine(formatValue(source));
-      throw new AppError(text === '' ? 'data.emptySource' : 'data.noNumber', {
-        text,
-      });
+      throw createMissingNumberError(source, candidates.length);
     }
     return { output: { value, candidates } };
   },
