@@ -1,7 +1,67 @@
-// SCAFFOLD: the owner replaces this body and keeps the exported names.
-import type { ReactNode } from 'react';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import type { ReactElement } from 'react';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { t } from '../../i18n';
+import {
+  AI_PROVIDERS,
+  getProviderName,
+  type AiProvider,
+} from '../../model/aiProvider';
+import { promptConfigSchema } from '../../nodes/ai/promptConfig';
+import { hasUsableKey } from '../../storage/ai/providerKeyRepository';
 import type { FieldProps } from '../fields/fieldProps';
+import { Banner, Field, SegmentedControl } from '../shared';
+import { useProviderState } from './useProviderState';
 
-export function AiProviderField(_props: FieldProps): ReactNode {
-  return null;
+const PROVIDER_OPTIONS = AI_PROVIDERS.map(provider => ({
+  value: provider,
+  label: getProviderName(provider),
+}));
+
+export function AiProviderField({
+  field,
+  value,
+  error,
+  onChange,
+  onChangeField,
+}: FieldProps): ReactElement {
+  const navigation = useAppNavigation();
+  const provider = promptConfigSchema.shape.provider.parse(value);
+  const state = useProviderState(provider);
+  const parameters = { provider: getProviderName(provider) };
+
+  function changeProvider(newProvider: AiProvider): void {
+    if (newProvider !== provider) {
+      onChange(newProvider);
+      // A model id belongs to one provider.
+      onChangeField('model', '');
+    }
+  }
+
+  return (
+    <Field label={field.label} error={error}>
+      <SegmentedControl
+        label={field.label}
+        options={PROVIDER_OPTIONS}
+        value={provider}
+        onValueChange={changeProvider}
+      />
+      {!hasUsableKey(state) && (
+        <Banner
+          tone="warning"
+          icon={KeyRound}
+          text={
+            state.keyStatus === 'unreadable'
+              ? t('ai.errors.keyUnreadable', parameters)
+              : t('ai.form.noKey', parameters)
+          }
+          action={{
+            label: t('ai.form.addKey', parameters),
+            onPress: () =>
+              navigation.navigate('ProviderSettings', { provider }),
+          }}
+        />
+      )}
+    </Field>
+  );
 }

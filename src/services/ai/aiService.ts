@@ -31,8 +31,6 @@ import {
 import type { RecordStore } from '../../storage/recordStore';
 import type { SettingsRepository } from '../../storage/settingsRepository';
 
-export const MAX_DAILY_CALL_LIMIT = 100_000;
-
 export interface AiServiceDependencies {
   platform: Platform;
   records: RecordStore;
@@ -47,8 +45,11 @@ export interface AiService {
   /** Stores `key` without its outer whitespace, as not yet verified. */
   saveKey(provider: AiProvider, key: string): Promise<void>;
   removeKey(provider: AiProvider): Promise<void>;
-  /** Sends a one-token request, outside the daily limit, and sets `verifiedAt` on success. */
-  testKey(provider: AiProvider): Promise<void>;
+  /**
+   * Sends a one-token request, outside the daily limit, and sets `verifiedAt` on success.
+   * @param newKey Tested in place of the saved key, which it replaces only on success.
+   */
+  testKey(provider: AiProvider, newKey?: string): Promise<void>;
   setModel(provider: AiProvider, model: string): Promise<void>;
   /** Lists the text models that have not been shut down. */
   listModels(
@@ -88,12 +89,12 @@ export function createAiService({
 
   async function openConnection(
     provider: AiProvider,
-    signal?: AbortSignal,
+    { signal, newKey }: { signal?: AbortSignal; newKey?: string },
   ): Promise<Connection> {
     if (!(await platform.networkStatus.isConnected())) {
       throw new AppError('engine.noConnection');
     }
-    const key = await keys.readKey(provider);
+    const key = newKey ?? (await keys.readKey(provider));
     if (key === null) {
       const { keyStatus } = keys.state.getState()[provider];
       throw new AppError(
@@ -124,7 +125,9 @@ export function createAiService({
 
   async function complete(request: AiRequest): Promise<AiResult> {
     const provider = request.provider ?? getPreferredProvider();
-    const connection = await openConnection(provider, request.signal);
+    const connection = await openConnection(provider, {
+      signal: request.signal,
+    });
     const task = createTask(request, clock.now());
     const nodeModel = normalizeModelId(request.model ?? '');
     const model = nodeModel || keys.state.getState()[provider].model;
@@ -161,10 +164,15 @@ export function createAiService({
     },
     saveKey: async (provider, key) => keys.saveKey(provider, parseApiKey(key)),
     removeKey: keys.removeKey,
-    async testKey(provider) {
-      const connection = await openConnection(provider);
+    async testKey(provider, newKeyText) {
+      const newKey =
+        newKeyText === undefined ? undefined : parseApiKey(newKeyText);
+      const connection = await openConnection(provider, { newKey });
       const { model } = keys.state.getState()[provider];
       await trackKeyRefusal(connection, connection.client.verifyKey(model));
+      if (newKey !== undefined) {
+        await keys.saveKey(provider, newKey);
+      }
       const verifiedAt = new Date(clock.now()).toISOString();
       await keys.setVerifiedAt(provider, connection.key, verifiedAt);
     },
@@ -176,7 +184,7 @@ export function createAiService({
       await keys.setModel(provider, modelId);
     },
     async listModels(provider, signal) {
-      const { client } = await openConnection(provider, signal);
+      const { client } = await openConnection(provider, { signal });
       const today = format(clock.now(), 'yyyy-MM-dd');
       return (await client.listModels()).filter(
         ({ shutdownDate }) => !shutdownDate || shutdownDate > today,
