@@ -1,8 +1,17 @@
-// SCAFFOLD: the owner replaces this body and keeps the exported names.
-import type { Permission } from '../../platform/device';
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useServices } from '../../hooks/useServices';
 import type { Workflow } from '../../model/workflow';
+import type { Permission } from '../../platform/device';
+import { listMissingPermissions } from './permissionNeeds';
 
 /** Lists the permissions without which `workflow` cannot work, most important first. */
-export function useMissingPermissions(_workflow: Workflow): Permission[] {
-  return [];
+export function useMissingPermissions(workflow: Workflow): Permission[] {
+  const { permissions, platform } = useServices();
+  const grants = useStore(permissions.state);
+  const { apiLevel } = platform.deviceInfo;
+  return useMemo(
+    () => listMissingPermissions(workflow, grants, apiLevel),
+    [apiLevel, grants, workflow],
+  );
 }

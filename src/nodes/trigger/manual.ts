@@ -2,8 +2,10 @@ import { z } from 'zod';
 import { t } from '../../i18n';
 import { defineNode } from '../definition';
 
+export const MANUAL_TRIGGER_TYPE = 'trigger.manual';
+
 export const manualTriggerNode = defineNode({
-  type: 'trigger.manual',
+  type: MANUAL_TRIGGER_TYPE,
   category: 'trigger',
   configSchema: z.object({}),
   trigger: {

@@ -1,6 +1,47 @@
-// SCAFFOLD: the owner replaces this body and keeps the exported names.
 import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+import {
+  BottomActionBar,
+  Screen,
+  ScreenHeader,
+  ScrollBody,
+} from '../../components/layout';
+import { PermissionExplainer } from '../../components/permissions/PermissionExplainer';
+import { RequestPermissionButton } from '../../components/permissions/RequestPermissionButton';
+import { Button } from '../../components/shared';
+import { useAppNavigation, useRouteParams } from '../../hooks/useAppNavigation';
+import { useServices } from '../../hooks/useServices';
+import { t } from '../../i18n';
 
 export function PermissionScreen(): ReactNode {
-  return null;
+  const navigation = useAppNavigation();
+  const { permission } = useRouteParams<'Permission'>();
+  const isGranted = useStore(
+    useServices().permissions.state,
+    grants => grants[permission],
+  );
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={t(`permissions.${permission}.title`)}
+          subtitle={t(
+            isGranted ? 'permissions.granted' : 'permissions.notGranted',
+          )}
+          onBack={navigation.goBack}
+        />
+      }
+    >
+      <ScrollBody>
+        <PermissionExplainer permission={permission} />
+      </ScrollBody>
+      <BottomActionBar>
+        {isGranted ? (
+          <Button label={t('common.done')} onPress={navigation.goBack} />
+        ) : (
+          <RequestPermissionButton permission={permission} />
+        )}
+      </BottomActionBar>
+    </Screen>
+  );
 }

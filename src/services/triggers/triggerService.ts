@@ -191,7 +191,7 @@ export function createTriggerService({
       handleWorkflowsChange(current, previous);
     }
   });
-  nativeEventQueue.subscribe(() => void handleEvents());
+  nativeEventQueue.subscribe(handleEvents);
 
   return {
     state: scheduler.state,

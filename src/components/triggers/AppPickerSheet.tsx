@@ -1,0 +1,78 @@
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { useServices } from '../../hooks/useServices';
+import { t } from '../../i18n';
+import {
+  Button,
+  ErrorState,
+  LoadingState,
+  SearchField,
+  Sheet,
+} from '../shared';
+import { AppList, type AppSelectionProps } from './AppList';
+
+interface AppPickerSheetProps extends AppSelectionProps {
+  onRequestClose(): void;
+}
+
+/** Open while mounted. Each opening lists the installed apps again. */
+export function AppPickerSheet({
+  onRequestClose,
+  ...selectionProps
+}: AppPickerSheetProps): ReactNode {
+  const { installedApps } = useServices();
+  const apps = useStore(installedApps.state, state => state.apps);
+  const [hasLoadFailed, setHasLoadFailed] = useState(false);
+  const [query, setQuery] = useState('');
+  const isMultiple = selectionProps.rowRole === 'checkbox';
+
+  const loadApps = useCallback(() => {
+    setHasLoadFailed(false);
+    installedApps.loadApps().catch(() => setHasLoadFailed(true));
+  }, [installedApps]);
+  useEffect(loadApps, [loadApps]);
+
+  function renderBody(): ReactNode {
+    if (apps) {
+      return <AppList {...selectionProps} apps={apps} query={query.trim()} />;
+    }
+    return hasLoadFailed ? (
+      <ErrorState
+        title={t('triggers.appPicker.loadFailed')}
+        onRetry={loadApps}
+      />
+    ) : (
+      <LoadingState />
+    );
+  }
+
+  return (
+    <Sheet
+      isOpen
+      body="list"
+      title={t(`triggers.appPicker.${isMultiple ? 'chooseApps' : 'chooseApp'}`)}
+      subtitle={
+        isMultiple
+          ? t('triggers.appPicker.selectedCount', {
+              selectedCount: selectionProps.selectedPackages.length,
+            })
+          : undefined
+      }
+      toolbar={
+        <SearchField
+          placeholder={t('triggers.appPicker.search')}
+          value={query}
+          onChangeText={setQuery}
+        />
+      }
+      footer={
+        isMultiple && (
+          <Button label={t('common.done')} onPress={onRequestClose} />
+        )
+      }
+      onRequestClose={onRequestClose}
+    >
+      {renderBody()}
+    </Sheet>
+  );
+}
