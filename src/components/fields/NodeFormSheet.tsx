@@ -137,6 +137,7 @@ export function NodeFormSheet({
       icon={NODE_ICONS[variant.iconName]}
       tone={category}
       size={canTry ? 'tall' : 'content'}
+      scrollRef={scroll.scrollRef}
       footer={footer}
       onRequestClose={requestClose}
     >

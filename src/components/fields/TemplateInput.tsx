@@ -60,7 +60,7 @@ export function TemplateInput({
 
   function renderToken(token: Token, index: number): ReactElement {
     const tone = getTokenTone(token, scope);
-    const color = colors[tone ?? 'warning'];
+    const color = colors[tone ?? 'error'];
     const { backgroundColor } = getTint(color);
     const textDecorationLine = tone ? 'none' : 'underline';
     return (
@@ -98,7 +98,7 @@ export function TemplateInput({
         )}
       </TextField>
       {unknownToken && !error && (
-        <AppText variant="caption" tone="warning" aria-live="polite">
+        <AppText variant="caption" tone="error" aria-live="polite">
           {unknownToken.key === SECRETS_KEY
             ? t('validation.secretNotAllowed')
             : t('forms.tokens.unknown', { name: unknownToken.name })}

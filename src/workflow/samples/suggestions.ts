@@ -4,8 +4,8 @@ import type { NodeCategory } from '../../nodes/definition';
 import { formatTemplateSummary } from '../../nodes/summaryText';
 import type { TokenSource } from './tokenSources';
 
-const MAX_SUGGESTION_COUNT = 6;
-const MAX_FIELD_COUNT_PER_SOURCE = 3;
+const MAX_SUGGESTION_COUNT = 5;
+const MAX_FIELD_COUNT_PER_SOURCE = 2;
 
 export interface TokenSuggestion {
   token: string;
@@ -16,9 +16,14 @@ export interface TokenSuggestion {
   category: NodeCategory | null;
 }
 
+/** Suggests texts and numbers, and a list or an object only as the source's main output. */
 function listSourceSuggestions(source: TokenSource): TokenSuggestion[] {
   return source.fields
-    .filter(({ valueType }) => valueType !== 'boolean')
+    .filter(({ valueType }, index) =>
+      index === 0
+        ? valueType !== 'boolean'
+        : valueType === 'text' || valueType === 'number',
+    )
     .slice(0, MAX_FIELD_COUNT_PER_SOURCE)
     .map(({ path }) => {
       const token = formatToken(source.name, path);
@@ -34,8 +39,6 @@ export function listTokenSuggestions(
   sources: readonly TokenSource[],
 ): TokenSuggestion[] {
   const suggestions = sources
-    // A variable precedes the node that sets it, which has the same value.
-    .filter((_, index) => sources[index - 1]?.origin !== 'variable')
     .flatMap(listSourceSuggestions)
     .slice(0, MAX_SUGGESTION_COUNT);
   return suggestions.map(suggestion =>

@@ -36,7 +36,7 @@ export interface TokenSource {
   iconName: NodeIconName;
   origin: 'tried' | 'run' | 'example' | 'variable' | 'now';
   value: JsonValue;
-  /** The declared outputs, likeliest first. */
+  /** The outputs to suggest, likeliest first. */
   fields: OutputField[];
 }
 
@@ -131,20 +131,23 @@ function createNodeSource(
   };
 }
 
-/** Returns the variable that a node sets to its `value` output, if it does. */
-function createVariableSources(
-  name: string,
+/** Adds the variable `name`, which a node sets to its `value` output, and which takes over its fields. */
+function addVariableSource(
   nodeSource: TokenSource,
+  name: string,
 ): TokenSource[] {
   const value = readPath(nodeSource.value, ['value']);
   if (name === '' || value === undefined) {
-    return [];
+    return [nodeSource];
   }
   const fields = nodeSource.fields
     .filter(({ path }) => path[0] === 'value')
     .map(field => ({ ...field, path: field.path.slice(1) }));
   const key = normalizeText(name);
-  return [{ ...nodeSource, name, key, origin: 'variable', value, fields }];
+  return [
+    { ...nodeSource, name, key, origin: 'variable', value, fields },
+    { ...nodeSource, fields: [] },
+  ];
 }
 
 /** Lists what the tokens of node `nodeId` can name, nearest first and `now` last. */
@@ -164,12 +167,8 @@ export function listTokenSources(
       .filter(({ fromNodeId }) => fromNodeId === node.id)
       .map(({ fromPort }) => fromPort);
     const nodeSource = createNodeSource(node, ports, data);
-    const variableSources = createVariableSources(
-      getVariableName(node),
-      nodeSource,
-    );
     // A variable that several nodes set has the value of the nearest.
-    for (const source of [...variableSources, nodeSource]) {
+    for (const source of addVariableSource(nodeSource, getVariableName(node))) {
       if (!sourcesByKey.has(source.key)) {
         sourcesByKey.set(source.key, source);
       }

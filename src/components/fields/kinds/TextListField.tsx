@@ -88,7 +88,9 @@ export function TextListField({
       {(freeCount > 0 || text !== '') && (
         <TextField
           aria-label={field.label}
-          placeholder={t('forms.example', { example: field.example })}
+          placeholder={
+            items.length > 0 ? t('forms.list.addAnother') : field.example
+          }
           returnKeyType="done"
           submitBehavior="submit"
           value={text}

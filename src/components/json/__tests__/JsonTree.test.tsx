@@ -19,7 +19,14 @@ describe('JsonTree', () => {
     renderInShell(
       <JsonTree value={{ a: '1', b: 1, c: false, d: null, e: [], f: {} }} />,
     );
-    for (const line of ['a: "1"', 'b: 1', 'c: false', 'd: null', 'e: []', 'f: {}']) {
+    for (const line of [
+      'a: "1"',
+      'b: 1',
+      'c: false',
+      'd: null',
+      'e: []',
+      'f: {}',
+    ]) {
       expect(screen.getByText(line)).toBeOnTheScreen();
     }
   });

@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { createContext, type ReactNode } from 'react';
+import { createContext, type ReactNode, type Ref } from 'react';
+import type { ScrollView } from 'react-native';
 import type { Tone } from '../../../theme';
 
 export interface SheetOptions {
@@ -24,6 +25,8 @@ export interface SheetOptions {
   body?: 'scroll' | 'list';
   /** Lets a swipe on a `scroll` body close the sheet, as one on the header does. */
   isBodyDraggable?: boolean;
+  /** Receives the scroll view of a `scroll` body. */
+  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 

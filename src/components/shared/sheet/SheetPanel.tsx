@@ -42,6 +42,7 @@ export const SheetPanel = memo(function SheetPanelContent(
     size = 'content',
     body = 'scroll',
     isBodyDraggable = false,
+    scrollRef,
     children,
     onRequestClose,
   } = options;
@@ -113,6 +114,7 @@ export const SheetPanel = memo(function SheetPanelContent(
             <View style={styles.fill}>{children}</View>
           ) : (
             <BodyScrollView
+              ref={scrollRef}
               keyboardShouldPersistTaps="handled"
               style={styles.fill}
             >
