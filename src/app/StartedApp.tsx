@@ -7,18 +7,18 @@ import { navigationRef } from './navigationRef';
 
 /** The screens, and their reactions to events from outside the app. */
 export function StartedApp(): ReactNode {
-  const { platform, permissions, runs } = useServices();
+  const { platform, permissions, triggers } = useServices();
   const [isNavigationReady, setIsNavigationReady] = useState(false);
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', appState => {
       if (appState === 'active') {
         void permissions.load();
-        runs.resumeDueRuns();
+        triggers.refreshTriggers();
       }
     });
     return () => subscription.remove();
-  }, [permissions, runs]);
+  }, [permissions, triggers]);
 
   useEffect(() => {
     if (isNavigationReady) {

@@ -101,8 +101,8 @@ export function createAppServices(platform: Platform): AppServices {
   }
 
   async function clearAllData(): Promise<void> {
-    await Promise.all([triggers.stop(), webhooks.stop()]);
     try {
+      await Promise.all([triggers.stop(), webhooks.stop()]);
       await runs.cancelAllRuns();
       // Secrets go first: without their records, nothing would show that they remain.
       await platform.secretStore.deleteAllSecrets();
@@ -132,6 +132,8 @@ export function createAppServices(platform: Platform): AppServices {
       await start();
       await triggers.drainEvents();
       await runs.waitUntilIdle();
+      // The ended runs may have left a failure notification to post or an alarm to set.
+      await triggers.drainEvents();
     },
   };
 }
