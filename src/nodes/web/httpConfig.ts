@@ -36,8 +36,13 @@ export const httpConfigSchema = z.object({
 export type HttpConfig = z.infer<typeof httpConfigSchema>;
 
 /** React Native drops the body of a GET or HEAD request. */
-export function canHaveBody({ method }: HttpConfig): boolean {
+function canHaveBody({ method }: HttpConfig): boolean {
   return method !== 'GET' && method !== 'HEAD';
+}
+
+/** Returns `null` when the request is sent without a body. */
+export function getBodyTemplate(config: HttpConfig): string | null {
+  return canHaveBody(config) && config.body.trim() !== '' ? config.body : null;
 }
 
 function getBodyFields({ bodyType }: HttpConfig): FieldDescriptor[] {

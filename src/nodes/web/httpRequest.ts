@@ -1,12 +1,55 @@
-// SCAFFOLD: executeNode is incomplete.
 import { t } from '../../i18n';
-import { AppError } from '../../model/appError';
-import { defineNode } from '../definition';
 import {
+  defineNode,
+  type ConfigProblem,
+  type OutputField,
+  type ValidationContext,
+} from '../definition';
+import { formatTemplateSummary } from '../summaryText';
+import { getBodyProblem } from './bodyTemplate';
+import { executeRequest } from './executeRequest';
+import { getHeadersProblem } from './headers';
+import {
+  getBodyTemplate,
   getHttpFields,
   HTTP_REQUEST_TYPE,
   httpConfigSchema,
+  type HttpConfig,
 } from './httpConfig';
+import { formatStatus } from './response';
+import { getSentTemplates, listSecretNames } from './secretTokens';
+import {
+  getCredentialOverrides,
+  moveCredentialsToSecrets,
+} from './typedCredentials';
+import { getDisplayUrl, getFixedHost, isValidUrlTemplate } from './urlTemplate';
+
+function listSyntaxProblems(config: HttpConfig): ConfigProblem[] {
+  const bodyTemplate = getBodyTemplate(config);
+  const messages = {
+    url: isValidUrlTemplate(config.url) ? null : t('web.request.urlInvalid'),
+    headers: getHeadersProblem(config.headers),
+    body: bodyTemplate && getBodyProblem(bodyTemplate, config.bodyType),
+  };
+  return Object.entries(messages).flatMap(([fieldName, message]) =>
+    message ? [{ fieldName, message }] : [],
+  );
+}
+
+function listSecretProblems(
+  config: HttpConfig,
+  { secretNames }: ValidationContext,
+): ConfigProblem[] {
+  return Object.entries(getSentTemplates(config)).flatMap(
+    ([fieldName, templates]) =>
+      listSecretNames(templates)
+        .filter(name => !secretNames.has(name))
+        .map(name => ({
+          fieldName,
+          message: t('web.errors.secretMissing', { name }),
+        })),
+  );
+}
 
 export const httpRequestNode = defineNode({
   type: HTTP_REQUEST_TYPE,
@@ -23,7 +66,11 @@ export const httpRequestNode = defineNode({
     },
   ],
   getFields: getHttpFields,
-  getOutputFields: () => [
+  validateConfig: (config, context) => [
+    ...listSyntaxProblems(config),
+    ...listSecretProblems(config, context),
+  ],
+  getOutputFields: (): OutputField[] => [
     { path: ['body'], valueType: 'object', example: {} },
     { path: ['status'], valueType: 'number', example: 200 },
     {
@@ -32,9 +79,22 @@ export const httpRequestNode = defineNode({
       example: { 'content-type': 'application/json' },
     },
   ],
-  getSummary: ({ method }) => method,
-  getStepSummary: ({ output }) => String(output.status),
-  executeNode() {
-    throw new AppError('engine.noConnection');
-  },
+  listExternalResources: ({ url }) =>
+    url.trim() === ''
+      ? []
+      : [
+          {
+            kind: 'host',
+            name: getFixedHost(url) ?? t('web.request.variableHost'),
+          },
+        ],
+  getSummary: ({ method, url }) =>
+    url.trim() === ''
+      ? t('web.request.urlRequired')
+      : `${method} ${formatTemplateSummary(getDisplayUrl(url))}`,
+  getStepSummary: ({ output }) => formatStatus(Number(output.status)),
+  prepareConfig: (config, { secrets }) =>
+    moveCredentialsToSecrets(config, secrets),
+  getExportOverrides: getCredentialOverrides,
+  executeNode: executeRequest,
 });

@@ -1,0 +1,133 @@
+import { Buffer } from 'buffer';
+import { REDACTED, removeAuthorizationScheme } from '../../model/credentials';
+import { isJsonObject, type JsonValue } from '../../model/json';
+import { encodePercent, parseHttpUrl } from '../../model/url';
+
+/** A shorter value is redacted as a whole word only, because it occurs in unrelated text. */
+const MIN_SUBSTRING_LENGTH = 4;
+/** A shorter part or encoding of a value does not disclose it. */
+const MIN_DERIVED_LENGTH = 8;
+const CONTROL_ESCAPES: Record<string, string> = {
+  '\n': 'n',
+  '\r': 'r',
+  '\t': 't',
+};
+const HTML_ENTITIES: Record<string, string> = {
+  '&': 'amp',
+  '<': 'lt',
+  '>': 'gt',
+  '"': 'quot',
+  "'": 'apos',
+};
+
+export type TextRedactor = (text: string) => string;
+
+/** Returns the base64 characters that depend on `text` alone, at each offset in a longer text. */
+function listBase64Fragments(text: string): string[] {
+  return [0, 1, 2].flatMap(offset => {
+    const bytes = Buffer.from(' '.repeat(offset) + text);
+    const fragment = bytes
+      .toString('base64')
+      .slice(Math.ceil((offset * 4) / 3), Math.floor((bytes.length * 4) / 3));
+    return [fragment, fragment.replaceAll('+', '-').replaceAll('/', '_')];
+  });
+}
+
+/** Lists what a server may echo of a composite value: a cookie's value, or a URL's path. */
+function listParts(value: string): string[] {
+  const url = parseHttpUrl(value);
+  return url
+    ? [
+        url.href,
+        url.pathname + url.search,
+        url.pathname,
+        ...url.searchParams.values(),
+      ]
+    : value
+        .split(';')
+        .map(cookie => cookie.slice(cookie.indexOf('=') + 1).trim());
+}
+
+function listForms(value: string): string[] {
+  const credential = removeAuthorizationScheme(value);
+  const bytes = Buffer.from(credential);
+  const derivedForms = [
+    ...listParts(credential),
+    bytes.toString('base64'),
+    bytes.toString('hex'),
+    ...listBase64Fragments(credential),
+  ];
+  return [
+    credential,
+    ...derivedForms.filter(form => form.length >= MIN_DERIVED_LENGTH),
+  ];
+}
+
+/** Matches `character` itself, or its percent, JSON or HTML escape. */
+function getCharacterPattern(character: string): string {
+  if (/^[a-z\d]$/i.test(character)) {
+    return character;
+  }
+  const codePoint = character.codePointAt(0) ?? 0;
+  const unitEscapes = character
+    .split('')
+    .map(unit => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`);
+  const percentEscapes =
+    codePoint < 0x80
+      ? `%${codePoint.toString(16).padStart(2, '0')}`
+      : encodePercent(character);
+  const alternatives = [
+    percentEscapes.replaceAll('%', '%(?:25)?'),
+    unitEscapes.map(escape => `\\${escape}`).join(''),
+    `&#0*${codePoint};`,
+    `&#x0*${codePoint.toString(16)};`,
+    HTML_ENTITIES[character] && `&${HTML_ENTITIES[character]};`,
+    CONTROL_ESCAPES[character] && `\\\\${CONTROL_ESCAPES[character]}`,
+    character === ' ' && '\\+',
+    `\\\\?${unitEscapes.join('')}`,
+  ];
+  return `(?:${alternatives.filter(Boolean).join('|')})`;
+}
+
+function getFormPattern(form: string): string {
+  const pattern = [...form].map(getCharacterPattern).join('');
+  return form.length < MIN_SUBSTRING_LENGTH
+    ? `(?<![a-z\\d])${pattern}(?![a-z\\d])`
+    : pattern;
+}
+
+/** Returns a function that replaces each of `values`, also escaped, or as base64 or hex. */
+export function createTextRedactor(values: readonly string[]): TextRedactor {
+  const forms = [...new Set(values.filter(Boolean).flatMap(listForms))];
+  if (forms.length === 0) {
+    return text => text;
+  }
+  // The longest form wins where one is a prefix of another.
+  forms.sort((first, second) => second.length - first.length);
+  const pattern = new RegExp(forms.map(getFormPattern).join('|'), 'gi');
+  return text => text.replace(pattern, REDACTED);
+}
+
+/** Redacts the strings, keys and numbers of `value`. An affected number becomes text. */
+export function redactJson(
+  value: JsonValue,
+  redactText: TextRedactor,
+): JsonValue {
+  if (Array.isArray(value)) {
+    return value.map(item => redactJson(item, redactText));
+  }
+  if (isJsonObject(value)) {
+    return Object.fromEntries(
+      Object.entries(value).map(([key, item]) => [
+        redactText(key),
+        redactJson(item, redactText),
+      ]),
+    );
+  }
+  if (typeof value !== 'string' && typeof value !== 'number') {
+    return value;
+  }
+  const text = String(value);
+  const redactedText = redactText(text);
+  return redactedText === text ? value : redactedText;
+}
