@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import type { Run } from '../../../src/model/run';
 import type { Workflow } from '../../../src/model/workflow';
 import { formatExportFile } from '../../../src/workflow/exportFile';
+import { startHttpServer } from '../../node/startHttpServer';
 import {
   createManualWorkflow,
   createNode,
@@ -104,6 +105,43 @@ describe('workflow runner', () => {
       ...writePayloads([{ text }]),
     );
     expect(runs[0].triggerPayload.text).toHaveLength(text.length);
+  });
+
+  it('sends real HTTP requests', async () => {
+    const server = await startHttpServer((_request, response) =>
+      response.end('pong'),
+    );
+    const workflow = createManualWorkflow(
+      createNode('http.request', 'Ping', {
+        method: 'GET',
+        url: server.origin,
+        allowInsecureHttp: true,
+      }),
+    );
+    const { runs } = await spawnRunner(writeExportFile(workflow)).finally(
+      server.close,
+    );
+    expect(runs[0].steps[1].output).toMatchObject({
+      status: 200,
+      body: 'pong',
+    });
+  });
+
+  it('stores --ai-key for both providers', async () => {
+    const aiNodes = ['openai', 'gemini'].map(provider =>
+      createNode('ai.prompt', provider, {
+        provider,
+        mode: 'summarize',
+        prompt: 'Text',
+      }),
+    );
+    const exportPath = writeExportFile(createManualWorkflow(...aiNodes));
+    const { runs } = await spawnRunner(exportPath, '--ai-key', 'test-key');
+    expect(runs[0].steps.map(({ status }) => status)).toEqual([
+      'ok',
+      'ok',
+      'ok',
+    ]);
   });
 
   const twoTriggerWorkflow = createWorkflow(
