@@ -1,0 +1,94 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+import type { Port } from '../../src/model/workflow';
+import type { Touch } from './touch';
+
+/** Drives the editor. Nodes are named by their labels, palette entries by their titles. */
+export class EditorDriver {
+  constructor(
+    private readonly page: Page,
+    private readonly touch: Touch,
+  ) {}
+
+  getCard(label: string): Locator {
+    return this.page.getByTestId('canvas-content').getByTestId(`node-${label}`);
+  }
+
+  getPort(label: string, port: Port = 'out'): Locator {
+    return this.getCard(label).getByTestId(`port-${port}`);
+  }
+
+  getToolbarButton(name: string): Locator {
+    return this.page.getByRole('toolbar').getByRole('button', { name });
+  }
+
+  /** Opens a blank workflow from the Workflows tab. */
+  async createWorkflow(): Promise<void> {
+    await this.page.getByRole('button', { name: 'Create', exact: true }).tap();
+    await this.page.getByRole('button', { name: /^Blank workflow/ }).tap();
+    await expect(this.getToolbarButton('Add node')).toBeVisible();
+  }
+
+  /** Adds an unconnected node. The form of an incomplete trigger opens. */
+  async addNode(title: string): Promise<void> {
+    await this.getToolbarButton('Add node').tap();
+    await this.pickPaletteEntry(title);
+  }
+
+  /** Adds a node by tapping a port of `label`. Its form opens if a field is empty. */
+  async addNodeAfter(label: string, title: string, port?: Port): Promise<void> {
+    await this.fitToScreen();
+    await this.touch.tap(this.getPort(label, port));
+    await this.pickPaletteEntry(title);
+  }
+
+  async pickPaletteEntry(title: string): Promise<void> {
+    const palette = this.page.getByRole('dialog', { name: 'Add node' });
+    await palette.getByRole('button', { name: title, exact: true }).tap();
+    await expect(palette).toBeHidden();
+  }
+
+  /** Drags from a port of `fromLabel` to the card `toLabel`. */
+  async connect(
+    fromLabel: string,
+    toLabel: string,
+    port?: Port,
+  ): Promise<void> {
+    await this.fitToScreen();
+    await this.touch.drag(this.getPort(fromLabel, port), this.getCard(toLabel));
+  }
+
+  /** Opens the node's form. */
+  async openNode(label: string): Promise<void> {
+    await this.fitToScreen();
+    await this.touch.tap(this.getCard(label));
+    await expect(this.page.getByRole('dialog')).toBeVisible();
+  }
+
+  /** Also waits until the sheets have closed. */
+  async fitToScreen(): Promise<void> {
+    await expect(
+      this.page.getByRole('dialog', { includeHidden: true }),
+    ).toHaveCount(0);
+    await this.page.getByRole('button', { name: 'Fit to screen' }).tap();
+  }
+
+  async rename(name: string): Promise<void> {
+    await this.page.getByRole('button', { name: /^Rename / }).tap();
+    await this.page.getByRole('textbox', { name: 'Name' }).fill(name);
+    await this.page.getByRole('button', { name: 'Rename', exact: true }).tap();
+  }
+
+  async save(): Promise<void> {
+    await this.getToolbarButton('Save').tap();
+    await expect(this.page.getByText(/^Saved/).first()).toBeVisible();
+  }
+
+  /** Taps Test run, which opens the run or first asks for a sample payload. */
+  async startTestRun(): Promise<void> {
+    await this.getToolbarButton('Test run').tap();
+  }
+
+  async goBack(): Promise<void> {
+    await this.page.getByRole('button', { name: 'Back', exact: true }).tap();
+  }
+}

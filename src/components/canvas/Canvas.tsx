@@ -1,0 +1,138 @@
+import {
+  memo,
+  useImperativeHandle,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { WorkflowNode } from '../../model/workflow';
+import { isTriggerNode } from '../../nodes/registry';
+import {
+  CARD_WIDTH,
+  getCardRect,
+  type Point,
+  type Size,
+} from '../../workflow/layout/cardLayout';
+import { CanvasSurface, type CanvasContent } from './CanvasSurface';
+import {
+  centerRect,
+  fitRect,
+  getBounds,
+  getVisibleRect,
+  READABLE_SCALE,
+  revealRect,
+  toCanvasPoint,
+  type ViewportTransform,
+} from './geometry/viewportTransform';
+import { animateTransform, getTransform, useViewport } from './viewport';
+
+export interface CanvasControls {
+  /** Returns the canvas point in the middle of the viewport. */
+  getCenter(): Point;
+  fitNodes(nodes: WorkflowNode[]): void;
+  centerNode(node: WorkflowNode): void;
+  /** Pans only if the card is not fully visible. */
+  revealNode(node: WorkflowNode): void;
+}
+
+interface CanvasProps extends CanvasContent {
+  /** The height of what floats over the bottom of the canvas. */
+  bottomInset: number;
+  ref: Ref<CanvasControls>;
+}
+
+/** Shows the whole workflow if it stays readable, or else the selected node or the trigger. */
+function getInitialTransform(
+  { workflow: { nodes }, selectedNodeId }: CanvasContent,
+  size: Size,
+): ViewportTransform {
+  const startNode = nodes.find(isTriggerNode) ?? nodes[0];
+  if (!startNode) {
+    return { x: size.width / 2 - CARD_WIDTH / 2, y: 0, scale: 1 };
+  }
+  const fitted = fitRect(getBounds(nodes.map(getCardRect)), size);
+  if (fitted.scale >= READABLE_SCALE) {
+    return fitted;
+  }
+  const selectedNode = nodes.find(({ id }) => id === selectedNodeId);
+  return selectedNode
+    ? centerRect(getCardRect(selectedNode), size, 1)
+    : fitRect(getCardRect(startNode), size);
+}
+
+function MeasuredCanvas({
+  size,
+  bottomInset,
+  ref,
+  ...content
+}: CanvasProps & { size: Size }): ReactElement {
+  const visibleSize = { ...size, height: size.height - bottomInset };
+  const [initialTransform] = useState(() =>
+    getInitialTransform(content, visibleSize),
+  );
+  const viewport = useViewport(initialTransform);
+
+  useImperativeHandle(ref, () => ({
+    getCenter: () =>
+      toCanvasPoint(
+        { x: visibleSize.width / 2, y: visibleSize.height / 2 },
+        getTransform(viewport),
+      ),
+    fitNodes: nodes =>
+      animateTransform(
+        viewport,
+        fitRect(getBounds(nodes.map(getCardRect)), visibleSize),
+      ),
+    centerNode(node) {
+      const scale = viewport.scale.get();
+      animateTransform(
+        viewport,
+        centerRect(
+          getCardRect(node),
+          visibleSize,
+          scale < READABLE_SCALE ? 1 : scale,
+        ),
+      );
+    },
+    revealNode: node =>
+      animateTransform(
+        viewport,
+        revealRect(getCardRect(node), visibleSize, getTransform(viewport)),
+      ),
+  }));
+
+  return (
+    <CanvasSurface
+      {...content}
+      viewport={viewport}
+      size={size}
+      visibleSize={visibleSize}
+      initialRect={getVisibleRect(initialTransform, size)}
+    />
+  );
+}
+
+/** A pannable, zoomable view of a workflow. It reports what the user does, and edits nothing. */
+export const Canvas = memo(function CanvasFrame(
+  props: CanvasProps,
+): ReactElement {
+  const [size, setSize] = useState<Size | null>(null);
+  return (
+    <View
+      testID="canvas-frame"
+      onLayout={({ nativeEvent: { layout } }) => {
+        // A screen that another one covers can measure as empty.
+        if (layout.width > 0) {
+          setSize({ width: layout.width, height: layout.height });
+        }
+      }}
+      style={styles.frame}
+    >
+      {/* A rotation starts over from the initial transform. */}
+      {size && <MeasuredCanvas key={size.width} {...props} size={size} />}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({ frame: { flex: 1 } });

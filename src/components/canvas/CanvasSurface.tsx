@@ -1,0 +1,165 @@
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { useSummaryContext } from '../../hooks/useSummaryContext';
+import type { Run } from '../../model/run';
+import type { Workflow, WorkflowNode } from '../../model/workflow';
+import { useTheme } from '../../theme';
+import {
+  getCardRect,
+  type Rect,
+  type Size,
+} from '../../workflow/layout/cardLayout';
+import type { Problem } from '../../workflow/validateWorkflow';
+import type { CanvasHandlers } from './canvasEvents';
+import { CanvasLayer } from './CanvasLayer';
+import { CardDrag } from './CardDrag';
+import { CardHighlight } from './CardHighlight';
+import { getCardStatuses } from './cardStatus';
+import { ConnectionDrag } from './ConnectionDrag';
+import { DotGrid } from './DotGrid';
+import { EDGE_WIDTH, EdgeCurve } from './EdgeCurve';
+import { createScene, type SceneCard, type SceneEdge } from './geometry/scene';
+import { isIntersecting } from './geometry/viewportTransform';
+import { NodeCard } from './NodeCard';
+import { useCanvasGesture } from './useCanvasGesture';
+import type { Viewport } from './viewport';
+
+export interface CanvasContent {
+  workflow: Workflow;
+  problems: readonly Problem[];
+  testRun: Run | null;
+  selectedNodeId: string | null;
+  /** Must keep its identity, or every card renders again. */
+  handlers: CanvasHandlers;
+}
+
+interface CanvasSurfaceProps extends CanvasContent {
+  viewport: Viewport;
+  size: Size;
+  visibleSize: Size;
+  /** The part of the canvas that shows first. */
+  initialRect: Rect;
+}
+
+const TAKEN_EDGE_WIDTH = 3;
+
+/** Draws the grid, the edges and the cards, under one gesture detector. */
+export function CanvasSurface({
+  workflow,
+  problems,
+  testRun,
+  selectedNodeId,
+  handlers,
+  viewport,
+  size,
+  visibleSize,
+  initialRect,
+}: CanvasSurfaceProps): ReactElement {
+  const { colors } = useTheme();
+  const summaryContext = useSummaryContext();
+  const scene = useMemo(
+    () => createScene(workflow, selectedNodeId),
+    [workflow, selectedNodeId],
+  );
+  const statuses = useMemo(
+    () => getCardStatuses(problems, testRun),
+    [problems, testRun],
+  );
+  const takenPorts = new Map(
+    testRun?.steps.map(({ nodeId, takenPort }) => [nodeId, takenPort]),
+  );
+  const { gesture, drag, pointer, pressedRect } = useCanvasGesture(
+    scene,
+    viewport,
+    handlers,
+  );
+  // The first frame has the visible cards; the rest mount in an interruptible render.
+  const isFullyMounted = useDeferredValue(true, false);
+  const movedNodeId = drag && !drag.port ? drag.card.nodeId : null;
+
+  function isMounted(node: WorkflowNode): boolean {
+    return isFullyMounted || isIntersecting(getCardRect(node), initialRect);
+  }
+
+  function isMoved({ source, target }: SceneEdge): boolean {
+    return source.id === movedNodeId || target.id === movedNodeId;
+  }
+
+  function renderEdge(sceneEdge: SceneEdge): ReactElement | null {
+    const { edge, source, target } = sceneEdge;
+    if (isMoved(sceneEdge) || !(isMounted(source) || isMounted(target))) {
+      return null;
+    }
+    const isTaken = takenPorts.get(source.id) === edge.fromPort;
+    const takenColor =
+      edge.fromPort === 'error' ? colors.error : colors.success;
+    return (
+      <EdgeCurve
+        key={edge.id}
+        {...sceneEdge}
+        color={isTaken ? takenColor : colors.edge}
+        strokeWidth={isTaken ? TAKEN_EDGE_WIDTH : EDGE_WIDTH}
+      />
+    );
+  }
+
+  function renderCard(index: number, isDragCopy: boolean): ReactElement {
+    const node = workflow.nodes[index] as WorkflowNode;
+    return (
+      <NodeCard
+        key={node.id}
+        node={node}
+        ports={(scene.cards[index] as SceneCard).ports}
+        status={statuses.get(node.id)}
+        isSelected={isDragCopy || node.id === selectedNodeId}
+        isHidden={!isDragCopy && node.id === movedNodeId}
+        summaryContext={summaryContext}
+        onAction={handlers.onNodeAction}
+      />
+    );
+  }
+
+  function renderDrag(): ReactElement | null {
+    // Another finger can undo the dragged card's creation.
+    const index = workflow.nodes.findIndex(
+      ({ id }) => id === drag?.card.nodeId,
+    );
+    if (!drag || index < 0) {
+      return null;
+    }
+    const dragProps = { drag, pointer, viewport, visibleSize };
+    return drag.port ? (
+      <ConnectionDrag
+        {...dragProps}
+        workflow={workflow}
+        cards={scene.cards}
+        fromPort={drag.port}
+      />
+    ) : (
+      <CardDrag {...dragProps} edges={scene.edges.filter(isMoved)}>
+        {renderCard(index, true)}
+      </CardDrag>
+    );
+  }
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View testID="canvas" collapsable={false} style={styles.surface}>
+        <DotGrid viewport={viewport} {...size} />
+        <CanvasLayer testID="canvas-content" viewport={viewport}>
+          {scene.edges.map(renderEdge)}
+          {workflow.nodes.map(
+            (node, index) => isMounted(node) && renderCard(index, false),
+          )}
+          <CardHighlight rect={pressedRect} />
+        </CanvasLayer>
+        {renderDrag()}
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  surface: { flex: 1, overflow: 'hidden' },
+});

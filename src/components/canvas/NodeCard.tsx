@@ -1,0 +1,208 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View, type AccessibilityActionInfo } from 'react-native';
+import { shallow } from 'zustand/shallow';
+import { t } from '../../i18n';
+import type { WorkflowNode } from '../../model/workflow';
+import type { SummaryContext } from '../../nodes/definition';
+import {
+  getConfig,
+  getDefinition,
+  getVariantId,
+  isTriggerNode,
+} from '../../nodes/registry';
+import { getTint, radii, spacing, useTheme } from '../../theme';
+import { CARD_HEIGHT, getCardLayout } from '../../workflow/layout/cardLayout';
+import { NodeIconBadge } from '../nodes/NodeIconBadge';
+import { AppText } from '../shared';
+import type { CanvasHandlers, NodeAction } from './canvasEvents';
+import type { CardStatus } from './cardStatus';
+import type { VisiblePort } from './geometry/scene';
+import { CARD_BORDER_WIDTH, PortMarker } from './PortMarker';
+
+export interface NodeCardProps {
+  node: WorkflowNode;
+  ports: VisiblePort[];
+  status: CardStatus | undefined;
+  isSelected: boolean;
+  /** True while a copy of the card follows the finger. */
+  isHidden: boolean;
+  summaryContext: SummaryContext;
+  onAction: CanvasHandlers['onNodeAction'];
+}
+
+/** The card's height is fixed; beyond this, users enlarge it by zooming. */
+const MAX_FONT_SCALE = 1.3;
+const INPUT_PORT_SIZE = 10;
+const BADGE_SIZE = 20;
+/** Android's standard actions; every other action has the name of its `NodeAction`. */
+const STANDARD_ACTIONS: Record<string, NodeAction> = {
+  activate: 'open',
+  longpress: 'menu',
+};
+
+let accessibilityActions: AccessibilityActionInfo[] | undefined;
+
+function getAccessibilityActions(): AccessibilityActionInfo[] {
+  accessibilityActions ??= [
+    { name: 'activate', label: t('common.edit') },
+    { name: 'longpress', label: t('common.moreOptions') },
+    { name: 'connect', label: t('canvas.menu.connect') },
+    { name: 'duplicate', label: t('common.duplicate') },
+    { name: 'delete', label: t('common.delete') },
+  ];
+  return accessibilityActions;
+}
+
+function StatusBadge({ tone, badge: Badge }: CardStatus): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.badge, { backgroundColor: colors[tone] }]}>
+      {typeof Badge === 'number' ? (
+        <AppText variant="caps" tone="onPrimary" allowFontScaling={false}>
+          {Badge}
+        </AppText>
+      ) : (
+        <Badge size={12} strokeWidth={3} color={colors.onPrimary} />
+      )}
+    </View>
+  );
+}
+
+function NodeCardContent({
+  node,
+  ports,
+  status,
+  isSelected,
+  isHidden,
+  summaryContext,
+  onAction,
+}: NodeCardProps): ReactElement {
+  const { colors, shadows } = useTheme();
+  const definition = getDefinition(node.type);
+  const { width, isBranching } = getCardLayout(node);
+  const summary =
+    status?.message || definition.getSummary(getConfig(node), summaryContext);
+  const isProblem = status?.tone === 'error' || status?.tone === 'warning';
+  const statusColor =
+    status && status.tone !== 'muted' ? colors[status.tone] : colors.border;
+
+  return (
+    <View
+      accessible
+      role="button"
+      aria-label={[node.label, status?.label, summary]
+        .filter(Boolean)
+        .join(', ')}
+      accessibilityActions={getAccessibilityActions()}
+      onAccessibilityAction={({ nativeEvent: { actionName } }) =>
+        onAction(
+          node.id,
+          STANDARD_ACTIONS[actionName] ?? (actionName as NodeAction),
+        )
+      }
+      testID={`node-${node.label}`}
+      style={[
+        styles.card,
+        {
+          left: node.x,
+          top: node.y,
+          width,
+          backgroundColor: colors.surface,
+          borderColor: isSelected ? colors.primary : statusColor,
+          boxShadow: isSelected
+            ? `0 0 0 3px ${getTint(colors.primary).borderColor}`
+            : shadows.card,
+        },
+        isHidden && styles.hidden,
+      ]}
+    >
+      <NodeIconBadge
+        type={node.type}
+        variantId={getVariantId(node)}
+        size={32}
+      />
+      <View style={styles.text}>
+        <AppText
+          variant="bodyStrong"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
+          {node.label}
+        </AppText>
+        <AppText
+          variant="caption"
+          tone={isProblem ? status.tone : 'muted'}
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
+          {summary}
+        </AppText>
+      </View>
+      {!isTriggerNode(node) && (
+        <View style={[styles.inputPort, { backgroundColor: colors.edge }]} />
+      )}
+      {ports.map(port => (
+        <PortMarker
+          key={port.id}
+          port={port}
+          defaultTone={definition.category}
+          hasLabel={isBranching || port.id !== 'out'}
+        />
+      ))}
+      {status && <StatusBadge {...status} />}
+    </View>
+  );
+}
+
+/** `ports` and `status` are rebuilt on each edit, so they compare by value. */
+function arePropsEqual(previous: NodeCardProps, next: NodeCardProps): boolean {
+  return (
+    previous.node === next.node &&
+    previous.isSelected === next.isSelected &&
+    previous.isHidden === next.isHidden &&
+    previous.summaryContext === next.summaryContext &&
+    previous.onAction === next.onAction &&
+    shallow(previous.status, next.status) &&
+    previous.ports.length === next.ports.length &&
+    previous.ports.every(
+      (port, index) => port.hasAddButton === next.ports[index]?.hasAddButton,
+    )
+  );
+}
+
+export const NodeCard = memo(NodeCardContent, arePropsEqual);
+
+const styles = StyleSheet.create({
+  card: {
+    position: 'absolute',
+    height: CARD_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingLeft: 10,
+    paddingRight: spacing.sm,
+    borderRadius: radii.card,
+    borderWidth: CARD_BORDER_WIDTH,
+  },
+  hidden: { opacity: 0 },
+  text: { flex: 1 },
+  inputPort: {
+    position: 'absolute',
+    left: '50%',
+    top: -INPUT_PORT_SIZE / 2 - CARD_BORDER_WIDTH,
+    marginLeft: -INPUT_PORT_SIZE / 2,
+    width: INPUT_PORT_SIZE,
+    height: INPUT_PORT_SIZE,
+    borderRadius: radii.pill,
+  },
+  badge: {
+    position: 'absolute',
+    top: -spacing.sm,
+    right: -6,
+    width: BADGE_SIZE,
+    height: BADGE_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+  },
+});

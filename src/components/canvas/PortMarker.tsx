@@ -1,0 +1,122 @@
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Port } from '../../model/workflow';
+import { radii, useTheme, type Tone } from '../../theme';
+import { CARD_HEIGHT, PORT_SPACING } from '../../workflow/layout/cardLayout';
+import { AppText } from '../shared';
+import { ADD_BUTTON_OFFSET_Y, type VisiblePort } from './geometry/scene';
+
+interface PortMarkerProps {
+  port: VisiblePort;
+  /** The tone of a port that has no meaning of its own. */
+  defaultTone: Tone;
+  hasLabel: boolean;
+}
+
+export const CARD_BORDER_WIDTH = 1;
+
+const PORT_TONES: Partial<Record<Port, Tone>> = {
+  true: 'success',
+  false: 'muted',
+  default: 'muted',
+  timeout: 'warning',
+  error: 'error',
+};
+const PORT_SIZE = 14;
+const ADD_BUTTON_SIZE = 20;
+const PORT_Y = CARD_HEIGHT - CARD_BORDER_WIDTH;
+const LABEL_OFFSET = 6;
+
+/** An output port on the bottom edge of its card. */
+export function PortMarker({
+  port: { id, label, offsetX, hasAddButton },
+  defaultTone,
+  hasLabel,
+}: PortMarkerProps): ReactElement {
+  const { colors } = useTheme();
+  const tone = PORT_TONES[id] ?? defaultTone;
+  const left = offsetX - CARD_BORDER_WIDTH;
+  const backgroundColor = colors.background;
+  return (
+    <>
+      {hasAddButton && (
+        <>
+          <View
+            style={[styles.stem, { left, backgroundColor: colors.border }]}
+          />
+          <View
+            style={[
+              styles.addButton,
+              {
+                left,
+                backgroundColor: colors.surface,
+                borderColor: colors.edge,
+              },
+            ]}
+          >
+            <Plus size={12} strokeWidth={2.5} color={colors.muted} />
+          </View>
+        </>
+      )}
+      <View
+        testID={`port-${id}`}
+        style={[
+          styles.port,
+          { left, backgroundColor, borderColor: colors[tone] },
+        ]}
+      />
+      {hasLabel && (
+        <View style={[styles.labelBox, { left }]}>
+          <AppText
+            variant="monoSmall"
+            tone={tone}
+            numberOfLines={1}
+            allowFontScaling={false}
+            style={[styles.label, { backgroundColor }]}
+          >
+            {label}
+          </AppText>
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  port: {
+    position: 'absolute',
+    top: PORT_Y - PORT_SIZE / 2,
+    marginLeft: -PORT_SIZE / 2,
+    width: PORT_SIZE,
+    height: PORT_SIZE,
+    borderRadius: radii.pill,
+    borderWidth: 2,
+  },
+  stem: {
+    position: 'absolute',
+    top: PORT_Y,
+    marginLeft: -1,
+    width: 2,
+    height: ADD_BUTTON_OFFSET_Y,
+  },
+  addButton: {
+    position: 'absolute',
+    top: PORT_Y + ADD_BUTTON_OFFSET_Y - ADD_BUTTON_SIZE / 2,
+    marginLeft: -ADD_BUTTON_SIZE / 2,
+    width: ADD_BUTTON_SIZE,
+    height: ADD_BUTTON_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 6,
+    borderWidth: 1,
+  },
+  labelBox: {
+    position: 'absolute',
+    top: PORT_Y + LABEL_OFFSET + 1,
+    marginLeft: LABEL_OFFSET,
+    width: PORT_SPACING - 2 * LABEL_OFFSET + 2,
+    flexDirection: 'row',
+  },
+  label: { borderRadius: 4 },
+});

@@ -1,0 +1,45 @@
+import {
+  useDerivedValue,
+  useFrameCallback,
+  type DerivedValue,
+  type SharedValue,
+} from 'react-native-reanimated';
+import type { Point, Size } from '../../workflow/layout/cardLayout';
+import {
+  getAutoScrollSpeed,
+  toCanvasPoint,
+} from './geometry/viewportTransform';
+import type { Drag } from './useCanvasGesture';
+import { getTransform, type Viewport } from './viewport';
+
+export interface DragProps {
+  drag: Drag;
+  pointer: SharedValue<Point>;
+  viewport: Viewport;
+  /** The part of the viewport that no toolbar covers. */
+  visibleSize: Size;
+}
+
+/** Keeps a stalled frame from making the canvas jump. */
+const MAX_FRAME_MS = 50;
+
+/** Returns the canvas point under the finger, and scrolls while the finger is near a border. */
+export function useDragPoint({
+  pointer,
+  viewport,
+  visibleSize: { width, height },
+}: DragProps): DerivedValue<Point> {
+  useFrameCallback(({ timeSincePreviousFrame }) => {
+    const frameMs = Math.min(timeSincePreviousFrame ?? 0, MAX_FRAME_MS);
+    const { x, y } = pointer.get();
+    const speedX = getAutoScrollSpeed(x, width);
+    const speedY = getAutoScrollSpeed(y, height);
+    if (speedX !== 0 || speedY !== 0) {
+      viewport.x.set(viewport.x.get() + speedX * frameMs);
+      viewport.y.set(viewport.y.get() + speedY * frameMs);
+    }
+  });
+  return useDerivedValue(() =>
+    toCanvasPoint(pointer.get(), getTransform(viewport)),
+  );
+}

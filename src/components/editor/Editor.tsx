@@ -1,0 +1,160 @@
+import { useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { useAppNavigation, useRouteParams } from '../../hooks/useAppNavigation';
+import { useServices } from '../../hooks/useServices';
+import { useValidationContext } from '../../hooks/useValidationContext';
+import { t } from '../../i18n';
+import type { EditorStore } from '../../store/editorStore';
+import { spacing } from '../../theme';
+import { validateWorkflow } from '../../workflow/validateWorkflow';
+import { Canvas, type CanvasControls } from '../canvas/Canvas';
+import { NodeConfigSheet } from '../fields/NodeConfigSheet';
+import { Screen, ScreenHeader } from '../layout';
+import { useRunLauncher } from '../runs/useRunLauncher';
+import { StatusChip } from '../shared';
+import { CanvasOverlay } from './CanvasOverlay';
+import { createEditorCommands } from './editorCommands';
+import { EditorSheets } from './EditorSheets';
+import { EditorToolbar, TOOLBAR_HEIGHT } from './EditorToolbar';
+import { GuideCard } from './GuideCard';
+import { listTopProblems } from './listTopProblems';
+import { useDraftSaving } from './useDraftSaving';
+import { useGuidedSetup } from './useGuidedSetup';
+
+/** The guide card's usual height with its gap, which the canvas keeps clear. */
+const GUIDE_CLEARANCE = 104;
+
+export function Editor({ store }: { store: EditorStore }): ReactElement {
+  const services = useServices();
+  const navigation = useAppNavigation();
+  const { focusNodeId, isGuided = false } = useRouteParams<'Editor'>();
+  const insets = useSafeAreaInsets();
+  const launchRun = useRunLauncher();
+  const {
+    draft,
+    selectedNodeId,
+    sheet,
+    testRun,
+    openSheet,
+    closeSheet,
+    trackRun,
+  } = useStore(store);
+  const form = sheet?.kind === 'form' ? sheet : null;
+  const canvasRef = useRef<CanvasControls>(null);
+  const commands = useMemo(
+    () => createEditorCommands(store, canvasRef, services),
+    [services, store],
+  );
+  const guidedSetup = useGuidedSetup(store, commands, isGuided);
+  const { status, isSaving, saveDraft } = useDraftSaving(store);
+  const problems = validateWorkflow(draft, useValidationContext());
+  const topProblems = listTopProblems(problems);
+  const severity = draft.nodes.length > 0 && topProblems[0]?.severity;
+  const toolbarBottom = insets.bottom + spacing.md;
+  const bottomInset =
+    toolbarBottom + TOOLBAR_HEIGHT + (guidedSetup ? GUIDE_CLEARANCE : 0);
+
+  useEffect(() => services.runs.subscribe(trackRun), [services, trackRun]);
+
+  useEffect(() => {
+    if (focusNodeId !== undefined) {
+      commands.fixNode(focusNodeId);
+      // Cleared so that a second request for the same node is a change.
+      navigation.setParams({ focusNodeId: undefined });
+    }
+  }, [commands, focusNodeId, navigation]);
+
+  function startTestRun(): void {
+    void launchRun(draft, 'test');
+  }
+
+  async function handleSave(): Promise<void> {
+    if ((await saveDraft()) && !guidedSetup?.nextStep) {
+      guidedSetup?.dismiss();
+    }
+  }
+
+  const header = (
+    <ScreenHeader
+      title={draft.name}
+      subtitle={t(`canvas.statuses.${status}`)}
+      onBack={navigation.goBack}
+      titleAction={{
+        label: t('canvas.rename.action', { name: draft.name }),
+        onPress: commands.renameWorkflow,
+      }}
+      trailing={
+        severity && (
+          <StatusChip
+            tone={severity}
+            label={t(`canvas.problemCounts.${severity}`, {
+              problemCount: topProblems.length,
+            })}
+            onPress={commands.showNextProblem}
+          />
+        )
+      }
+    />
+  );
+
+  return (
+    <Screen isFullBleed header={header}>
+      <Canvas
+        ref={canvasRef}
+        workflow={draft}
+        problems={problems}
+        testRun={testRun}
+        selectedNodeId={selectedNodeId}
+        handlers={commands}
+        bottomInset={bottomInset}
+      />
+      <CanvasOverlay
+        nodeCount={draft.nodes.length}
+        bottomInset={bottomInset}
+        commands={commands}
+        onFindNode={() => openSheet({ kind: 'find' })}
+      />
+      <View style={[styles.bottomBars, { bottom: toolbarBottom }]}>
+        {guidedSetup && (
+          <GuideCard
+            guidedSetup={guidedSetup}
+            workflow={draft}
+            hasPassedTest={testRun?.status === 'succeeded'}
+            onOpenNode={commands.fixNode}
+            onTestRun={startTestRun}
+            onSave={handleSave}
+          />
+        )}
+        <EditorToolbar
+          store={store}
+          isSaving={isSaving}
+          onAddNode={() => commands.openPalette({ kind: 'center' })}
+          onTestRun={startTestRun}
+          onSave={handleSave}
+        />
+      </View>
+      <EditorSheets store={store} commands={commands} />
+      <NodeConfigSheet
+        workflow={draft}
+        nodeId={form?.nodeId ?? null}
+        shouldShowErrors={form?.shouldShowErrors}
+        onSave={node => {
+          commands.updateNode(node);
+          guidedSetup?.continueAfter(node.id);
+        }}
+        onClose={() => form && closeSheet(form)}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  bottomBars: {
+    position: 'absolute',
+    left: spacing.md,
+    right: spacing.md,
+    gap: spacing.sm,
+  },
+});

@@ -1,0 +1,109 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+import { useStore } from 'zustand';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useServices } from '../../hooks/useServices';
+import { t } from '../../i18n';
+import { getErrorMessage } from '../../nodes/getErrorMessage';
+import { manualTriggerNode } from '../../nodes/trigger/manual';
+import type { SaveResult } from '../../services/workflowService';
+import { showDialog } from '../../store/dialogs';
+import { hasUnsavedChanges, type EditorStore } from '../../store/editorStore';
+import { showToast } from '../../store/toasts';
+import { useCostWarning } from '../ai/useCostWarning';
+import { useWorkflowSwitch } from '../workflows/useWorkflowSwitch';
+
+interface DraftSaving {
+  status: 'new' | 'unsaved' | 'saved' | 'enabled';
+  isSaving: boolean;
+  /** Resolves to whether the draft was stored. */
+  saveDraft(): Promise<boolean>;
+}
+
+/** Saves the draft on request, and asks before the screen closes with unsaved changes. */
+export function useDraftSaving(store: EditorStore): DraftSaving {
+  const { workflows } = useServices();
+  const navigation = useAppNavigation();
+  const confirmCosts = useCostWarning();
+  const switchWorkflow = useWorkflowSwitch();
+  const [isSaving, setIsSaving] = useState(false);
+  const workflowId = store.getState().draft.id;
+  const saved = useStore(workflows.state, () =>
+    workflows.findWorkflow(workflowId),
+  );
+  const isDirty = useStore(store, state => hasUnsavedChanges(state, saved));
+
+  async function reportSave({
+    workflow,
+    disabledReason,
+  }: SaveResult): Promise<void> {
+    if (disabledReason !== null) {
+      await showDialog({
+        title: t('canvas.save.switchedOff'),
+        message: t('canvas.save.switchedOffReason', { reason: disabledReason }),
+        actions: [{ id: 'ok', label: t('common.ok'), variant: 'primary' }],
+      });
+    } else if (
+      workflow.enabled ||
+      workflow.nodes.some(({ type }) => type === manualTriggerNode.type) ||
+      workflows.getEnableRefusal(workflow) !== null
+    ) {
+      showToast({ message: t('canvas.save.done') });
+    } else {
+      showToast({
+        message: t('canvas.save.doneButOff'),
+        action: {
+          label: t('canvas.save.switchOn'),
+          onPress: () => switchWorkflow(workflow, true),
+        },
+      });
+    }
+  }
+
+  async function saveDraft(): Promise<boolean> {
+    const { draft } = store.getState();
+    setIsSaving(true);
+    try {
+      if (saved?.enabled && !(await confirmCosts(draft.id, draft.nodes))) {
+        return false;
+      }
+      await reportSave(await workflows.saveWorkflow(draft));
+      return true;
+    } catch (error) {
+      showToast({
+        tone: 'error',
+        message: t('canvas.save.failed', { reason: getErrorMessage(error) }),
+      });
+      return false;
+    } finally {
+      setIsSaving(false);
+    }
+  }
+
+  usePreventRemove(isDirty, async ({ data }) => {
+    const choice = await showDialog({
+      title: t('canvas.leave.title'),
+      message: t('canvas.leave.message', { name: store.getState().draft.name }),
+      actions: [
+        { id: 'save', label: t('common.save'), variant: 'primary' },
+        { id: 'discard', label: t('common.discard'), variant: 'destructive' },
+        { id: 'cancel', label: t('common.cancel') },
+      ],
+    });
+    if (choice === 'discard' || (choice === 'save' && (await saveDraft()))) {
+      navigation.dispatch(data.action);
+    }
+  });
+
+  function getStatus(): DraftSaving['status'] {
+    if (isDirty) {
+      return 'unsaved';
+    }
+    if (!saved) {
+      return 'new';
+    }
+    return saved.enabled ? 'enabled' : 'saved';
+  }
+
+  return { status: getStatus(), isSaving, saveDraft };
+}

@@ -1,0 +1,77 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useValidationContext } from '../../hooks/useValidationContext';
+import { sortTopologically } from '../../model/graph';
+import type { EditorStore } from '../../store/editorStore';
+import { validateWorkflow } from '../../workflow/validateWorkflow';
+import type { EditorCommands } from './editorCommands';
+
+export interface SetupProgress {
+  /** Starts at 1. */
+  stepNumber: number;
+  stepCount: number;
+}
+
+export interface GuidedSetup {
+  /** The next node that has errors, or `null` once none has. */
+  nextStep: (SetupProgress & { nodeId: string }) | null;
+  /** Opens the next form if `nodeId`, whose form was saved, was the next step. */
+  continueAfter(nodeId: string): void;
+  dismiss(): void;
+}
+
+/** Leads through a template's nodes that have errors. Returns `null` when it is not active. */
+export function useGuidedSetup(
+  store: EditorStore,
+  commands: EditorCommands,
+  isGuided: boolean,
+): GuidedSetup | null {
+  const context = useValidationContext();
+
+  function listPendingNodeIds(): string[] {
+    const { draft } = store.getState();
+    const errorNodeIds = new Set(
+      validateWorkflow(draft, context)
+        .filter(({ severity }) => severity === 'error')
+        .map(({ nodeId }) => nodeId),
+    );
+    return sortTopologically(
+      draft.nodes.map(({ id }) => id),
+      draft.edges,
+    ).filter(nodeId => errorNodeIds.has(nodeId));
+  }
+
+  const [initialStepCount, setInitialStepCount] = useState(() =>
+    isGuided ? listPendingNodeIds().length : null,
+  );
+
+  function openNextForm(): void {
+    const [nodeId] = listPendingNodeIds();
+    if (nodeId !== undefined && initialStepCount !== null) {
+      commands.fixNode(nodeId);
+    }
+  }
+
+  const openFirstForm = useEffectEvent(openNextForm);
+  useEffect(() => openFirstForm(), []);
+
+  if (initialStepCount === null) {
+    return null;
+  }
+  const pendingNodeIds = listPendingNodeIds();
+  const [nextNodeId] = pendingNodeIds;
+  const stepCount = Math.max(initialStepCount, pendingNodeIds.length);
+  const stepNumber = stepCount - pendingNodeIds.length + 1;
+  return {
+    nextStep:
+      nextNodeId === undefined
+        ? null
+        : { nodeId: nextNodeId, stepNumber, stepCount },
+    continueAfter(nodeId) {
+      if (nodeId === nextNodeId && !listPendingNodeIds().includes(nodeId)) {
+        commands.fitToScreen();
+        openNextForm();
+      }
+    },
+    dismiss: () => setInitialStepCount(null),
+  };
+}
