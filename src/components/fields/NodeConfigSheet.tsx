@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import type { JsonObject } from '../../model/json';
 import type { Workflow, WorkflowNode } from '../../model/workflow';
-import { NodeFormSheet } from './NodeFormSheet';
+import { NodeFormSheet, type SetupProgress } from './NodeFormSheet';
 
 interface NodeConfigSheetProps {
   workflow: Workflow;
@@ -9,7 +9,9 @@ interface NodeConfigSheetProps {
   nodeId: string | null;
   /** Shows the errors at once, for "Fix in editor" and guided setup. */
   shouldShowErrors?: boolean;
-  /** Receives the node with its new label and config. `onClose` follows. */
+  /** The form's position in a template's guided setup. */
+  progress?: SetupProgress;
+  /** Receives the node with its new label and config, unless neither changed. `onClose` follows. */
   onSave(node: WorkflowNode): void;
   onClose(): void;
 }
@@ -19,6 +21,7 @@ export function NodeConfigSheet({
   workflow,
   nodeId,
   shouldShowErrors = false,
+  progress,
   onSave,
   onClose,
 }: NodeConfigSheetProps): ReactElement | null {
@@ -34,6 +37,7 @@ export function NodeConfigSheet({
       node={node}
       triedOutputs={triedOutputs}
       shouldShowErrors={shouldShowErrors}
+      progress={progress}
       onTried={output =>
         setTriedOutputs(outputs => new Map(outputs).set(node.id, output))
       }

@@ -11,21 +11,28 @@ import { getDefinition } from '../../nodes/registry';
 import { confirmDiscardChanges } from '../../store/dialogs';
 import { spacing } from '../../theme';
 import { NODE_ICONS } from '../nodes/nodeIcons';
-import { Banner, Button, ButtonRow, Sheet } from '../shared';
+import { Banner, Button, ButtonRow, ProgressBar, Sheet } from '../shared';
 import { FormScrollContext, useFormScroll } from './FormScroll';
 import { NodeFields } from './NodeFields';
-import { getDraftVariant } from './nodeFormRules';
+import { getDraftVariant, isSameConfig } from './nodeFormRules';
 import { TokenScopeContext } from './tokens/TokenScope';
 import { useTokenSources } from './tokens/useTokenSources';
 import { RESULT_TARGET_NAME, TryItPanel } from './tryIt/TryItPanel';
 import { useTryIt } from './tryIt/useTryIt';
 import { useNodeForm } from './useNodeForm';
 
+export interface SetupProgress {
+  /** Starts at 1. */
+  stepNumber: number;
+  stepCount: number;
+}
+
 interface NodeFormSheetProps {
   workflow: Workflow;
   node: WorkflowNode;
   triedOutputs: ReadonlyMap<string, JsonObject>;
   shouldShowErrors: boolean;
+  progress: SetupProgress | undefined;
   onTried(output: JsonObject): void;
   onSave(node: WorkflowNode): void;
   onClose(): void;
@@ -37,6 +44,7 @@ export function NodeFormSheet({
   node,
   triedOutputs,
   shouldShowErrors,
+  progress,
   onTried,
   onSave,
   onClose,
@@ -63,6 +71,13 @@ export function NodeFormSheet({
     onProgress: () => scroll.scrollToTarget(RESULT_TARGET_NAME),
   });
   const variant = getDraftVariant(node.type, form.config);
+  const title = form.draftNode.label.trim() || variant.title;
+  const typeName = t(`forms.nodeTypes.${category}`);
+  const typeSubtitle =
+    title === variant.title ? typeName : `${typeName} · ${variant.title}`;
+  const subtitle = progress
+    ? t('forms.setupProgress', { ...progress })
+    : typeSubtitle;
 
   /** Runs `action` if the form is valid, and shows the first problem otherwise. */
   function submitForm(action: () => Promise<void>): void {
@@ -79,9 +94,7 @@ export function NodeFormSheet({
     setIsSaving(true);
     try {
       const preparedNode = await form.prepareNode();
-      const isPreparedConfigChanged =
-        JSON.stringify(preparedNode.config) !== JSON.stringify(form.config);
-      if (form.isDirty || isPreparedConfigChanged) {
+      if (form.isDirty || !isSameConfig(preparedNode.config, form.config)) {
         onSave(preparedNode);
       }
       onClose();
@@ -128,11 +141,15 @@ export function NodeFormSheet({
   return (
     <Sheet
       isOpen
-      title={form.draftNode.label.trim() || variant.title}
-      subtitle={
-        form.draftNode.label === variant.title
-          ? t(`forms.nodeTypes.${category}`)
-          : `${t(`forms.nodeTypes.${category}`)} · ${variant.title}`
+      title={title}
+      subtitle={subtitle}
+      toolbar={
+        progress && (
+          <ProgressBar
+            label={subtitle}
+            progress={progress.stepNumber / progress.stepCount}
+          />
+        )
       }
       icon={NODE_ICONS[variant.iconName]}
       tone={category}

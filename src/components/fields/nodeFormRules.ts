@@ -19,6 +19,10 @@ import { listRowProblems, type RowDrafts } from './kinds/keyValueRows';
 /** Names the node's label among the config's field names. */
 export const LABEL_FIELD_NAME = '$label';
 
+export function isSameConfig(first: JsonObject, second: JsonObject): boolean {
+  return JSON.stringify(first) === JSON.stringify(second);
+}
+
 /** Unlike `getVariantId`, accepts a `config` that does not pass its schema yet. */
 export function getDraftVariant(type: string, config: JsonObject): NodeVariant {
   return getVariant(type, getDefinition(type).getVariantId?.(config));

@@ -11,7 +11,11 @@ import {
   type KeyValueRow,
   type RowDrafts,
 } from './kinds/keyValueRows';
-import { getUpdatedLabel, validateNodeForm } from './nodeFormRules';
+import {
+  getUpdatedLabel,
+  isSameConfig,
+  validateNodeForm,
+} from './nodeFormRules';
 
 // react-hook-form's path types cannot expand the recursive `JsonValue`.
 interface FormValues {
@@ -73,7 +77,7 @@ export function useNodeForm(workflow: Workflow, node: WorkflowNode): NodeForm {
     ),
     isDirty:
       label !== node.label ||
-      JSON.stringify(config) !== JSON.stringify(savedConfig) ||
+      !isSameConfig(config, savedConfig) ||
       Object.values(rowDrafts).flatMap(listRowProblems).some(Boolean),
     setLabel: newLabel => setValue('label', newLabel),
     setFieldValue(fieldName, value) {
@@ -98,8 +102,10 @@ export function useNodeForm(workflow: Workflow, node: WorkflowNode): NodeForm {
         getConfig(draftNode),
         nodeServices,
       );
-      setValue('config', preparedConfig);
-      setValue('rowDrafts', {});
+      if (!isSameConfig(preparedConfig, config)) {
+        setValue('config', preparedConfig);
+        setValue('rowDrafts', {});
+      }
       return { ...preparedNode, config: preparedConfig };
     },
   };

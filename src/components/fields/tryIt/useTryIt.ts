@@ -12,6 +12,7 @@ import {
   type TrySample,
 } from '../../../workflow/samples/trySamples';
 import { useCostWarning } from '../../ai/useCostWarning';
+import { isSameConfig } from '../nodeFormRules';
 import type { NodeForm } from '../useNodeForm';
 
 export type TryOutcome =
@@ -98,7 +99,7 @@ export function useTryIt({
     isOutdated:
       outcome.status === 'finished' &&
       (outcome.edits !== edits ||
-        JSON.stringify(outcome.node.config) !== JSON.stringify(form.config)),
+        !isSameConfig(outcome.node.config, form.config)),
     editSample: (sampleId, text) => setEdits({ ...edits, [sampleId]: text }),
     start,
     cancel() {
