@@ -1,0 +1,57 @@
+import type { JsonObject } from '../../../model/json';
+import { validateConfig } from '../../../workflow/validateConfig';
+import { getDefinition } from '../../registry';
+
+const CONTEXT = { getAppLabel: (name: string) => name.toUpperCase(), nowMs: 0 };
+
+function getDescription(type: string, config: JsonObject) {
+  const { trigger, configSchema } = getDefinition(type);
+  return trigger?.getDescription(configSchema.parse(config), CONTEXT);
+}
+
+function listProblems(type: string, config: JsonObject) {
+  const definition = getDefinition(type);
+  return validateConfig(definition, definition.configSchema.parse(config), {
+    secretNames: new Set(),
+  }).map(({ message }) => message);
+}
+
+describe('trigger.notification', () => {
+  it.each([
+    [[], 'When an app notifies'],
+    [['a'], 'When A notifies'],
+    [['a', 'b'], 'When A or B notifies'],
+    [['a', 'b', 'c'], 'When A or 2 more notifies'],
+  ])('describes the packages %j as "%s"', (packages, expected) => {
+    expect(getDescription('trigger.notification', { packages })).toBe(expected);
+  });
+
+  it('needs an app', () => {
+    expect(listProblems('trigger.notification', {})).toEqual([
+      'Choose at least one app',
+    ]);
+  });
+});
+
+describe('trigger.schedule', () => {
+  it.each([
+    [[0, 1, 2, 3, 4, 5, 6], 'Every day at 08:00'],
+    [[5, 4, 3, 2, 1], 'Weekdays at 08:00'],
+    [[0, 6], 'Weekends at 08:00'],
+    [[0, 4, 1, 1], 'Mon, Thu, Sun at 08:00'],
+  ])('describes the days %j as "%s"', (days, expected) => {
+    expect(getDescription('trigger.schedule', { days })).toBe(expected);
+  });
+
+  it.each(['', '24:00', '12:60', 'noon'])('refuses the time "%s"', time => {
+    expect(listProblems('trigger.schedule', { time })).toEqual([
+      'Choose a time',
+    ]);
+  });
+
+  it('needs a day', () => {
+    expect(listProblems('trigger.schedule', { days: [] })).toEqual([
+      'Choose at least one day',
+    ]);
+  });
+});
