@@ -1,9 +1,11 @@
 import { useStore } from 'zustand';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useNow } from '../../hooks/useNow';
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import { formatDateTime } from '../../i18n/formatTime';
 import type { Workflow } from '../../model/workflow';
+import { WEBHOOK_TRIGGER_TYPE } from '../../nodes/trigger/webhook';
 
 export interface TriggerStatus {
   /** Such as "Next: Tomorrow at 07:30". */
@@ -12,19 +14,39 @@ export interface TriggerStatus {
   problem: { label: string; onPress(): void } | null;
 }
 
-export function useTriggerStatus(workflow: Workflow): TriggerStatus {
-  const { triggers } = useServices();
+function useNextRunNote({ id }: Workflow): TriggerStatus['note'] {
   const nowMs = useNow();
-  const nextRunAtMs = useStore(triggers.state, ({ nextRunTimes }) =>
-    nextRunTimes.get(workflow.id),
+  const nextRunAtMs = useStore(
+    useServices().triggers.state,
+    ({ nextRunTimes }) => nextRunTimes.get(id),
   );
+  return nextRunAtMs === undefined
+    ? null
+    : t('triggers.schedule.nextRun', {
+        when: formatDateTime(nextRunAtMs, nowMs),
+      });
+}
+
+function useListenerProblem({
+  enabled,
+  nodes,
+}: Workflow): TriggerStatus['problem'] {
+  const navigation = useAppNavigation();
+  const status = useStore(useServices().webhooks.state, state => state.status);
+  const isListenerNeeded =
+    enabled && nodes.some(({ type }) => type === WEBHOOK_TRIGGER_TYPE);
+  if (!isListenerNeeded || status === 'starting' || status === 'listening') {
+    return null;
+  }
   return {
-    note:
-      nextRunAtMs === undefined
-        ? null
-        : t('triggers.schedule.nextRun', {
-            when: formatDateTime(nextRunAtMs, nowMs),
-          }),
-    problem: null,
+    label: t(`triggers.listenerProblems.${status}`),
+    onPress: () => navigation.navigate('WebhookSettings'),
+  };
+}
+
+export function useTriggerStatus(workflow: Workflow): TriggerStatus {
+  return {
+    note: useNextRunNote(workflow),
+    problem: useListenerProblem(workflow),
   };
 }

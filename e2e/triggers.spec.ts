@@ -1,0 +1,86 @@
+import type { Page } from '@playwright/test';
+import { createGrants } from '../dev/fakes/phoneState';
+import { createNode, createWorkflow } from '../dev/testing/factories';
+import type { Workflow } from '../src/model/workflow';
+import { expect, test } from './support/fixtures';
+
+const BANK_ALERT = createNode('trigger.notification', 'Alert', {
+  packages: ['com.example.northbank'],
+});
+
+function saveWorkflow(page: Page, workflow: Workflow): Promise<void> {
+  return page.evaluate(async json => {
+    const { workflows } = window.cuewirePreview.services;
+    const draft: Workflow = JSON.parse(json);
+    await workflows.saveWorkflow(draft);
+    await workflows.setEnabled(draft.id, draft.enabled);
+  }, JSON.stringify(workflow));
+}
+
+function tapButton(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole('button', { name, exact: true }).tap();
+}
+
+test(
+  'shows "Permission needed" without notification access, which opens the explainer',
+  { tag: '@acceptance' },
+  async ({ page, app }) => {
+    await app.setPhoneState({ grants: createGrants(true) });
+    await saveWorkflow(page, createWorkflow([BANK_ALERT], { enabled: true }));
+    const card = page.getByTestId('workflow-card');
+    await expect(card).toContainText('When Northbank notifies');
+    await expect(card).not.toContainText('Permission needed');
+
+    await app.setPermission('notificationAccess', false);
+    await tapButton(page, 'Permission needed');
+    await expect(
+      page.getByRole('heading', { name: 'Allow notification access' }),
+    ).toBeVisible();
+
+    await tapButton(page, 'Open settings');
+    await tapButton(page, 'Done');
+    await expect(card).toBeVisible();
+    await expect(card).not.toContainText('Permission needed');
+  },
+);
+
+test('asks for the permissions of a schedule on enabling, and shows its next run', async ({
+  page,
+  app,
+}) => {
+  const schedule = createNode('trigger.schedule', 'Morning', { time: '07:30' });
+  const light = createNode('device.flashlight', 'Light');
+  await saveWorkflow(page, createWorkflow([schedule, light]));
+  await page.getByRole('switch', { name: 'Test workflow' }).tap();
+  await tapButton(page, 'Switch on anyway');
+  await tapButton(page, 'Not now');
+  await tapButton(page, 'Open settings');
+
+  await expect(page.getByTestId('workflow-card')).toContainText(
+    /Next: (Today|Tomorrow) at 07:30/,
+  );
+  expect(await app.getPhoneState()).toMatchObject({
+    requestedPermissions: ['exactAlarms'],
+    alarmAtMs: expect.any(Number),
+  });
+});
+
+test('opens the failed run from its notification', async ({ page, app }) => {
+  await app.setPhoneState({ grants: createGrants(true), flashlight: 'busy' });
+  const light = createNode('device.flashlight', 'Light');
+  const workflow = createWorkflow([BANK_ALERT, light], { enabled: true });
+  await saveWorkflow(page, workflow);
+  await app.receiveNotification({ packageName: 'com.example.northbank' });
+  await expect
+    .poll(() => app.getPhoneState())
+    .toMatchObject({ postedNotifications: [{ channel: 'failure' }] });
+
+  await page.evaluate(
+    id =>
+      window.cuewirePreview.platform.notificationPoster.pressNotification(id),
+    `failure.${workflow.id}`,
+  );
+  await expect(
+    page.getByRole('button', { name: 'Fix in editor' }).first(),
+  ).toBeVisible();
+});
