@@ -16,7 +16,7 @@ export const extractNumberConfigSchema = z.object({
   decimalSeparator: z.enum(DECIMAL_SEPARATORS).default('auto'),
 });
 
-export function createMissingNumberError(
+function createMissingNumberError(
   source: JsonValue,
   candidateCount: number,
 ): AppError {

@@ -1,0 +1,61 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { t } from '../../i18n';
+import { getErrorMessage } from '../../nodes/getErrorMessage';
+import { formatLine } from '../../nodes/summaryText';
+import type { RowListState } from '../../services/tables/rowList';
+import { spacing } from '../../theme';
+import {
+  AppText,
+  EmptyState,
+  ErrorState,
+  LoadingState,
+  ProgressBar,
+} from '../shared';
+
+interface RowListFooterProps {
+  list: RowListState;
+  searchText: string;
+  onRetry(): void;
+}
+
+/** Says why the rows end here: loading, searching, a failure or no match. */
+export function RowListFooter({
+  list: { rows, status, progress, error },
+  searchText,
+  onRetry,
+}: RowListFooterProps): ReactNode {
+  if (status === 'failed') {
+    return <ErrorState message={getErrorMessage(error)} onRetry={onRetry} />;
+  }
+  if (searchText === '') {
+    return status === 'loading' && rows.length === 0 && <LoadingState />;
+  }
+  if (status === 'loading') {
+    return (
+      <View style={styles.progress}>
+        <ProgressBar label={t('data.search.progress')} progress={progress} tone="data" />
+        <AppText variant="caption" tone="muted">
+          {t('data.search.progress')}
+        </AppText>
+      </View>
+    );
+  }
+  return (
+    rows.length === 0 && (
+      <EmptyState
+        icon={SearchX}
+        tone="muted"
+        title={t('data.search.noResults')}
+        message={t('data.search.noResultsMessage', {
+          text: formatLine(searchText),
+        })}
+      />
+    )
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { gap: spacing.sm, paddingVertical: spacing.lg },
+});
