@@ -24,7 +24,10 @@ interface AddRowSheetProps {
   onClose(): void;
 }
 
-export function AddRowSheet({ table, onClose }: AddRowSheetProps): ReactElement {
+export function AddRowSheet({
+  table,
+  onClose,
+}: AddRowSheetProps): ReactElement {
   const { tables } = useServices();
   const [cells, setCells] = useState(() => createCellDrafts(table));
   const [isSubmitted, setIsSubmitted] = useState(false);
@@ -111,7 +114,11 @@ export function AddRowSheet({ table, onClose }: AddRowSheetProps): ReactElement 
       footer={
         <View style={styles.footer}>
           {error && <Banner tone="error" text={error} />}
-          <Button label={t('common.save')} isLoading={isSaving} onPress={saveRow} />
+          <Button
+            label={t('common.save')}
+            isLoading={isSaving}
+            onPress={saveRow}
+          />
         </View>
       }
     >

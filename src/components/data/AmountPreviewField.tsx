@@ -67,7 +67,9 @@ export function AmountPreviewField({
       <TextField
         label={field.label}
         multiline
-        value={typedSample ?? truncateText(formatValue(sample), MAX_SAMPLE_LENGTH)}
+        value={
+          typedSample ?? truncateText(formatValue(sample), MAX_SAMPLE_LENGTH)
+        }
         onChangeText={setTypedSample}
         trailing={
           typedSample !== null && (

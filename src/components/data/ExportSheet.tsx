@@ -25,7 +25,10 @@ interface ExportSheetProps {
 }
 
 /** Closing the sheet cancels an export in progress. */
-export function ExportSheet({ table, onClose }: ExportSheetProps): ReactElement {
+export function ExportSheet({
+  table,
+  onClose,
+}: ExportSheetProps): ReactElement {
   const { tables, platform } = useServices();
   const [format, setFormat] = useState<ExportFormat>('csv');
   // `null` while no export is in progress.

@@ -11,7 +11,7 @@ interface RowItemProps {
   onPress(row: DataRow): void;
 }
 
-export const RowItem = memo(function RowItem({
+export const RowItem = memo(function TableRowItem({
   row,
   position,
   amountColumnName,

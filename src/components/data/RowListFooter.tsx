@@ -35,7 +35,11 @@ export function RowListFooter({
   if (status === 'loading') {
     return (
       <View style={styles.progress}>
-        <ProgressBar label={t('data.search.progress')} progress={progress} tone="data" />
+        <ProgressBar
+          label={t('data.search.progress')}
+          progress={progress}
+          tone="data"
+        />
         <AppText variant="caption" tone="muted">
           {t('data.search.progress')}
         </AppText>

@@ -72,7 +72,10 @@ export function TableList({
         />
       )}
       {exportTable && (
-        <ExportSheet table={exportTable} onClose={() => setExportTableId(null)} />
+        <ExportSheet
+          table={exportTable}
+          onClose={() => setExportTableId(null)}
+        />
       )}
     </>
   );

@@ -34,7 +34,8 @@ export function TableMenuSheet({
         {
           label: t('data.table.rename'),
           icon: Pencil,
-          onPress: () => promptToRenameTable(tables, table).catch(showErrorToast),
+          onPress: () =>
+            promptToRenameTable(tables, table).catch(showErrorToast),
         },
         {
           label: t('data.export.action'),
@@ -46,7 +47,8 @@ export function TableMenuSheet({
           label: t('data.table.delete'),
           icon: Trash,
           isDestructive: true,
-          onPress: () => promptToDeleteTable(tables, table).catch(showErrorToast),
+          onPress: () =>
+            promptToDeleteTable(tables, table).catch(showErrorToast),
         },
       ]}
     />

@@ -80,7 +80,11 @@ export function TableRows({ table }: { table: DataTable }): ReactElement {
         }
         ListHeaderComponent={header}
         ListFooterComponent={
-          <RowListFooter list={list} searchText={searchText} onRetry={loadMore} />
+          <RowListFooter
+            list={list}
+            searchText={searchText}
+            onRetry={loadMore}
+          />
         }
         onEndReached={list.status === 'failed' ? undefined : loadMore}
         onEndReachedThreshold={1}

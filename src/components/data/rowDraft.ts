@@ -17,13 +17,11 @@ export const NEW_CELL: CellDraft = { name: '', text: '', kind: 'new' };
 
 export function createCellDrafts(table: DataTable): CellDraft[] {
   const numericColumns = listNumericColumns(table);
-  const cells = table.columns.map(
-    (column): CellDraft => ({
-      name: column.name,
-      text: '',
-      kind: numericColumns.includes(column) ? 'number' : 'text',
-    }),
-  );
+  const cells = table.columns.map((column): CellDraft => ({
+    name: column.name,
+    text: '',
+    kind: numericColumns.includes(column) ? 'number' : 'text',
+  }));
   return cells.length > 0 ? cells : [NEW_CELL];
 }
 
@@ -42,7 +40,9 @@ export function getCellNameProblem(
   if (cell.name.trim() === '') {
     return t('data.addRow.nameRequired');
   }
-  return cells.some(other => other !== cell && isSameName(other.name, cell.name))
+  return cells.some(
+    other => other !== cell && isSameName(other.name, cell.name),
+  )
     ? t('data.addRow.nameInUse')
     : null;
 }

@@ -70,7 +70,9 @@ export async function promptToDeleteTable(
   const isConfirmed = await showConfirmation({
     title: t('data.table.deleteTitle', { name: table.name }),
     message:
-      usage.count > 0 ? `${loss}\n\n${t('data.table.deleteUsage', usage)}` : loss,
+      usage.count > 0
+        ? `${loss}\n\n${t('data.table.deleteUsage', usage)}`
+        : loss,
     confirmLabel: t('common.delete'),
     isDestructive: true,
   });

@@ -93,8 +93,12 @@ export function TableScreen(): ReactNode {
           onClose={closeSheet}
         />
       )}
-      {openSheet === 'export' && <ExportSheet table={table} onClose={closeSheet} />}
-      {openSheet === 'addRow' && <AddRowSheet table={table} onClose={closeSheet} />}
+      {openSheet === 'export' && (
+        <ExportSheet table={table} onClose={closeSheet} />
+      )}
+      {openSheet === 'addRow' && (
+        <AddRowSheet table={table} onClose={closeSheet} />
+      )}
     </Screen>
   );
 }
