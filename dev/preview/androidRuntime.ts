@@ -110,3 +110,20 @@ export function installTextInputState(): void {
     });
   }
 }
+
+/** A browser follows a tap with a click on the sheet that the tap opened; Android does not. */
+export function installClickFilter(): void {
+  let pressedPath: EventTarget[] = [];
+  function recordPress(event: PointerEvent): void {
+    pressedPath = event.composedPath();
+  }
+  function filterClick(event: MouseEvent): void {
+    const dialog = (event.target as Element).closest('[role=dialog]');
+    // `detail` is 0 for a click from the keyboard or from a script.
+    if (event.detail > 0 && dialog && !pressedPath.includes(dialog)) {
+      event.stopPropagation();
+    }
+  }
+  window.addEventListener('pointerdown', recordPress, { capture: true });
+  window.addEventListener('click', filterClick, { capture: true });
+}

@@ -4,6 +4,7 @@ import { createRoot } from 'react-dom/client';
 import {
   installAppState,
   installBackHandler,
+  installClickFilter,
   installDimensions,
   installTextInputState,
 } from './androidRuntime';
@@ -50,6 +51,7 @@ export async function renderPreview({
   installBackHandler(navigateBack);
   installAppState(platform.phone);
   installTextInputState();
+  installClickFilter();
   createRoot(screenElement).render(app);
   createRoot(appendContainer('panel')).render(
     <PhonePanel platform={platform} />,
