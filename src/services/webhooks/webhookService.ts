@@ -1,29 +1,189 @@
-// SCAFFOLD: the owner replaces this body and keeps the exported names.
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { t } from '../../i18n';
+import { AppError } from '../../model/appError';
+import type { TcpListener } from '../../platform/network';
 import type { Platform } from '../../platform/platform';
-import type { SettingsRepository } from '../../storage/settingsRepository';
-import type { WorkflowService } from '../../services/workflowService';
-import type { RunService } from '../../services/runs/runService';
+import { createMutex } from '../../storage/mutex';
+import { applyKeystoreChange } from '../../storage/secretRepository';
+import type {
+  Settings,
+  SettingsRepository,
+} from '../../storage/settingsRepository';
+import type { RunService } from '../runs/runService';
+import type { WorkflowService } from '../workflowService';
+import { startListener } from './listener';
+import { createRequestHandler } from './requestHandler';
+
+const TOKEN_KEY = 'webhook-token';
+const TOKEN_BYTE_COUNT = 32;
+// Android lets no app bind a lower port.
+const MIN_PORT = 1024;
+const MAX_PORT = 65_535;
+const LISTEN_RETRY_MS = 10_000;
 
 export interface WebhookState {
+  /** After `portInUse` and `failed`, the service keeps trying to listen. */
   status: 'off' | 'starting' | 'listening' | 'portInUse' | 'failed';
+  /** `null` until the listener or `loadToken` needs it. */
+  token: string | null;
+  /** True when the token of a running setup could not be decrypted, and was replaced. */
+  wasTokenLost: boolean;
 }
 
 export interface WebhookService {
   state: StoreApi<WebhookState>;
+  /** Listens if the settings say so, and follows their changes. */
   start(): Promise<void>;
   stop(): Promise<void>;
+  /** Stores the setting, and resolves once `status` reflects it. */
+  setEnabled(isEnabled: boolean): Promise<void>;
+  /** Stores the setting, and resolves once `status` reflects it. */
+  setPort(port: number): Promise<void>;
+  /** Publishes the token in `state`, and creates it on first use. */
+  loadToken(): Promise<void>;
+  /** The old token stops working at once. */
+  regenerateToken(): Promise<void>;
 }
 
-export function createWebhookService(_dependencies: {
+export interface WebhookServiceDependencies {
   platform: Platform;
   settings: SettingsRepository;
   workflows: WorkflowService;
   runs: RunService;
-}): WebhookService {
+}
+
+const INITIAL_STATE: WebhookState = {
+  status: 'off',
+  token: null,
+  wasTokenLost: false,
+};
+
+/** Returns the user-facing reason why the listener cannot use `port`, or `null`. */
+export function getPortProblem(port: number): string | null {
+  return Number.isInteger(port) && port >= MIN_PORT && port <= MAX_PORT
+    ? null
+    : t('validation.numberRange', { min: MIN_PORT, max: MAX_PORT });
+}
+
+function isPortInUseError(error: unknown): boolean {
+  return (error as { code?: string }).code === 'EADDRINUSE';
+}
+
+export function createWebhookService({
+  platform,
+  settings,
+  workflows,
+  runs,
+}: WebhookServiceDependencies): WebhookService {
+  const { backgroundExecution, clock, secretStore, secureRandom } = platform;
+  const state = createStore<WebhookState>(() => INITIAL_STATE);
+  const handler = createRequestHandler(
+    workflows,
+    runs,
+    () => state.getState().token,
+  );
+  const runExclusively = createMutex();
+  let listener: TcpListener | null = null;
+  let cancelRetry: (() => void) | null = null;
+  let unsubscribe: (() => void) | null = null;
+
+  async function createToken(): Promise<void> {
+    const token = await secureRandom.getRandomHex(TOKEN_BYTE_COUNT);
+    await applyKeystoreChange(secretStore.setSecret(TOKEN_KEY, token));
+    state.setState({ token, wasTokenLost: false });
+  }
+
+  async function loadToken(): Promise<void> {
+    const token =
+      state.getState().token ?? (await secretStore.getSecret(TOKEN_KEY));
+    if (token === null) {
+      await createToken();
+      // `setEnabled` creates the token first, so an enabled listener has had one.
+      state.setState({
+        wasTokenLost: settings.state.getState().webhookEnabled,
+      });
+    } else {
+      state.setState({ token });
+    }
+  }
+
+  async function closeListener(): Promise<void> {
+    cancelRetry?.();
+    await listener?.close();
+    listener = null;
+  }
+
+  /** Never rejects: a failure is a `status`. */
+  async function applySettings(): Promise<void> {
+    const { webhookEnabled, webhookPort } = settings.state.getState();
+    try {
+      await closeListener();
+      if (!webhookEnabled || !unsubscribe) {
+        state.setState({ status: 'off' });
+        return;
+      }
+      await loadToken();
+      listener = await startListener(platform, webhookPort, handler);
+      state.setState({ status: 'listening' });
+    } catch (error) {
+      state.setState({
+        status: isPortInUseError(error) ? 'portInUse' : 'failed',
+      });
+      cancelRetry = clock.startTimer(LISTEN_RETRY_MS, () => {
+        void runExclusively(applySettings);
+      });
+    }
+  }
+
+  function restartListener(): Promise<void> {
+    const { webhookEnabled } = settings.state.getState();
+    backgroundExecution.setListening(webhookEnabled);
+    state.setState({ status: webhookEnabled ? 'starting' : 'off' });
+    return runExclusively(applySettings);
+  }
+
+  function handleSettingsChange(current: Settings, previous: Settings): void {
+    if (
+      current.webhookEnabled !== previous.webhookEnabled ||
+      current.webhookPort !== previous.webhookPort
+    ) {
+      void restartListener();
+    }
+  }
+
+  async function updateSettings(changes: Partial<Settings>): Promise<void> {
+    await settings.update(current => ({ ...current, ...changes }));
+    // Waits for the restart that the subscription has queued.
+    await runExclusively(async () => undefined);
+  }
+
   return {
-    state: createStore<WebhookState>(() => ({ status: 'off' })),
-    start: async () => undefined,
-    stop: async () => undefined,
+    state,
+    loadToken: () => runExclusively(loadToken),
+    regenerateToken: () => runExclusively(createToken),
+    start() {
+      unsubscribe ??= settings.state.subscribe(handleSettingsChange);
+      state.setState(INITIAL_STATE);
+      return restartListener();
+    },
+    stop() {
+      unsubscribe?.();
+      unsubscribe = null;
+      backgroundExecution.setListening(false);
+      return runExclusively(applySettings);
+    },
+    async setEnabled(webhookEnabled) {
+      if (webhookEnabled) {
+        await runExclusively(loadToken);
+      }
+      await updateSettings({ webhookEnabled });
+    },
+    async setPort(webhookPort) {
+      const reason = getPortProblem(webhookPort);
+      if (reason !== null) {
+        throw new AppError('validation.refused', { reason });
+      }
+      await updateSettings({ webhookPort });
+    },
   };
 }
