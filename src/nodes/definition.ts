@@ -92,6 +92,8 @@ export interface NodeDefinition<Config extends JsonObject = JsonObject> {
   configSchema: z.ZodType<Config>;
   /** True when repeating the step could do harm, so it is checkpointed. */
   hasEffect?: boolean;
+  /** True when the step suspends its branch, which a test run can skip. */
+  canSuspend?: boolean;
   /** Offers "Try it" in the form. */
   canTry?: boolean;
   /** Allows `{{secrets.name}}` tokens, which the node resolves itself. */

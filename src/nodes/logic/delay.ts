@@ -8,6 +8,7 @@ export const MAX_WAIT_MS = 24 * 60 * 60_000;
 export const delayNode = defineNode({
   type: 'logic.delay',
   category: 'logic',
+  canSuspend: true,
   configSchema: z.object({ durationMs: z.number().default(5000) }),
   getVariants: () => [
     {
