@@ -3,7 +3,6 @@ import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import type { Permission } from '../../platform/device';
@@ -11,6 +10,7 @@ import { showErrorToast } from '../../store/showErrorToast';
 import { spacing } from '../../theme';
 import { AppText, IconBadge, ListGroup, ListRow } from '../shared';
 import { PERMISSION_DETAILS } from './permissionDetails';
+import { useIsGranted } from './useIsGranted';
 
 /** Android 13 restricts notification access for an app installed from a file. */
 const RESTRICTED_SETTINGS_API_LEVEL = 33;
@@ -59,10 +59,7 @@ export function PermissionExplainer({
 }: {
   permission: Permission;
 }): ReactNode {
-  const isGranted = useStore(
-    useServices().permissions.state,
-    grants => grants[permission],
-  );
+  const isGranted = useIsGranted(permission);
   const { icon, tone } = PERMISSION_DETAILS[permission];
   return (
     <>

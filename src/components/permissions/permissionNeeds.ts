@@ -49,6 +49,12 @@ const getPermissionUsage = memoizeByIdentity(
   },
 );
 
+/** Lists the permissions that the connected nodes use, granted or not, most important first. */
+export function listDeclaredPermissions(workflow: Workflow): Permission[] {
+  const { declared } = getPermissionUsage(workflow);
+  return PERMISSIONS.filter(permission => declared.has(permission));
+}
+
 /** Lists the permissions worth asking for on `occasion`, most important first. */
 export function listPermissionsToRequest(
   workflow: Workflow,

@@ -1,11 +1,10 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
-import { useStore } from 'zustand';
-import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import type { FieldProps } from '../fields/fieldProps';
 import { PermissionExplainer } from '../permissions/PermissionExplainer';
 import { RequestPermissionButton } from '../permissions/RequestPermissionButton';
+import { useIsGranted } from '../permissions/useIsGranted';
 import { Chip, ChipRow, Field, Sheet } from '../shared';
 import { AppPickerSheet } from './AppPickerSheet';
 import { useAppNames } from './useAppNames';
@@ -18,10 +17,7 @@ export function AppsField({
   error,
 }: FieldProps): ReactNode {
   const { getAppLabel, isUninstalled } = useAppNames();
-  const hasAccess = useStore(
-    useServices().permissions.state,
-    ({ notificationAccess }) => notificationAccess,
-  );
+  const hasAccess = useIsGranted('notificationAccess');
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const packages = [...new Set(Array.isArray(value) ? value.map(String) : [])];
   const closePicker = (): void => setIsPickerOpen(false);

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useStore } from 'zustand';
 import {
   BottomActionBar,
   Screen,
@@ -8,18 +7,15 @@ import {
 } from '../../components/layout';
 import { PermissionExplainer } from '../../components/permissions/PermissionExplainer';
 import { RequestPermissionButton } from '../../components/permissions/RequestPermissionButton';
+import { useIsGranted } from '../../components/permissions/useIsGranted';
 import { Button } from '../../components/shared';
 import { useAppNavigation, useRouteParams } from '../../hooks/useAppNavigation';
-import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
 
 export function PermissionScreen(): ReactNode {
   const navigation = useAppNavigation();
   const { permission } = useRouteParams<'Permission'>();
-  const isGranted = useStore(
-    useServices().permissions.state,
-    grants => grants[permission],
-  );
+  const isGranted = useIsGranted(permission);
   return (
     <Screen
       header={
