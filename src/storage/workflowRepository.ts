@@ -10,6 +10,7 @@ const localStateSchema = z.object({
   samplePayload: jsonObjectSchema.nullable().default(null),
   /** The AI nodes whose cost warning the user has acknowledged. */
   costAcknowledgements: z.array(z.string()).default([]),
+  hasBeenEnabled: z.boolean().default(false),
 });
 
 /** What belongs to a workflow on this phone only, and is never exported. */
