@@ -1,0 +1,53 @@
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useServices } from '../../hooks/useServices';
+import { t } from '../../i18n';
+import type { SecretUsage } from '../../nodes/web/secretUsage';
+import { showErrorToast } from '../../store/showErrorToast';
+import { ListRow, StatusChip } from '../shared';
+
+export function describeUses({ uses }: SecretUsage): string {
+  const [firstUse, ...otherUses] = uses;
+  if (!firstUse) {
+    return t('web.secrets.unused');
+  }
+  const { name } = firstUse.workflow;
+  return otherUses.length === 0
+    ? t('web.secrets.usedByOne', { name })
+    : t('web.secrets.usedByMany', { name, otherCount: otherUses.length });
+}
+
+interface SecretRowProps {
+  usage: SecretUsage;
+  onPress(): void;
+}
+
+export function SecretRow({ usage, onPress }: SecretRowProps): ReactElement {
+  const { secrets } = useServices();
+  const [isUnreadable, setIsUnreadable] = useState(false);
+  const needsValue = usage.isMissing || isUnreadable;
+
+  useEffect(() => {
+    secrets
+      .readValue(usage)
+      .then(value => setIsUnreadable(value === null))
+      .catch(showErrorToast);
+  }, [secrets, usage]);
+
+  return (
+    <ListRow
+      icon={LockKeyhole}
+      tone={needsValue ? 'warning' : 'web'}
+      title={usage.name}
+      subtitle={`${usage.host}\n${describeUses(usage)}`.trim()}
+      maxLineCount={3}
+      trailing={
+        needsValue && (
+          <StatusChip tone="warning" label={t('web.secrets.needsValue')} />
+        )
+      }
+      hasChevron={!needsValue}
+      onPress={onPress}
+    />
+  );
+}
