@@ -4,6 +4,7 @@ import { t } from '../../i18n';
 import type { Path } from '../../model/path';
 import { spacing } from '../../theme';
 import {
+  FIRST_PAGE_SIZE,
   getEntryCount,
   listChildren,
   type JsonContainer,
@@ -11,7 +12,6 @@ import {
 } from './jsonEntries';
 import { ShowMoreButton } from './ShowMoreButton';
 
-const FIRST_PAGE_SIZE = 20;
 const PAGE_SIZE = 50;
 // Deeper levels keep this indentation, so that their text still has room.
 const MAX_INDENTED_DEPTH = 8;
@@ -19,6 +19,7 @@ const MAX_INDENTED_DEPTH = 8;
 interface JsonChildrenProps {
   container: JsonContainer;
   path: Path;
+  rowBudget: number;
   isIndented?: boolean;
   renderChild(child: JsonNodeProps): ReactElement;
 }
@@ -27,6 +28,7 @@ interface JsonChildrenProps {
 export function JsonChildren({
   container,
   path,
+  rowBudget,
   isIndented = true,
   renderChild,
 }: JsonChildrenProps): ReactElement {
@@ -36,7 +38,7 @@ export function JsonChildren({
     <View
       style={isIndented && path.length < MAX_INDENTED_DEPTH && styles.indented}
     >
-      {listChildren(container, path, visibleCount).map(child => (
+      {listChildren(container, { path, rowBudget }, visibleCount).map(child => (
         <Fragment key={child.path.at(-1)}>{renderChild(child)}</Fragment>
       ))}
       {remainingCount > 0 && (

@@ -9,6 +9,7 @@ import { JsonChildren } from './JsonChildren';
 import {
   formatEntryCount,
   hasEntries,
+  isInitiallyExpanded,
   type JsonNodeProps,
 } from './jsonEntries';
 import { JsonKey, JsonLiteral } from './JsonText';
@@ -16,7 +17,7 @@ import { ShowMoreButton } from './ShowMoreButton';
 
 const FIRST_TEXT_LENGTH = 300;
 const TEXT_PAGE_LENGTH = 4000;
-const TOGGLE_HEIGHT = 32;
+const TOGGLE_HEIGHT = 28;
 const TOGGLE_SLOP = (TOUCH_TARGET_SIZE - TOGGLE_HEIGHT) / 2;
 
 function JsonLeaf({ value, path }: JsonNodeProps): ReactElement {
@@ -43,9 +44,9 @@ function JsonLeaf({ value, path }: JsonNodeProps): ReactElement {
 
 /** One value of a read-only tree, with its descendants. */
 export function JsonNode(props: JsonNodeProps): ReactElement {
-  const { value, path, isInitiallyExpanded } = props;
+  const { value, path, rowBudget } = props;
   const { colors } = useTheme();
-  const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
+  const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded(props));
   if (!hasEntries(value)) {
     return <JsonLeaf {...props} />;
   }
@@ -85,11 +86,12 @@ export function JsonNode(props: JsonNodeProps): ReactElement {
           <Chevron size={14} color={colors.muted} />
         </Pressable>
       )}
-      {isExpanded && (
+      {(path.length === 0 || isExpanded) && (
         <>
           <JsonChildren
             container={value}
             path={path}
+            rowBudget={rowBudget}
             renderChild={child => <JsonNode {...child} />}
           />
           <AppText variant="mono" style={styles.line}>
@@ -102,7 +104,7 @@ export function JsonNode(props: JsonNodeProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  line: { paddingVertical: 2 },
+  line: { paddingVertical: 3 },
   toggle: {
     minHeight: TOGGLE_HEIGHT,
     flexDirection: 'row',

@@ -5,6 +5,9 @@ import type { Path } from '../../model/path';
 import { JsonNode } from './JsonNode';
 import { SelectableJsonNode } from './SelectableJsonNode';
 
+const ROW_BUDGET = 60;
+const SELECTABLE_ROW_BUDGET = 30;
+
 interface JsonTreeProps {
   value: JsonValue;
   /** Makes each value tappable, for the token picker and the JSON path picker. */
@@ -22,11 +25,11 @@ export function JsonTree({ value, onSelectPath }: JsonTreeProps): ReactElement {
         <SelectableJsonNode
           value={value}
           path={[]}
-          isInitiallyExpanded
+          rowBudget={SELECTABLE_ROW_BUDGET}
           onSelectPath={onSelectPath}
         />
       ) : (
-        <JsonNode value={value} path={[]} isInitiallyExpanded />
+        <JsonNode value={value} path={[]} rowBudget={ROW_BUDGET} />
       )}
     </View>
   );

@@ -11,6 +11,7 @@ import { JsonChildren } from './JsonChildren';
 import {
   formatEntryCount,
   hasEntries,
+  isInitiallyExpanded,
   type JsonNodeProps,
 } from './jsonEntries';
 import { JsonKey, JsonLiteral } from './JsonText';
@@ -23,13 +24,12 @@ interface SelectableJsonNodeProps extends JsonNodeProps {
 
 /** One value of a picker's tree. A container's row expands it, and its button selects it. */
 export function SelectableJsonNode({
-  value,
-  path,
-  isInitiallyExpanded,
   onSelectPath,
+  ...props
 }: SelectableJsonNodeProps): ReactElement {
+  const { value, path, rowBudget } = props;
   const { colors } = useTheme();
-  const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
+  const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded(props));
   const selectLabel = t('forms.json.usePath', {
     path: formatPath(path) || t('forms.json.wholeValue'),
   });
@@ -87,10 +87,11 @@ export function SelectableJsonNode({
           />
         </View>
       )}
-      {isExpanded && (
+      {(isRoot || isExpanded) && (
         <JsonChildren
           container={value}
           path={path}
+          rowBudget={rowBudget}
           isIndented={!isRoot}
           renderChild={child => (
             <SelectableJsonNode {...child} onSelectPath={onSelectPath} />

@@ -8,11 +8,11 @@ export type JsonContainer = JsonObject | JsonValue[];
 export interface JsonNodeProps {
   value: JsonValue;
   path: Path;
-  isInitiallyExpanded: boolean;
+  /** How many descendant rows may show before the user expands any. */
+  rowBudget: number;
 }
 
-const MAX_SMALL_CONTAINER_SIZE = 8;
-const MAX_EXPANDED_DEPTH = 2;
+export const FIRST_PAGE_SIZE = 20;
 
 const listKeys = memoizeByIdentity((object: JsonObject) => Object.keys(object));
 
@@ -40,34 +40,42 @@ export function formatEntryCount(container: JsonContainer): string {
     : t('forms.json.fields', { value });
 }
 
+function getFirstPageSize(container: JsonContainer): number {
+  return Math.min(getEntryCount(container), FIRST_PAGE_SIZE);
+}
+
+export function isInitiallyExpanded({
+  value,
+  rowBudget,
+}: JsonNodeProps): boolean {
+  return hasEntries(value) && getFirstPageSize(value) <= rowBudget;
+}
+
 /**
- * Returns the first `maxCount` children of the container at `path`. Near the
- * root, a list's first item and a small object's properties start expanded.
+ * Returns the first `maxCount` children of `container`. What its own rows leave
+ * of `rowBudget` goes to a list's first item, or evenly to an object's containers.
  */
 export function listChildren(
   container: JsonContainer,
-  path: Path,
+  { path, rowBudget }: Omit<JsonNodeProps, 'value'>,
   maxCount: number,
 ): JsonNodeProps[] {
-  const isNearRoot = path.length < MAX_EXPANDED_DEPTH;
+  const remainingBudget = rowBudget - getFirstPageSize(container);
   if (Array.isArray(container)) {
     return container.slice(0, maxCount).map((value, index) => ({
       value,
       path: [...path, String(index)],
-      isInitiallyExpanded: isNearRoot && index === 0,
+      rowBudget: index === 0 ? remainingBudget : 0,
     }));
   }
-  const keys = listKeys(container);
-  return keys.slice(0, maxCount).map(key => {
-    const value = container[key] ?? null;
-    return {
-      value,
-      path: [...path, key],
-      isInitiallyExpanded:
-        isNearRoot &&
-        keys.length <= MAX_SMALL_CONTAINER_SIZE &&
-        hasEntries(value) &&
-        (path.length === 0 || getEntryCount(value) <= MAX_SMALL_CONTAINER_SIZE),
-    };
-  });
+  const children = listKeys(container)
+    .slice(0, maxCount)
+    .map(key => ({ value: container[key] ?? null, path: [...path, key] }));
+  const containerCount = children.filter(({ value }) =>
+    hasEntries(value),
+  ).length;
+  return children.map(child => ({
+    ...child,
+    rowBudget: remainingBudget / Math.max(containerCount, 1),
+  }));
 }

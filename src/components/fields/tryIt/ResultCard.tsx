@@ -59,7 +59,9 @@ function StepAnswer({ node, step }: StepResultProps): ReactElement {
   }
   return (
     <>
-      <AppText variant="bodyStrong">{definition.getStepSummary(step)}</AppText>
+      <AppText variant="bodyStrong" numberOfLines={1}>
+        {definition.getStepSummary(step)}
+      </AppText>
       <Divider />
       <JsonTree value={output} />
     </>
