@@ -1,6 +1,58 @@
-// SCAFFOLD: the owner replaces this body and keeps the exported names.
-import type { ReactNode } from 'react';
+import History from 'lucide-react-native/icons/history';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Screen, ScreenHeader } from '../../components/layout';
+import { joinDetails } from '../../components/runs/describeRun';
+import { RunStatusChip } from '../../components/runs/RunStatusChip';
+import { RunView } from '../../components/runs/view/RunView';
+import { EmptyState, ErrorState, LoadingState } from '../../components/shared';
+import { useAppNavigation, useRouteParams } from '../../hooks/useAppNavigation';
+import { useNow } from '../../hooks/useNow';
+import { useRun } from '../../hooks/useRun';
+import { t } from '../../i18n';
+import { formatRelativeTime } from '../../i18n/formatTime';
+import type { Run } from '../../model/run';
+import { getErrorMessage } from '../../nodes/getErrorMessage';
+import { spacing } from '../../theme';
 
-export function RunScreen(): ReactNode {
-  return null;
+function RunHeader({ run, onBack }: { run: Run; onBack(): void }): ReactElement {
+  const nowMs = useNow();
+  return (
+    <ScreenHeader
+      title={run.workflowName}
+      subtitle={joinDetails([t(`runs.origins.${run.origin}`), formatRelativeTime(run.startedAt, nowMs)])}
+      onBack={onBack}
+      trailing={
+        <View testID="run-status" aria-live="polite" style={styles.status}>
+          <RunStatusChip run={run} />
+        </View>
+      }
+    />
+  );
 }
+
+export function RunScreen(): ReactElement {
+  const { goBack } = useAppNavigation();
+  const { state, retry } = useRun(useRouteParams<'Run'>().runId);
+
+  if (state.status === 'loaded') {
+    return (
+      <Screen header={<RunHeader run={state.run} onBack={goBack} />}>
+        <RunView key={state.run.id} run={state.run} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen header={<ScreenHeader title={t('runs.view.title')} onBack={goBack} />}>
+      {state.status === 'loading' && <LoadingState />}
+      {state.status === 'failed' && (
+        <ErrorState title={t('runs.view.loadFailed')} message={getErrorMessage(state.error)} onRetry={retry} />
+      )}
+      {state.status === 'missing' && (
+        <EmptyState icon={History} tone="muted" title={t('runs.view.missingTitle')} message={t('runs.view.missingMessage')} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ status: { paddingRight: spacing.xs } });

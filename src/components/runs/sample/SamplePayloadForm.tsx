@@ -1,0 +1,90 @@
+import History from 'lucide-react-native/icons/history';
+import Play from 'lucide-react-native/icons/play';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useRouteParams } from '../../../hooks/useAppNavigation';
+import { useServices } from '../../../hooks/useServices';
+import { t } from '../../../i18n';
+import type { JsonObject } from '../../../model/json';
+import { showErrorToast } from '../../../store/showErrorToast';
+import { showToast } from '../../../store/toasts';
+import { spacing } from '../../../theme';
+import { BottomActionBar, ScrollBody } from '../../layout';
+import { NodeIconBadge } from '../../nodes/NodeIconBadge';
+import { AppText, Banner, Button, Card, ListGroup, ListRow, Switch } from '../../shared';
+import { useExclusiveAction } from '../useExclusiveAction';
+import { useRunStarter } from '../useRunStarter';
+import { canSkipDelays, getTrigger } from '../workflowTrigger';
+import type { SamplePayloads } from './loadPayloads';
+import { PayloadFields } from './PayloadFields';
+import { usePayloadDraft } from './usePayloadDraft';
+
+export function SamplePayloadForm({ initialPayload, latestPayload }: SamplePayloads): ReactElement {
+  const { workflows } = useServices();
+  const { workflow, origin } = useRouteParams<'SamplePayload'>();
+  const runExclusively = useExclusiveAction();
+  const startRun = useRunStarter('replace');
+  const draft = usePayloadDraft(initialPayload);
+  const hasDelays = canSkipDelays(workflow, origin);
+  const [shouldSkipDelays, setShouldSkipDelays] = useState(hasDelays);
+  const { node, trigger } = getTrigger(workflow);
+  const hasPayloadEditor = trigger.payloadEditor !== 'none';
+
+  function fillPayload(payload: JsonObject): void {
+    draft.setPayload(payload);
+    showToast({ message: t('runs.sample.filled') });
+  }
+
+  async function submitForm(): Promise<void> {
+    if (hasPayloadEditor) {
+      await workflows.updateLocalState(workflow.id, { samplePayload: draft.payload }).catch(showErrorToast);
+    }
+    await startRun({ workflow, origin, triggerPayload: draft.payload, shouldSkipDelays });
+  }
+
+  return (
+    <>
+      <ScrollBody>
+        {origin === 'test' && <Banner tone="primary" text={t('runs.testNotice')} />}
+        {hasDelays && (
+          <ListGroup>
+            <ListRow
+              title={t('runs.sample.skipDelays')}
+              subtitle={t('runs.sample.skipDelaysHint')}
+              control={<Switch label={t('runs.sample.skipDelays')} value={shouldSkipDelays} onValueChange={setShouldSkipDelays} />}
+            />
+          </ListGroup>
+        )}
+        {hasPayloadEditor && (
+          <Card style={styles.card}>
+            <View style={styles.heading}>
+              <NodeIconBadge type={node.type} />
+              <View style={styles.headingText}>
+                <AppText role="heading" variant="heading">{t('runs.sample.heading')}</AppText>
+                <AppText variant="caption" tone="muted">{t('runs.sample.explanation', { label: node.label })}</AppText>
+              </View>
+            </View>
+            {latestPayload && (
+              <Button variant="outline" icon={History} label={t('runs.sample.fill')} onPress={() => fillPayload(latestPayload)} />
+            )}
+            <PayloadFields trigger={trigger} draft={draft} />
+          </Card>
+        )}
+      </ScrollBody>
+      <BottomActionBar>
+        <Button
+          icon={Play}
+          label={t(`runs.sample.start.${origin}`)}
+          isDisabled={draft.jsonError !== undefined}
+          onPress={() => runExclusively(submitForm)}
+        />
+      </BottomActionBar>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.lg },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  headingText: { flex: 1 },
+});

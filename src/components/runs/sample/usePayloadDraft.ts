@@ -1,0 +1,43 @@
+import { useState } from 'react';
+import { t } from '../../../i18n';
+import { isJsonObject, parseJson, type JsonObject, type JsonValue } from '../../../model/json';
+import { getErrorMessage } from '../../../nodes/getErrorMessage';
+
+export interface PayloadDraft {
+  /** The last valid payload. */
+  payload: JsonObject;
+  /** The JSON editor's text, once the user has typed in it. */
+  typedJson: string | null;
+  /** Why `typedJson` is not a payload. */
+  jsonError: string | undefined;
+  setPayload(payload: JsonObject): void;
+  setProperty(name: string, value: JsonValue): void;
+  setTypedJson(text: string): void;
+}
+
+type DraftState = Pick<PayloadDraft, 'payload' | 'typedJson' | 'jsonError'>;
+
+function createState(payload: JsonObject): DraftState {
+  return { payload, typedJson: null, jsonError: undefined };
+}
+
+function applyTypedJson({ payload }: DraftState, typedJson: string): DraftState {
+  try {
+    const value = parseJson(typedJson);
+    return isJsonObject(value)
+      ? { payload: value, typedJson, jsonError: undefined }
+      : { payload, typedJson, jsonError: t('runs.sample.notAnObject') };
+  } catch (error) {
+    return { payload, typedJson, jsonError: getErrorMessage(error) };
+  }
+}
+
+export function usePayloadDraft(initialPayload: JsonObject): PayloadDraft {
+  const [state, setState] = useState(() => createState(initialPayload));
+  return {
+    ...state,
+    setPayload: payload => setState(createState(payload)),
+    setProperty: (name, value) => setState(({ payload }) => createState({ ...payload, [name]: value })),
+    setTypedJson: text => setState(previous => applyTypedJson(previous, text)),
+  };
+}

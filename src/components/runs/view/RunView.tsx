@@ -1,0 +1,88 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import X from 'lucide-react-native/icons/x';
+import { useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { t } from '../../../i18n';
+import { isRunFinished, type Run, type Step } from '../../../model/run';
+import { spacing } from '../../../theme';
+import { BottomActionBar } from '../../layout';
+import { Banner, Button } from '../../shared';
+import { TestRowsBanner } from '../../workflows/TestRowsBanner';
+import { findFailedStep } from '../describeRun';
+import { RUN_STATUS_TONES } from '../RunStatusChip';
+import { ProgressCard } from './ProgressCard';
+import { StepItem } from './StepItem';
+import { useRunActions } from './useRunActions';
+
+/** About as many steps as a small screen shows without scrolling. */
+const VISIBLE_STEP_COUNT = 5;
+// Steps change order as they start, and the list should not follow them.
+const KEEP_SCROLL_OFFSET = { disabled: true };
+
+/** A run's progress, timeline and actions. */
+export function RunView({ run }: { run: Run }): ReactElement {
+  const { cancelRun, replayRun, fixStep } = useRunActions(run);
+  const listRef = useRef<FlashListRef<Step>>(null);
+  const [expandedIds, setExpandedIds] = useState<readonly string[]>([]);
+  const failedStep = findFailedStep(run);
+  const failedIndex = failedStep ? run.steps.indexOf(failedStep) : -1;
+
+  function toggleStep({ nodeId }: Step): void {
+    setExpandedIds(ids => (ids.includes(nodeId) ? ids.filter(id => id !== nodeId) : [...ids, nodeId]));
+  }
+
+  const header = (
+    <View style={styles.header}>
+      <ProgressCard run={run} />
+      {run.error !== null && !failedStep && <Banner tone={RUN_STATUS_TONES[run.status]} text={run.error} />}
+      {run.steps.some(({ errorCode }) => errorCode === 'engine.interrupted') && (
+        <Banner tone="primary" text={t('runs.view.interrupted')} />
+      )}
+      {failedIndex >= VISIBLE_STEP_COUNT && (
+        <Button
+          variant="destructive"
+          icon={ArrowDown}
+          label={t('runs.view.showStep')}
+          onPress={() => listRef.current?.scrollToIndex({ index: failedIndex })}
+        />
+      )}
+      <TestRowsBanner run={run} />
+    </View>
+  );
+
+  return (
+    <>
+      <FlashList
+        ref={listRef}
+        data={run.steps}
+        keyExtractor={({ nodeId }) => nodeId}
+        renderItem={({ item, index }) => (
+          <StepItem
+            step={item}
+            isLast={index === run.steps.length - 1}
+            isExpanded={expandedIds.includes(item.nodeId)}
+            onToggle={toggleStep}
+            onFix={fixStep}
+          />
+        )}
+        ListHeaderComponent={header}
+        maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
+        contentContainerStyle={styles.content}
+      />
+      <BottomActionBar>
+        {isRunFinished(run) ? (
+          <Button key="replay" variant="outline" icon={RotateCw} label={t('runs.view.replay')} onPress={replayRun} />
+        ) : (
+          <Button key="cancel" variant="destructive" icon={X} label={t('common.cancel')} onPress={cancelRun} />
+        )}
+      </BottomActionBar>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: spacing.lg },
+  header: { gap: spacing.md, paddingBottom: spacing.sm },
+});

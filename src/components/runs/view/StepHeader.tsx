@@ -1,0 +1,90 @@
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { t } from '../../../i18n';
+import { formatDuration } from '../../../i18n/formatTime';
+import type { Step, StepStatus } from '../../../model/run';
+import { findDefinition } from '../../../nodes/registry';
+import { spacing, TOUCH_TARGET_SIZE, type Tone } from '../../../theme';
+import { AppText, StatusChip } from '../../shared';
+
+export const STEP_BADGE_SIZE = 32;
+
+const STEP_STATUS_TONES: Record<StepStatus, Tone> = {
+  pending: 'muted',
+  running: 'primary',
+  ok: 'success',
+  error: 'error',
+  skipped: 'muted',
+};
+
+interface StepHeaderProps {
+  step: Step;
+  isExpanded: boolean;
+  onPress(): void;
+}
+
+export function hasStepStarted({ status }: Step): boolean {
+  return status !== 'pending' && status !== 'skipped';
+}
+
+function getSummary(step: Step): string {
+  if (step.status !== 'ok') {
+    return '';
+  }
+  try {
+    return findDefinition(step.type)?.getStepSummary(step) ?? '';
+  } catch {
+    // A truncated or older log can lack the values that the summary reads; the tree still shows the rest.
+    return '';
+  }
+}
+
+/** A step's label, duration, status and summary, as the button that expands it. */
+export function StepHeader({ step, isExpanded, onPress }: StepHeaderProps): ReactElement {
+  const { status, usage } = step;
+  const hasStarted = hasStepStarted(step);
+  const isWaiting = status === 'running' && findDefinition(step.type)?.canSuspend;
+  const summary = getSummary(step);
+  return (
+    <Pressable
+      testID="run-step-header"
+      role="button"
+      aria-expanded={hasStarted ? isExpanded : undefined}
+      disabled={!hasStarted}
+      onPress={onPress}
+      style={({ pressed }) => [styles.header, pressed && styles.pressed]}
+    >
+      <View style={styles.titleRow}>
+        <AppText testID="run-step-label" variant="bodyStrong" tone={hasStarted ? 'text' : 'muted'} numberOfLines={2} style={styles.label}>
+          {step.label}
+        </AppText>
+        {hasStarted && status !== 'running' && (
+          <AppText variant="mono" tone="muted">{formatDuration(step.ms)}</AppText>
+        )}
+        <View testID="run-step-status">
+          <StatusChip label={t(`runs.stepStatuses.${isWaiting ? 'waiting' : status}`)} tone={STEP_STATUS_TONES[status]} />
+        </View>
+      </View>
+      {summary !== '' && (
+        <AppText variant="caption" tone="muted" numberOfLines={2}>{summary}</AppText>
+      )}
+      {usage && (
+        <AppText variant="monoSmall" tone="ai" style={styles.usage}>
+          {t('runs.step.usage', {
+            model: usage.model,
+            inputCount: usage.inputTokenCount.toLocaleString(),
+            outputCount: usage.outputTokenCount.toLocaleString(),
+          })}
+        </AppText>
+      )}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: TOUCH_TARGET_SIZE, paddingVertical: spacing.sm },
+  pressed: { opacity: 0.6 },
+  titleRow: { minHeight: STEP_BADGE_SIZE, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  label: { flex: 1 },
+  usage: { paddingTop: spacing.xs },
+});

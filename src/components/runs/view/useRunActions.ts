@@ -1,0 +1,81 @@
+import { useAppNavigation, useRouteParams } from '../../../hooks/useAppNavigation';
+import { useServices } from '../../../hooks/useServices';
+import { t } from '../../../i18n';
+import type { Run, Step } from '../../../model/run';
+import type { Workflow } from '../../../model/workflow';
+import type { RunRequest } from '../../../services/runs/runJob';
+import { showDialog } from '../../../store/dialogs';
+import { showErrorToast } from '../../../store/showErrorToast';
+import { findOpenEditorId, openEditor } from '../editorNavigation';
+import { useExclusiveAction } from '../useExclusiveAction';
+import { useRunPreflight } from '../useRunPreflight';
+import { useRunStarter } from '../useRunStarter';
+import { getTrigger } from '../workflowTrigger';
+
+interface RunActions {
+  cancelRun(): void;
+  replayRun(): void;
+  fixStep(step: Step): void;
+}
+
+async function showNotice(title: string, message: string): Promise<void> {
+  await showDialog({ title, message, actions: [{ id: 'close', label: t('common.close') }] });
+}
+
+export function useRunActions(run: Run): RunActions {
+  const { runs, workflows } = useServices();
+  const navigation = useAppNavigation();
+  const { testRequest } = useRouteParams<'Run'>() as { testRequest?: RunRequest };
+  const runExclusively = useExclusiveAction();
+  const confirmRun = useRunPreflight();
+  const startRun = useRunStarter('replace');
+
+  /** Resolves to the open editor's tested draft or the saved workflow, or explains that neither exists. */
+  async function requireWorkflow(): Promise<Workflow | undefined> {
+    const isDraftOpen = findOpenEditorId(navigation) === run.workflowId;
+    const workflow = (isDraftOpen ? testRequest?.workflow : undefined) ?? workflows.findWorkflow(run.workflowId);
+    if (!workflow) {
+      await showNotice(
+        t('runs.unavailable.workflowTitle'),
+        t('runs.unavailable.workflowMessage', { name: run.workflowName }),
+      );
+    }
+    return workflow;
+  }
+
+  async function replayRun(): Promise<void> {
+    const workflow = await requireWorkflow();
+    if (!workflow || !(await confirmRun(workflow))) {
+      return;
+    }
+    if (getTrigger(workflow).node.type !== run.triggerType) {
+      return showNotice(
+        t('runs.unavailable.triggerTitle'),
+        t('runs.unavailable.triggerMessage', { name: workflow.name }),
+      );
+    }
+    await startRun({
+      workflow,
+      origin: run.isTest ? 'test' : 'replay',
+      triggerPayload: run.triggerPayload,
+      shouldSkipDelays: testRequest?.shouldSkipDelays,
+    });
+  }
+
+  async function fixStep({ nodeId, label }: Step): Promise<void> {
+    const workflow = await requireWorkflow();
+    if (!workflow) {
+      return;
+    }
+    if (!workflow.nodes.some(({ id }) => id === nodeId)) {
+      return showNotice(t('runs.unavailable.nodeTitle'), t('runs.unavailable.nodeMessage', { label }));
+    }
+    openEditor(navigation, { workflowId: workflow.id, focusNodeId: nodeId });
+  }
+
+  return {
+    cancelRun: () => runs.cancelRun(run.id).catch(showErrorToast),
+    replayRun: () => runExclusively(replayRun),
+    fixStep: step => runExclusively(() => fixStep(step)),
+  };
+}
