@@ -7,6 +7,7 @@ import {
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import type { Workflow } from '../model/workflow';
 import type { Permission } from '../platform/device';
+import type { RunRequest } from '../services/runs/runJob';
 
 export type TabRouteParams = {
   Workflows: undefined;
@@ -26,7 +27,11 @@ export type RootRouteParams = {
     /** Leads through the missing fields to a test run. */
     isGuided?: boolean;
   };
-  Run: { runId: string };
+  Run: {
+    runId: string;
+    /** The request of a test that was just started, with its possibly unsaved workflow. */
+    testRequest?: RunRequest;
+  };
   SamplePayload: { workflow: Workflow; origin: 'test' | 'manual' };
   Table: { tableId: string };
   Templates: { templateId?: string } | undefined;

@@ -5,6 +5,12 @@ import { NodeIconBadge } from '../nodes/NodeIconBadge';
 import { IconBadge } from '../shared';
 
 /** A node's icon in a stored run, which may name a type that this version lacks. */
-export function LoggedNodeBadge(props: ComponentProps<typeof NodeIconBadge>): ReactElement {
-  return findDefinition(props.type) ? <NodeIconBadge {...props} /> : <IconBadge icon={CircleDashed} tone="muted" size={props.size} />;
+export function LoggedNodeBadge(
+  props: ComponentProps<typeof NodeIconBadge>,
+): ReactElement {
+  return findDefinition(props.type) ? (
+    <NodeIconBadge {...props} />
+  ) : (
+    <IconBadge icon={CircleDashed} tone="muted" size={props.size} />
+  );
 }

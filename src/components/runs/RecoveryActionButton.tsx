@@ -7,26 +7,40 @@ import { Button } from '../shared';
 import { findOpenEditorId } from './editorNavigation';
 
 /** Opens the screen that resolves a step's failure. */
-export function RecoveryActionButton({ action }: { action: RecoveryAction }): ReactElement {
+export function RecoveryActionButton({
+  action,
+}: {
+  action: RecoveryAction;
+}): ReactElement {
   const navigation = useAppNavigation();
 
   function openScreen(): void {
     switch (action.kind) {
       case 'providerSettings':
-        return navigation.navigate('ProviderSettings', { provider: action.provider });
+        return navigation.navigate('ProviderSettings', {
+          provider: action.provider,
+        });
       case 'permission':
-        return navigation.navigate('Permission', { permission: action.permission });
+        return navigation.navigate('Permission', {
+          permission: action.permission,
+        });
       case 'secrets':
         return navigation.navigate('Secrets');
       case 'settings':
         // Popping to the tabs would close an open editor, with its form.
-        return navigation.navigate('Tabs', { screen: 'Settings' }, { pop: findOpenEditorId(navigation) === undefined });
+        return navigation.navigate(
+          'Tabs',
+          { screen: 'Settings' },
+          { pop: findOpenEditorId(navigation) === undefined },
+        );
     }
   }
 
   const label =
     action.kind === 'providerSettings'
-      ? t('runs.recovery.providerSettings', { provider: getProviderName(action.provider) })
+      ? t('runs.recovery.providerSettings', {
+          provider: getProviderName(action.provider),
+        })
       : t(`runs.recovery.${action.kind}`);
   return <Button variant="outline" label={label} onPress={openScreen} />;
 }

@@ -18,6 +18,15 @@ interface RunStatusChipProps {
   onPress?: () => void;
 }
 
-export function RunStatusChip({ run: { status }, onPress }: RunStatusChipProps): ReactElement {
-  return <StatusChip label={t(`runs.statuses.${status}`)} tone={RUN_STATUS_TONES[status]} onPress={onPress} />;
+export function RunStatusChip({
+  run: { status },
+  onPress,
+}: RunStatusChipProps): ReactElement {
+  return (
+    <StatusChip
+      label={t(`runs.statuses.${status}`)}
+      tone={RUN_STATUS_TONES[status]}
+      onPress={onPress}
+    />
+  );
 }

@@ -6,7 +6,9 @@ import { showErrorToast } from '../../store/showErrorToast';
  * Returns a function that runs an action which ends by leaving the screen, and shows its error.
  * A call is ignored while an action is pending or the screen is unfocused, so a double tap acts once.
  */
-export function useExclusiveAction(): (action: () => Promise<void>) => Promise<void> {
+export function useExclusiveAction(): (
+  action: () => Promise<void>,
+) => Promise<void> {
   const navigation = useAppNavigation();
   const isPendingRef = useRef(false);
 

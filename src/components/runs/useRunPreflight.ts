@@ -17,14 +17,24 @@ export function useRunPreflight(): (workflow: Workflow) => Promise<boolean> {
   const confirmCosts = useCostWarning();
   const promptForPermissions = usePermissionPrompt();
 
-  async function showRefusal(workflow: Workflow, reason: string): Promise<void> {
+  async function showRefusal(
+    workflow: Workflow,
+    reason: string,
+  ): Promise<void> {
     const closeAction = { id: 'close', label: t('common.close') };
     const actionId = await showDialog({
       title: t('runs.refusal.title'),
       message: reason,
       actions: isInEditor
         ? [closeAction]
-        : [closeAction, { id: 'edit', label: t('runs.refusal.openEditor'), variant: 'primary' }],
+        : [
+            closeAction,
+            {
+              id: 'edit',
+              label: t('runs.refusal.openEditor'),
+              variant: 'primary',
+            },
+          ],
     });
     if (actionId === 'edit') {
       openEditor(navigation, { workflowId: workflow.id });

@@ -3,7 +3,9 @@ import { useServices } from '../../hooks/useServices';
 import type { RunRequest } from '../../services/runs/runJob';
 
 /** Returns a function that starts a run, and opens it above the current screen or in its place. */
-export function useRunStarter(transition: 'navigate' | 'replace'): (request: RunRequest) => Promise<void> {
+export function useRunStarter(
+  transition: 'navigate' | 'replace',
+): (request: RunRequest) => Promise<void> {
   const { runs } = useServices();
   const navigation = useAppNavigation();
 

@@ -18,11 +18,20 @@ export function getTrigger(workflow: Workflow): WorkflowTrigger {
   return { node, trigger };
 }
 
-export function createSamplePayload(workflow: Workflow, context: SummaryContext): JsonObject {
+export function createSamplePayload(
+  workflow: Workflow,
+  context: SummaryContext,
+): JsonObject {
   const { node, trigger } = getTrigger(workflow);
   return trigger.createSamplePayload(getConfig(node), context);
 }
 
-export function canSkipDelays(workflow: Workflow, origin: 'test' | 'manual'): boolean {
-  return origin === 'test' && workflow.nodes.some(({ type }) => getDefinition(type).canSuspend);
+export function canSkipDelays(
+  workflow: Workflow,
+  origin: 'test' | 'manual',
+): boolean {
+  return (
+    origin === 'test' &&
+    workflow.nodes.some(({ type }) => getDefinition(type).canSuspend)
+  );
 }

@@ -15,12 +15,21 @@ import type { Run } from '../../model/run';
 import { getErrorMessage } from '../../nodes/getErrorMessage';
 import { spacing } from '../../theme';
 
-function RunHeader({ run, onBack }: { run: Run; onBack(): void }): ReactElement {
+function RunHeader({
+  run,
+  onBack,
+}: {
+  run: Run;
+  onBack(): void;
+}): ReactElement {
   const nowMs = useNow();
   return (
     <ScreenHeader
       title={run.workflowName}
-      subtitle={joinDetails([t(`runs.origins.${run.origin}`), formatRelativeTime(run.startedAt, nowMs)])}
+      subtitle={joinDetails([
+        t(`runs.origins.${run.origin}`),
+        formatRelativeTime(run.startedAt, nowMs),
+      ])}
       onBack={onBack}
       trailing={
         <View testID="run-status" aria-live="polite" style={styles.status}>
@@ -43,13 +52,24 @@ export function RunScreen(): ReactElement {
     );
   }
   return (
-    <Screen header={<ScreenHeader title={t('runs.view.title')} onBack={goBack} />}>
+    <Screen
+      header={<ScreenHeader title={t('runs.view.title')} onBack={goBack} />}
+    >
       {state.status === 'loading' && <LoadingState />}
       {state.status === 'failed' && (
-        <ErrorState title={t('runs.view.loadFailed')} message={getErrorMessage(state.error)} onRetry={retry} />
+        <ErrorState
+          title={t('runs.view.loadFailed')}
+          message={getErrorMessage(state.error)}
+          onRetry={retry}
+        />
       )}
       {state.status === 'missing' && (
-        <EmptyState icon={History} tone="muted" title={t('runs.view.missingTitle')} message={t('runs.view.missingMessage')} />
+        <EmptyState
+          icon={History}
+          tone="muted"
+          title={t('runs.view.missingTitle')}
+          message={t('runs.view.missingMessage')}
+        />
       )}
     </Screen>
   );

@@ -1,6 +1,9 @@
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { Screen, ScreenHeader } from '../../components/layout';
-import { loadPayloads, type SamplePayloads } from '../../components/runs/sample/loadPayloads';
+import {
+  loadPayloads,
+  type SamplePayloads,
+} from '../../components/runs/sample/loadPayloads';
 import { SamplePayloadForm } from '../../components/runs/sample/SamplePayloadForm';
 import { ErrorState, LoadingState } from '../../components/shared';
 import { useAppNavigation, useRouteParams } from '../../hooks/useAppNavigation';
@@ -19,7 +22,9 @@ export function SamplePayloadScreen(): ReactElement {
 
   const loadForm = useCallback(() => {
     setErrorMessage(null);
-    loadPayloads(services, workflow, summaryContext).then(setPayloads, error => setErrorMessage(getErrorMessage(error)));
+    loadPayloads(services, workflow, summaryContext).then(setPayloads, error =>
+      setErrorMessage(getErrorMessage(error)),
+    );
   }, [services, workflow, summaryContext]);
   useEffect(loadForm, [loadForm]);
 
@@ -27,11 +32,23 @@ export function SamplePayloadScreen(): ReactElement {
     if (payloads) {
       return <SamplePayloadForm {...payloads} />;
     }
-    return errorMessage === null ? <LoadingState /> : <ErrorState message={errorMessage} onRetry={loadForm} />;
+    return errorMessage === null ? (
+      <LoadingState />
+    ) : (
+      <ErrorState message={errorMessage} onRetry={loadForm} />
+    );
   }
 
   return (
-    <Screen header={<ScreenHeader title={t(`runs.sample.titles.${origin}`)} subtitle={workflow.name} onBack={navigation.goBack} />}>
+    <Screen
+      header={
+        <ScreenHeader
+          title={t(`runs.sample.titles.${origin}`)}
+          subtitle={workflow.name}
+          onBack={navigation.goBack}
+        />
+      }
+    >
       {renderBody()}
     </Screen>
   );

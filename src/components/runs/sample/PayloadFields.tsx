@@ -13,7 +13,10 @@ interface PayloadFieldsProps {
 }
 
 /** The trigger's payload form, or a JSON editor. */
-export function PayloadFields({ trigger, draft }: PayloadFieldsProps): ReactElement {
+export function PayloadFields({
+  trigger,
+  draft,
+}: PayloadFieldsProps): ReactElement {
   if (trigger.payloadEditor === 'json') {
     return (
       <TextField
@@ -48,7 +51,11 @@ export function PayloadFields({ trigger, draft }: PayloadFieldsProps): ReactElem
   return (
     <>
       {fields.filter(field => !field.isAdvanced).map(renderField)}
-      {advancedFields.length > 0 && <CollapsibleSection>{advancedFields.map(renderField)}</CollapsibleSection>}
+      {advancedFields.length > 0 && (
+        <CollapsibleSection>
+          {advancedFields.map(renderField)}
+        </CollapsibleSection>
+      )}
     </>
   );
 }

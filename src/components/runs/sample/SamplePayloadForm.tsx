@@ -11,7 +11,15 @@ import { showToast } from '../../../store/toasts';
 import { spacing } from '../../../theme';
 import { BottomActionBar, ScrollBody } from '../../layout';
 import { NodeIconBadge } from '../../nodes/NodeIconBadge';
-import { AppText, Banner, Button, Card, ListGroup, ListRow, Switch } from '../../shared';
+import {
+  AppText,
+  Banner,
+  Button,
+  Card,
+  ListGroup,
+  ListRow,
+  Switch,
+} from '../../shared';
 import { useExclusiveAction } from '../useExclusiveAction';
 import { useRunStarter } from '../useRunStarter';
 import { canSkipDelays, getTrigger } from '../workflowTrigger';
@@ -19,7 +27,10 @@ import type { SamplePayloads } from './loadPayloads';
 import { PayloadFields } from './PayloadFields';
 import { usePayloadDraft } from './usePayloadDraft';
 
-export function SamplePayloadForm({ initialPayload, latestPayload }: SamplePayloads): ReactElement {
+export function SamplePayloadForm({
+  initialPayload,
+  latestPayload,
+}: SamplePayloads): ReactElement {
   const { workflows } = useServices();
   const { workflow, origin } = useRouteParams<'SamplePayload'>();
   const runExclusively = useExclusiveAction();
@@ -37,21 +48,36 @@ export function SamplePayloadForm({ initialPayload, latestPayload }: SamplePaylo
 
   async function submitForm(): Promise<void> {
     if (hasPayloadEditor) {
-      await workflows.updateLocalState(workflow.id, { samplePayload: draft.payload }).catch(showErrorToast);
+      await workflows
+        .updateLocalState(workflow.id, { samplePayload: draft.payload })
+        .catch(showErrorToast);
     }
-    await startRun({ workflow, origin, triggerPayload: draft.payload, shouldSkipDelays });
+    await startRun({
+      workflow,
+      origin,
+      triggerPayload: draft.payload,
+      shouldSkipDelays,
+    });
   }
 
   return (
     <>
       <ScrollBody>
-        {origin === 'test' && <Banner tone="primary" text={t('runs.testNotice')} />}
+        {origin === 'test' && (
+          <Banner tone="primary" text={t('runs.testNotice')} />
+        )}
         {hasDelays && (
           <ListGroup>
             <ListRow
               title={t('runs.sample.skipDelays')}
               subtitle={t('runs.sample.skipDelaysHint')}
-              control={<Switch label={t('runs.sample.skipDelays')} value={shouldSkipDelays} onValueChange={setShouldSkipDelays} />}
+              control={
+                <Switch
+                  label={t('runs.sample.skipDelays')}
+                  value={shouldSkipDelays}
+                  onValueChange={setShouldSkipDelays}
+                />
+              }
             />
           </ListGroup>
         )}
@@ -60,12 +86,21 @@ export function SamplePayloadForm({ initialPayload, latestPayload }: SamplePaylo
             <View style={styles.heading}>
               <NodeIconBadge type={node.type} />
               <View style={styles.headingText}>
-                <AppText role="heading" variant="heading">{t('runs.sample.heading')}</AppText>
-                <AppText variant="caption" tone="muted">{t('runs.sample.explanation', { label: node.label })}</AppText>
+                <AppText role="heading" variant="heading">
+                  {t('runs.sample.heading')}
+                </AppText>
+                <AppText variant="caption" tone="muted">
+                  {t('runs.sample.explanation', { label: node.label })}
+                </AppText>
               </View>
             </View>
             {latestPayload && (
-              <Button variant="outline" icon={History} label={t('runs.sample.fill')} onPress={() => fillPayload(latestPayload)} />
+              <Button
+                variant="outline"
+                icon={History}
+                label={t('runs.sample.fill')}
+                onPress={() => fillPayload(latestPayload)}
+              />
             )}
             <PayloadFields trigger={trigger} draft={draft} />
           </Card>

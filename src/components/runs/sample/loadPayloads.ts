@@ -26,12 +26,16 @@ export async function loadPayloads(
   ]);
   // A payload that shares no property with the default was remembered for another trigger type.
   const rememberedPayload =
-    samplePayload && Object.keys(defaultPayload).some(name => name in samplePayload) ? samplePayload : null;
+    samplePayload &&
+    Object.keys(defaultPayload).some(name => name in samplePayload)
+      ? samplePayload
+      : null;
   return {
     initialPayload:
       trigger.payloadEditor === 'form'
         ? { ...defaultPayload, ...rememberedPayload }
         : (rememberedPayload ?? defaultPayload),
-    latestPayload: latestRun?.triggerType === node.type ? latestRun.triggerPayload : null,
+    latestPayload:
+      latestRun?.triggerType === node.type ? latestRun.triggerPayload : null,
   };
 }

@@ -1,6 +1,11 @@
 import { useState } from 'react';
 import { t } from '../../../i18n';
-import { isJsonObject, parseJson, type JsonObject, type JsonValue } from '../../../model/json';
+import {
+  isJsonObject,
+  parseJson,
+  type JsonObject,
+  type JsonValue,
+} from '../../../model/json';
 import { getErrorMessage } from '../../../nodes/getErrorMessage';
 
 export interface PayloadDraft {
@@ -21,7 +26,10 @@ function createState(payload: JsonObject): DraftState {
   return { payload, typedJson: null, jsonError: undefined };
 }
 
-function applyTypedJson({ payload }: DraftState, typedJson: string): DraftState {
+function applyTypedJson(
+  { payload }: DraftState,
+  typedJson: string,
+): DraftState {
   try {
     const value = parseJson(typedJson);
     return isJsonObject(value)
@@ -37,7 +45,8 @@ export function usePayloadDraft(initialPayload: JsonObject): PayloadDraft {
   return {
     ...state,
     setPayload: payload => setState(createState(payload)),
-    setProperty: (name, value) => setState(({ payload }) => createState({ ...payload, [name]: value })),
+    setProperty: (name, value) =>
+      setState(({ payload }) => createState({ ...payload, [name]: value })),
     setTypedJson: text => setState(previous => applyTypedJson(previous, text)),
   };
 }

@@ -5,7 +5,12 @@ import { t } from '../../../i18n';
 import { isRunFinished, type Run } from '../../../model/run';
 import { spacing } from '../../../theme';
 import { AppText, Card, ProgressBar } from '../../shared';
-import { describeWait, findFailedStep, formatRunDuration, joinDetails } from '../describeRun';
+import {
+  describeWait,
+  findFailedStep,
+  formatRunDuration,
+  joinDetails,
+} from '../describeRun';
 import { RUN_STATUS_TONES } from '../RunStatusChip';
 
 const ELAPSED_TIME_INTERVAL_MS = 1000;
@@ -14,8 +19,13 @@ function getTitle(run: Run): string {
   const stepCount = run.steps.length;
   const executedCount = run.executedStepCount;
   if (!isRunFinished(run)) {
-    const startedCount = run.steps.filter(({ status }) => status !== 'pending').length;
-    return t('runs.view.stepProgress', { stepNumber: Math.max(1, startedCount), stepCount });
+    const startedCount = run.steps.filter(
+      ({ status }) => status !== 'pending',
+    ).length;
+    return t('runs.view.stepProgress', {
+      stepNumber: Math.max(1, startedCount),
+      stepCount,
+    });
   }
   const failedStep = findFailedStep(run);
   if (failedStep) {
@@ -35,20 +45,27 @@ function getProgress(run: Run): number {
   }
   const resolvedCount = isRunFinished(run)
     ? run.executedStepCount
-    : run.steps.filter(({ status }) => status !== 'pending' && status !== 'running').length;
+    : run.steps.filter(
+        ({ status }) => status !== 'pending' && status !== 'running',
+      ).length;
   return resolvedCount / Math.max(1, run.steps.length);
 }
 
 function formatTokenTotal({ steps }: Run): string | null {
   const count = steps.reduce(
-    (sum, { usage }) => sum + (usage ? usage.inputTokenCount + usage.outputTokenCount : 0),
+    (sum, { usage }) =>
+      sum + (usage ? usage.inputTokenCount + usage.outputTokenCount : 0),
     0,
   );
-  return count === 0 ? null : t('runs.view.tokenCount', { count, value: count.toLocaleString() });
+  return count === 0
+    ? null
+    : t('runs.view.tokenCount', { count, value: count.toLocaleString() });
 }
 
 export function ProgressCard({ run }: { run: Run }): ReactElement {
-  const nowMs = useNow(isRunFinished(run) ? undefined : ELAPSED_TIME_INTERVAL_MS);
+  const nowMs = useNow(
+    isRunFinished(run) ? undefined : ELAPSED_TIME_INTERVAL_MS,
+  );
   const wait = describeWait(run, nowMs);
   return (
     <Card style={styles.card}>
@@ -60,7 +77,11 @@ export function ProgressCard({ run }: { run: Run }): ReactElement {
           {joinDetails([formatRunDuration(run, nowMs), formatTokenTotal(run)])}
         </AppText>
       </View>
-      <ProgressBar label={t('runs.view.progress')} progress={getProgress(run)} tone={RUN_STATUS_TONES[run.status]} />
+      <ProgressBar
+        label={t('runs.view.progress')}
+        progress={getProgress(run)}
+        tone={RUN_STATUS_TONES[run.status]}
+      />
       {wait !== null && (
         <AppText variant="label" tone="primary" aria-live="polite">
           {wait}
@@ -77,6 +98,12 @@ export function ProgressCard({ run }: { run: Run }): ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
-  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', columnGap: spacing.md },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
   title: { flexShrink: 1 },
 });

@@ -30,16 +30,20 @@ export function RunView({ run }: { run: Run }): ReactElement {
   const failedIndex = failedStep ? run.steps.indexOf(failedStep) : -1;
 
   function toggleStep({ nodeId }: Step): void {
-    setExpandedIds(ids => (ids.includes(nodeId) ? ids.filter(id => id !== nodeId) : [...ids, nodeId]));
+    setExpandedIds(ids =>
+      ids.includes(nodeId) ? ids.filter(id => id !== nodeId) : [...ids, nodeId],
+    );
   }
 
   const header = (
     <View style={styles.header}>
       <ProgressCard run={run} />
-      {run.error !== null && !failedStep && <Banner tone={RUN_STATUS_TONES[run.status]} text={run.error} />}
-      {run.steps.some(({ errorCode }) => errorCode === 'engine.interrupted') && (
-        <Banner tone="primary" text={t('runs.view.interrupted')} />
+      {run.error !== null && !failedStep && (
+        <Banner tone={RUN_STATUS_TONES[run.status]} text={run.error} />
       )}
+      {run.steps.some(
+        ({ errorCode }) => errorCode === 'engine.interrupted',
+      ) && <Banner tone="primary" text={t('runs.view.interrupted')} />}
       {failedIndex >= VISIBLE_STEP_COUNT && (
         <Button
           variant="destructive"
@@ -73,9 +77,21 @@ export function RunView({ run }: { run: Run }): ReactElement {
       />
       <BottomActionBar>
         {isRunFinished(run) ? (
-          <Button key="replay" variant="outline" icon={RotateCw} label={t('runs.view.replay')} onPress={replayRun} />
+          <Button
+            key="replay"
+            variant="outline"
+            icon={RotateCw}
+            label={t('runs.view.replay')}
+            onPress={replayRun}
+          />
         ) : (
-          <Button key="cancel" variant="destructive" icon={X} label={t('common.cancel')} onPress={cancelRun} />
+          <Button
+            key="cancel"
+            variant="destructive"
+            icon={X}
+            label={t('common.cancel')}
+            onPress={cancelRun}
+          />
         )}
       </BottomActionBar>
     </>

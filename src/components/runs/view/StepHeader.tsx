@@ -40,10 +40,15 @@ function getSummary(step: Step): string {
 }
 
 /** A step's label, duration, status and summary, as the button that expands it. */
-export function StepHeader({ step, isExpanded, onPress }: StepHeaderProps): ReactElement {
+export function StepHeader({
+  step,
+  isExpanded,
+  onPress,
+}: StepHeaderProps): ReactElement {
   const { status, usage } = step;
   const hasStarted = hasStepStarted(step);
-  const isWaiting = status === 'running' && findDefinition(step.type)?.canSuspend;
+  const isWaiting =
+    status === 'running' && findDefinition(step.type)?.canSuspend;
   const summary = getSummary(step);
   return (
     <Pressable
@@ -55,18 +60,31 @@ export function StepHeader({ step, isExpanded, onPress }: StepHeaderProps): Reac
       style={({ pressed }) => [styles.header, pressed && styles.pressed]}
     >
       <View style={styles.titleRow}>
-        <AppText testID="run-step-label" variant="bodyStrong" tone={hasStarted ? 'text' : 'muted'} numberOfLines={2} style={styles.label}>
+        <AppText
+          testID="run-step-label"
+          variant="bodyStrong"
+          tone={hasStarted ? 'text' : 'muted'}
+          numberOfLines={2}
+          style={styles.label}
+        >
           {step.label}
         </AppText>
         {hasStarted && status !== 'running' && (
-          <AppText variant="mono" tone="muted">{formatDuration(step.ms)}</AppText>
+          <AppText variant="mono" tone="muted">
+            {formatDuration(step.ms)}
+          </AppText>
         )}
         <View testID="run-step-status">
-          <StatusChip label={t(`runs.stepStatuses.${isWaiting ? 'waiting' : status}`)} tone={STEP_STATUS_TONES[status]} />
+          <StatusChip
+            label={t(`runs.stepStatuses.${isWaiting ? 'waiting' : status}`)}
+            tone={STEP_STATUS_TONES[status]}
+          />
         </View>
       </View>
       {summary !== '' && (
-        <AppText variant="caption" tone="muted" numberOfLines={2}>{summary}</AppText>
+        <AppText variant="caption" tone="muted" numberOfLines={2}>
+          {summary}
+        </AppText>
       )}
       {usage && (
         <AppText variant="monoSmall" tone="ai" style={styles.usage}>
@@ -84,7 +102,12 @@ export function StepHeader({ step, isExpanded, onPress }: StepHeaderProps): Reac
 const styles = StyleSheet.create({
   header: { minHeight: TOUCH_TARGET_SIZE, paddingVertical: spacing.sm },
   pressed: { opacity: 0.6 },
-  titleRow: { minHeight: STEP_BADGE_SIZE, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  titleRow: {
+    minHeight: STEP_BADGE_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
   label: { flex: 1 },
   usage: { paddingTop: spacing.xs },
 });

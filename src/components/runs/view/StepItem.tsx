@@ -10,7 +10,10 @@ import { hasStepStarted, STEP_BADGE_SIZE, StepHeader } from './StepHeader';
 import { StepValues } from './StepValues';
 
 /** Failures that no edit of the node would have prevented. */
-const EXTERNAL_ERROR_CODES = new Set<string | null>(['engine.cancelled', 'engine.interrupted']);
+const EXTERNAL_ERROR_CODES = new Set<string | null>([
+  'engine.cancelled',
+  'engine.interrupted',
+]);
 
 interface StepItemProps {
   step: Step;
@@ -21,19 +24,36 @@ interface StepItemProps {
 }
 
 /** One entry of the run's timeline. */
-export function StepItem({ step, isLast, isExpanded, onToggle, onFix }: StepItemProps): ReactElement {
+export function StepItem({
+  step,
+  isLast,
+  isExpanded,
+  onToggle,
+  onFix,
+}: StepItemProps): ReactElement {
   const { colors } = useTheme();
-  const hasDetails = isExpanded || step.error !== null || step.warnings.length > 0;
+  const hasDetails =
+    isExpanded || step.error !== null || step.warnings.length > 0;
   return (
     <View testID="run-step" style={styles.item}>
       <View style={styles.rail}>
         <View style={!hasStepStarted(step) && styles.dimmed}>
-          <LoggedNodeBadge type={step.type} variantId={step.variantId} size={STEP_BADGE_SIZE} />
+          <LoggedNodeBadge
+            type={step.type}
+            variantId={step.variantId}
+            size={STEP_BADGE_SIZE}
+          />
         </View>
-        {!isLast && <View style={[styles.line, { backgroundColor: colors.border }]} />}
+        {!isLast && (
+          <View style={[styles.line, { backgroundColor: colors.border }]} />
+        )}
       </View>
       <View style={styles.content}>
-        <StepHeader step={step} isExpanded={isExpanded} onPress={() => onToggle(step)} />
+        <StepHeader
+          step={step}
+          isExpanded={isExpanded}
+          onPress={() => onToggle(step)}
+        />
         {hasDetails && (
           <View style={styles.details}>
             {step.warnings.map((warning, index) => (
@@ -41,12 +61,21 @@ export function StepItem({ step, isLast, isExpanded, onToggle, onFix }: StepItem
             ))}
             {step.error !== null && <Banner tone="error" text={step.error} />}
             {step.takenPort === 'error' && (
-              <AppText variant="caption" tone="muted">{t('runs.step.handled')}</AppText>
+              <AppText variant="caption" tone="muted">
+                {t('runs.step.handled')}
+              </AppText>
             )}
-            {step.recoveryAction && <RecoveryActionButton action={step.recoveryAction} />}
-            {step.error !== null && !EXTERNAL_ERROR_CODES.has(step.errorCode) && (
-              <Button variant={step.recoveryAction ? 'text' : 'outline'} label={t('runs.step.fix')} onPress={() => onFix(step)} />
+            {step.recoveryAction && (
+              <RecoveryActionButton action={step.recoveryAction} />
             )}
+            {step.error !== null &&
+              !EXTERNAL_ERROR_CODES.has(step.errorCode) && (
+                <Button
+                  variant={step.recoveryAction ? 'text' : 'outline'}
+                  label={t('runs.step.fix')}
+                  onPress={() => onFix(step)}
+                />
+              )}
             {isExpanded && <StepValues key={step.nodeId} step={step} />}
           </View>
         )}
@@ -59,7 +88,13 @@ const styles = StyleSheet.create({
   item: { flexDirection: 'row', gap: spacing.md },
   rail: { alignItems: 'center', paddingTop: spacing.sm },
   dimmed: { opacity: DISABLED_OPACITY },
-  line: { flex: 1, width: 2, marginTop: spacing.xs, marginBottom: -spacing.xs, borderRadius: 1 },
+  line: {
+    flex: 1,
+    width: 2,
+    marginTop: spacing.xs,
+    marginBottom: -spacing.xs,
+    borderRadius: 1,
+  },
   content: { flex: 1 },
   details: { gap: spacing.sm, paddingBottom: spacing.sm },
 });

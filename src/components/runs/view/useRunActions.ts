@@ -1,9 +1,11 @@
-import { useAppNavigation, useRouteParams } from '../../../hooks/useAppNavigation';
+import {
+  useAppNavigation,
+  useRouteParams,
+} from '../../../hooks/useAppNavigation';
 import { useServices } from '../../../hooks/useServices';
 import { t } from '../../../i18n';
 import type { Run, Step } from '../../../model/run';
 import type { Workflow } from '../../../model/workflow';
-import type { RunRequest } from '../../../services/runs/runJob';
 import { showDialog } from '../../../store/dialogs';
 import { showErrorToast } from '../../../store/showErrorToast';
 import { findOpenEditorId, openEditor } from '../editorNavigation';
@@ -19,13 +21,17 @@ interface RunActions {
 }
 
 async function showNotice(title: string, message: string): Promise<void> {
-  await showDialog({ title, message, actions: [{ id: 'close', label: t('common.close') }] });
+  await showDialog({
+    title,
+    message,
+    actions: [{ id: 'close', label: t('common.close') }],
+  });
 }
 
 export function useRunActions(run: Run): RunActions {
   const { runs, workflows } = useServices();
   const navigation = useAppNavigation();
-  const { testRequest } = useRouteParams<'Run'>() as { testRequest?: RunRequest };
+  const { testRequest } = useRouteParams<'Run'>();
   const runExclusively = useExclusiveAction();
   const confirmRun = useRunPreflight();
   const startRun = useRunStarter('replace');
@@ -33,7 +39,9 @@ export function useRunActions(run: Run): RunActions {
   /** Resolves to the open editor's tested draft or the saved workflow, or explains that neither exists. */
   async function requireWorkflow(): Promise<Workflow | undefined> {
     const isDraftOpen = findOpenEditorId(navigation) === run.workflowId;
-    const workflow = (isDraftOpen ? testRequest?.workflow : undefined) ?? workflows.findWorkflow(run.workflowId);
+    const workflow =
+      (isDraftOpen ? testRequest?.workflow : undefined) ??
+      workflows.findWorkflow(run.workflowId);
     if (!workflow) {
       await showNotice(
         t('runs.unavailable.workflowTitle'),
@@ -68,7 +76,10 @@ export function useRunActions(run: Run): RunActions {
       return;
     }
     if (!workflow.nodes.some(({ id }) => id === nodeId)) {
-      return showNotice(t('runs.unavailable.nodeTitle'), t('runs.unavailable.nodeMessage', { label }));
+      return showNotice(
+        t('runs.unavailable.nodeTitle'),
+        t('runs.unavailable.nodeMessage', { label }),
+      );
     }
     openEditor(navigation, { workflowId: workflow.id, focusNodeId: nodeId });
   }
