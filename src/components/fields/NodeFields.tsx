@@ -50,6 +50,7 @@ export function NodeFields({ form, problems }: NodeFieldsProps): ReactElement {
   const errors = new Map(
     problems.map(({ fieldName, message }) => [fieldName, message]),
   );
+  const hasAdvancedError = advancedFields.some(({ name }) => errors.has(name));
   const fieldlessProblems = problems.filter(
     ({ fieldName }) =>
       fieldName !== LABEL_FIELD_NAME &&
@@ -92,7 +93,8 @@ export function NodeFields({ form, problems }: NodeFieldsProps): ReactElement {
       {advancedFields.length > 0 && (
         <CollapsibleSection
           summary={summarizeFields(advancedFields, config)}
-          shouldExpand={advancedFields.some(({ name }) => errors.has(name))}
+          shouldExpand={hasAdvancedError}
+          isLocked={hasAdvancedError}
         >
           {advancedFields.map(renderField)}
         </CollapsibleSection>

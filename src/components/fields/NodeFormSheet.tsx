@@ -4,7 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import { useMemo, useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { t } from '../../i18n';
-import type { JsonObject } from '../../model/json';
+import { formatValue, type JsonObject } from '../../model/json';
 import type { Workflow, WorkflowNode } from '../../model/workflow';
 import { getErrorMessage } from '../../nodes/getErrorMessage';
 import { getDefinition } from '../../nodes/registry';
@@ -52,9 +52,10 @@ export function NodeFormSheet({
   const { category, canTry, acceptsSecrets = false } = getDefinition(node.type);
   const form = useNodeForm(workflow, node);
   const sources = useTokenSources(workflow, node.id, triedOutputs);
+  const urlTemplate = formatValue(form.config.url);
   const scope = useMemo(
-    () => ({ sources, acceptsSecrets }),
-    [sources, acceptsSecrets],
+    () => ({ sources, acceptsSecrets, urlTemplate }),
+    [sources, acceptsSecrets, urlTemplate],
   );
   const [areErrorsVisible, setAreErrorsVisible] = useState(shouldShowErrors);
   const [isSaving, setIsSaving] = useState(false);
@@ -82,6 +83,7 @@ export function NodeFormSheet({
   /** Runs `action` if the form is valid, and shows the first problem otherwise. */
   function submitForm(action: () => Promise<void>): void {
     Keyboard.dismiss();
+    setSaveError(null);
     setAreErrorsVisible(firstProblem !== undefined);
     if (firstProblem) {
       scroll.scrollToTarget(firstProblem.fieldName);

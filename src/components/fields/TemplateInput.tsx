@@ -32,7 +32,7 @@ export interface TemplateInputProps {
 /** Returns the tone of the token's source, or `null` if `scope` has no such source. */
 function getTokenTone(token: Token, scope: TokenScope): Tone | null {
   if (token.key === SECRETS_KEY) {
-    return scope.acceptsSecrets ? 'primary' : null;
+    return scope.acceptsSecrets ? 'web' : null;
   }
   const source = findTokenSource(scope.sources, token);
   return source ? (source.category ?? 'primary') : null;

@@ -11,8 +11,10 @@ interface CollapsibleSectionProps {
   title?: string;
   /** Shown beside the title while collapsed. */
   summary?: string;
-  /** Expands the section whenever it becomes true, as when a field inside has an error. */
+  /** Expands the section whenever it becomes true. */
   shouldExpand?: boolean;
+  /** Keeps an expanded section from collapsing, as while a field inside has an error. */
+  isLocked?: boolean;
   children: ReactNode;
 }
 
@@ -20,6 +22,7 @@ export function CollapsibleSection({
   title = t('common.moreOptions'),
   summary,
   shouldExpand = false,
+  isLocked = false,
   children,
 }: CollapsibleSectionProps): ReactElement {
   const { colors } = useTheme();
@@ -37,7 +40,7 @@ export function CollapsibleSection({
       <Pressable
         role="button"
         aria-expanded={isExpanded}
-        onPress={() => setIsExpanded(!isExpanded)}
+        onPress={() => setIsExpanded(isLocked || !isExpanded)}
         style={({ pressed }) => [styles.header, pressed && styles.pressed]}
       >
         <AppText variant="bodyStrong" style={styles.title}>

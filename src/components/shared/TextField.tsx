@@ -56,6 +56,7 @@ export function TextField({
   const hasSpans = children !== undefined;
   const isVerbatim = isMono || isSecure;
   const focusColor = isFocused ? colors.primary : colors.border;
+  const invisibleStyle = { color: applyOpacity(colors.text, 0) };
   const textStyle = [
     styles.text,
     isMono && styles.mono,
@@ -82,7 +83,12 @@ export function TextField({
         <View style={styles.inputContainer}>
           {hasSpans && (
             <Text aria-hidden textBreakStrategy="simple" style={textStyle}>
-              {children}
+              {/* An invisible copy reserves the height of a placeholder that wraps. */}
+              {inputProps.value === '' ? (
+                <Text style={invisibleStyle}>{inputProps.placeholder}</Text>
+              ) : (
+                children
+              )}
               {/* Gives an empty last line its height. */}
               {'\u200B'}
             </Text>
@@ -112,10 +118,7 @@ export function TextField({
               textStyle,
               styles.input,
               (multiline || hasSpans) && styles.topAligned,
-              hasSpans && [
-                StyleSheet.absoluteFill,
-                { color: applyOpacity(colors.text, 0) },
-              ],
+              hasSpans && [StyleSheet.absoluteFill, invisibleStyle],
             ]}
           />
         </View>

@@ -79,6 +79,15 @@ describe('NodeConfigSheet', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/from 1 to 4,?000/);
   });
 
+  it('keeps More options open while a field in it has an error', async () => {
+    const node = createNode('ai.prompt', 'AI', { prompt: 'Hi', maxTokens: 0 });
+    await renderNodeForm(createManualWorkflow(node), {
+      shouldShowErrors: true,
+    });
+    await pressControl(/^More options/);
+    expect(screen.getByRole('alert')).toBeOnTheScreen();
+  });
+
   it('closes at once when dismissed without edits', async () => {
     const form = await renderVariableForm();
     await pressControl('Close');

@@ -1,36 +1,59 @@
-import KeyRound from 'lucide-react-native/icons/key-round';
-import type { ReactElement } from 'react';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '../../../hooks/useServices';
 import { t } from '../../../i18n';
 import { formatToken, SECRETS_KEY } from '../../../model/template';
 import { JsonTree } from '../../json/JsonTree';
+import { Button } from '../../shared';
+import { NewSecretSheet } from '../../web/NewSecretSheet';
 import { SourceCard } from './SourceCard';
 
-const MASKED_VALUE = '••••••';
-
-/** The named secrets in the token picker. Their values are never read. */
-export function SecretsCard({
-  onSelect,
-}: {
+interface SecretsCardProps {
+  urlTemplate: string | undefined;
   onSelect(token: string): void;
-}): ReactElement {
+}
+
+/** The named secrets in the token picker, each with its host in place of its value. */
+export function SecretsCard({
+  urlTemplate,
+  onSelect,
+}: SecretsCardProps): ReactElement {
   const secrets = useStore(useServices().secrets.state);
+  const [isCreating, setIsCreating] = useState(false);
   return (
-    <SourceCard
-      title={t('forms.tokens.secrets')}
-      subtitle={t('forms.tokens.origins.secrets')}
-      icon={KeyRound}
-      tone="primary"
-    >
-      {secrets.length > 0 && (
-        <JsonTree
-          value={Object.fromEntries(
-            secrets.map(({ name }) => [name, MASKED_VALUE]),
-          )}
-          onSelectPath={path => onSelect(formatToken(SECRETS_KEY, path))}
-        />
-      )}
-    </SourceCard>
+    <>
+      <SourceCard
+        title={t('forms.tokens.secrets')}
+        subtitle={t('forms.tokens.origins.secrets')}
+        icon={LockKeyhole}
+        tone="web"
+        action={
+          <Button
+            variant="text"
+            label={t('forms.tokens.newSecret')}
+            onPress={() => setIsCreating(true)}
+          />
+        }
+      >
+        {secrets.length > 0 && (
+          <JsonTree
+            value={Object.fromEntries(
+              secrets.map(({ name, host }) => [
+                name,
+                t('forms.tokens.maskedSecret', { host }),
+              ]),
+            )}
+            onSelectPath={path => onSelect(formatToken(SECRETS_KEY, path))}
+          />
+        )}
+      </SourceCard>
+      <NewSecretSheet
+        isVisible={isCreating}
+        urlTemplate={urlTemplate}
+        onCreate={name => onSelect(formatToken(SECRETS_KEY, [name]))}
+        onClose={() => setIsCreating(false)}
+      />
+    </>
   );
 }

@@ -36,8 +36,12 @@ export function SourceCard({
         </View>
         {action}
       </View>
-      <Divider />
-      <View style={styles.values}>{children}</View>
+      {children ? (
+        <>
+          <Divider />
+          <View style={styles.values}>{children}</View>
+        </>
+      ) : null}
     </Card>
   );
 }

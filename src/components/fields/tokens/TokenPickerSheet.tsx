@@ -81,7 +81,9 @@ export function TokenPickerSheet({
           onPress={() => setVisibleCount(visibleCount + SOURCE_PAGE_SIZE)}
         />
       )}
-      {scope.acceptsSecrets && <SecretsCard onSelect={onSelect} />}
+      {scope.acceptsSecrets && (
+        <SecretsCard urlTemplate={scope.urlTemplate} onSelect={onSelect} />
+      )}
       {scope.sources.filter(({ origin }) => origin === 'now').map(renderSource)}
     </Sheet>
   );

@@ -5,6 +5,8 @@ import type { TokenSource } from '../../../workflow/samples/tokenSources';
 export interface TokenScope {
   sources: readonly TokenSource[];
   acceptsSecrets: boolean;
+  /** The URL that the node calls, if any; a new secret is bound to its host. */
+  urlTemplate?: string;
 }
 
 export const TokenScopeContext = createContext<TokenScope>({
