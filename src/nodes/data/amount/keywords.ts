@@ -3,6 +3,7 @@
 /** Before what is left in an account. */
 export const BALANCE_WORDS = `
   balance* bal avl avbl avail available remaining left limit* lmt outstanding
+  remain remains funds reste bleib* verbleib* quedan restam resta осталось
   saldo* solde sold kontostand guthaben verfügbar* disponib* disponív* plafond
   límite cupo restant* tilgængelig* käytettävissä dostępn* środki zůstat*
   zostat* egyenleg* raspoloziv* stanje bakiye* kalan salio baki sisa sd số_dư
@@ -15,6 +16,7 @@ export const SECONDARY_WORDS = `
   fee fees transaction_cost service_charge charges commission tax vat gst tip
   subtotal shipping delivery cashback cash_back earn earned reward* bonus save
   saved discount coupon threshold over above exceed* more_than greater_than
+  allowance cap goal voucher round-up roundup usual instead_of
   budget minimum min rate so_far this_month this_week to_date
   gebühr* rabatt spar sparen ersparnis versand* frais remise économi* livraison
   comisión comissão taxa tarifa ahorr* descuento desconto economize envío frete
@@ -24,7 +26,8 @@ export const SECONDARY_WORDS = `
 
 /** Directly after a balance or a secondary sum. */
 export const TRAILING_WORDS = `
-  left remaining remains available balance limit alert threshold budget fee fees
+  allowance cap goal voucher each credit_limit spending_limit daily kaldı
+  left remaining remain remains available balance limit alert threshold budget fee fees
   cashback cash_back back reward* bonus off discount saved savings tip tax
   shipping delivery today so_far this_month this_week or_more minimum übrig
   verfügbar rabatt gebühr* versand* gespart restant* disponible* frais
@@ -37,15 +40,24 @@ export const FORMER_PRICE_WORDS = `
   uvp statt vorher bisher avant au_lieu_de ancien_prix antes era anziché van
   adviesprijs før ord.pris старая_цена 原价 原價 定価 通常価格 정가`;
 
-/** Beside what was paid or received, or the current price. */
+/** Directly before the price that applies. */
+export const CURRENT_PRICE_WORDS = `
+  now sale only just jetzt nur maintenant ahora agora por ora nu voor teraz`;
+
+/** Directly before what is left in an account. */
+export const POSSESSION_WORDS = `
+  have has holds hast haben avez tienes tiene tem hai hebt har masz`;
+
+/** Beside what was paid or received. */
 export const PAYMENT_WORDS = `
   paid pay payment spent spend purchase* charge charged debit* credited sent
   received transfer* withdraw* deposit* refund* deducted took cost costs amount
-  amt total totals txn transaction price now sale only
+  amt total totals txn transaction price billed paying added went used bought taken
+  after following nach après tras após dopo efter после
   zahlung kartenzahlung bezahlt betrag umsatz lastschrift gutschrift abgebucht
-  belastet preis jetzt nur paiement payé achat montant virement reçu prix
+  belastet preis paiement payé achat montant virement reçu prix
   compra pago pagaste pagamento pagou cobr* retiro importe monto valor débito
-  recebeu precio preço ahora por prezzo importo betaald bedrag prijs nu voor
+  recebeu precio preço prezzo importo betaald bedrag prijs
   betal* köp kortköp køb kjøp pris płatność kwota cena platba vásárlás harcama
   tutar* покупк* оплат* списан* зачислен* перевод* сумм* цена شراء مبلغ خصم
   بقيمة برداشت واریز חיוב 消费 消費 支付 支出 收入 金额 金額 支払 售价 승인 결제 입금 출금`;

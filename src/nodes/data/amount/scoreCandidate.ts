@@ -2,14 +2,16 @@ import { hasCents, hasCurrency, type Candidate } from './candidates';
 import {
   BALANCE_WORDS,
   COUNTERPARTY_WORDS,
+  CURRENT_PRICE_WORDS,
   FORMER_PRICE_WORDS,
+  POSSESSION_WORDS,
   IDENTIFIER_WORDS,
   PAYMENT_WORDS,
   SECONDARY_WORDS,
   TRAILING_WORDS,
   UNIT_WORDS,
 } from './keywords';
-import { createWordPattern, createWordSource, LETTER } from './wordPatterns';
+import { createLastWordPattern, createWordPattern, createWordSource, LETTER } from './wordPatterns';
 
 /** The score of a number that is never an amount. */
 export const EXCLUDED = -Infinity;
@@ -19,6 +21,7 @@ const FORM_SCORES = {
   cents: 7,
   separator: 4,
   plain: 0,
+  time: -2,
   year: -2,
   measure: -6,
   code: -8,
@@ -26,7 +29,7 @@ const FORM_SCORES = {
 const ROLE_SCORES = {
   payment: 2,
   unknown: 0,
-  formerPrice: -4,
+  doubtful: -4,
   secondary: -7,
   balance: -9,
 };
@@ -34,14 +37,15 @@ const ROLE_SCORES = {
 const BALANCE_PATTERN = createWordPattern(BALANCE_WORDS);
 const SECONDARY_PATTERN = createWordPattern(SECONDARY_WORDS);
 const PAYMENT_PATTERN = createWordPattern(PAYMENT_WORDS);
-const FORMER_PRICE_PATTERN = new RegExp(
-  `${createWordSource(FORMER_PRICE_WORDS)}[\\s.:]{0,3}$`,
-);
+const FORMER_PRICE_PATTERN = createLastWordPattern(FORMER_PRICE_WORDS);
+const CURRENT_PRICE_PATTERN = createLastWordPattern(CURRENT_PRICE_WORDS);
+const POSSESSION_PATTERN = createLastWordPattern(POSSESSION_WORDS);
+const TIME_PREPOSITION_PATTERN = createLastWordPattern('at um om alle às klo kl');
 const IDENTIFIER_PATTERN = new RegExp(
   `${createWordSource(IDENTIFIER_WORDS)}(?: in| en| is)?[\\s.:#(x-]{0,3}$`,
 );
 const TRAILING_PATTERN = new RegExp(
-  `^(?: in| de| di| is)?(?: ${createWordSource(TRAILING_WORDS)})+`,
+  `^(?: in| de| di| is| still| noch)?(?: ${createWordSource(TRAILING_WORDS)})+`,
 );
 const COUNTERPARTY_PATTERN = new RegExp(
   `^ ${createWordSource(COUNTERPARTY_WORDS)}`,
@@ -69,6 +73,10 @@ function getFormScore(candidate: Candidate): number {
   }
   if (isMeasure) {
     return FORM_SCORES.measure;
+  }
+  const isTime = /^[0-2]?\d\.[0-5]\d$/.test(text) && TIME_PREPOSITION_PATTERN.test(before);
+  if (isTime) {
+    return FORM_SCORES.time;
   }
   if (hasCents(candidate)) {
     return FORM_SCORES.cents;
@@ -118,14 +126,15 @@ function getRoleScore(candidate: Candidate, previous?: Candidate): number {
   if (trailingLabel !== '' || SECONDARY_PATTERN.test(label)) {
     return ROLE_SCORES.secondary;
   }
-  if (FORMER_PRICE_PATTERN.test(label)) {
-    return ROLE_SCORES.formerPrice;
+  if (FORMER_PRICE_PATTERN.test(label) || POSSESSION_PATTERN.test(label)) {
+    return ROLE_SCORES.doubtful;
   }
   const [restOfClause = ''] = candidate.after.split(CLAUSE_END_PATTERN);
   const isLabelOfNext =
     candidate.hasSuccessor && restOfClause === candidate.after;
   const isPayment =
     PAYMENT_PATTERN.test(label) ||
+    CURRENT_PRICE_PATTERN.test(label) ||
     COUNTERPARTY_PATTERN.test(restOfClause) ||
     (hasCurrency(candidate) &&
       (!isLabelOfNext || restOfClause.split(' ').length > 4) &&

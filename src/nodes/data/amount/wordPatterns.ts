@@ -22,3 +22,8 @@ export function createWordSource(words: string): string {
 export function createWordPattern(words: string): RegExp {
   return new RegExp(createWordSource(words));
 }
+
+/** Matches a text that ends with one of `words`, apart from punctuation. */
+export function createLastWordPattern(words: string): RegExp {
+  return new RegExp(`${createWordSource(words)}[\\s.:]{0,3}$`);
+}
