@@ -1,9 +1,6 @@
 import type { JsonObject } from '../../src/model/json';
 import type { AppServices } from '../../src/services/appServices';
-import type {
-  DataRow,
-  DataTable,
-} from '../../src/storage/tables/tableRecords';
+import type { DataRow, DataTable } from '../../src/storage/tables/tableRecords';
 
 export function getTable(app: AppServices, name: string): DataTable {
   const table = app.tables.findTable(name);

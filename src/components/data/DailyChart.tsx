@@ -10,7 +10,7 @@ import { formatSum } from './formatSum';
 const CHART_HEIGHT = 80;
 const MIN_BAR_HEIGHT = 2;
 const BAR_RADIUS = 4;
-const UNSELECTED_OPACITY = 0.55;
+const UNSELECTED_OPACITY = 0.7;
 
 interface DailyChartProps {
   days: DailySum[];

@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../hooks/useNow';
@@ -7,7 +8,7 @@ import { formatDayHeading } from '../../i18n/formatTime';
 import type { DataRow, DataTable } from '../../storage/tables/tableRecords';
 import { listNumericColumns } from '../../storage/tables/tableTotals';
 import { spacing } from '../../theme';
-import { FLOATING_BUTTON_CLEARANCE, SearchField, Section } from '../shared';
+import { IconButton, SearchField, Section } from '../shared';
 import { groupByDay } from '../shared/groupByDay';
 import { RowDetailSheet } from './RowDetailSheet';
 import { RowItem } from './RowItem';
@@ -21,8 +22,13 @@ const KEEP_SCROLL_OFFSET = { disabled: true };
 const IDENTIFIER_NAME_PATTERN =
   /(?:^|[ _-])id$|[a-z]Id$|^(?:ID|code|phone|status|year|zip)$/;
 
+interface TableRowsProps {
+  table: DataTable;
+  onAddRow(): void;
+}
+
 /** A table's summary, search field and rows. */
-export function TableRows({ table }: { table: DataTable }): ReactElement {
+export function TableRows({ table, onAddRow }: TableRowsProps): ReactElement {
   const nowMs = useNow();
   const [typedText, setTypedText] = useState('');
   const [columnName, setColumnName] = useState<string | null>(null);
@@ -49,11 +55,20 @@ export function TableRows({ table }: { table: DataTable }): ReactElement {
           onSelectColumn={setColumnName}
         />
       )}
-      <SearchField
-        placeholder={t('data.search.placeholder')}
-        value={typedText}
-        onChangeText={setTypedText}
-      />
+      <View style={styles.toolbar}>
+        <SearchField
+          style={styles.search}
+          placeholder={t('data.search.placeholder')}
+          value={typedText}
+          onChangeText={setTypedText}
+        />
+        <IconButton
+          icon={Plus}
+          tone="primary"
+          label={t('data.addRow.title')}
+          onPress={onAddRow}
+        />
+      </View>
     </View>
   );
 
@@ -106,7 +121,9 @@ export function TableRows({ table }: { table: DataTable }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { padding: spacing.lg, paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  content: { padding: spacing.lg },
   header: { gap: spacing.md },
+  toolbar: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  search: { flex: 1 },
   heading: { paddingTop: spacing.md },
 });

@@ -9,11 +9,7 @@ import { ExportSheet } from '../../components/data/ExportSheet';
 import { TableMenuSheet } from '../../components/data/TableMenuSheet';
 import { TableRows } from '../../components/data/TableRows';
 import { Screen, ScreenHeader } from '../../components/layout';
-import {
-  EmptyState,
-  FloatingActionButton,
-  IconButton,
-} from '../../components/shared';
+import { EmptyState, IconButton } from '../../components/shared';
 import { StorageHealthBanner } from '../../components/workflows/StorageHealthBanner';
 import { useAppNavigation, useRouteParams } from '../../hooks/useAppNavigation';
 import { useServices } from '../../hooks/useServices';
@@ -41,11 +37,7 @@ export function TableScreen(): ReactNode {
   }
 
   const closeSheet = (): void => setOpenSheet(null);
-  const addRowAction = {
-    label: t('data.addRow.title'),
-    icon: Plus,
-    onPress: () => setOpenSheet('addRow'),
-  };
+  const openAddRow = (): void => setOpenSheet('addRow');
   const header = (
     <ScreenHeader
       title={table.name}
@@ -78,13 +70,14 @@ export function TableScreen(): ReactNode {
           tone="data"
           title={t('data.table.emptyTitle')}
           message={t('data.table.emptyMessage')}
-          action={addRowAction}
+          action={{
+            label: t('data.addRow.title'),
+            icon: Plus,
+            onPress: openAddRow,
+          }}
         />
       ) : (
-        <>
-          <TableRows table={table} />
-          <FloatingActionButton {...addRowAction} />
-        </>
+        <TableRows table={table} onAddRow={openAddRow} />
       )}
       {openSheet === 'menu' && (
         <TableMenuSheet

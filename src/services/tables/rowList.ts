@@ -30,7 +30,11 @@ export interface RowList {
 
 /** A row matches when each word of `searchText` occurs in one of its values. */
 function createSearchPredicate(searchText: string): (row: DataRow) => boolean {
-  const words = normalizeText(searchText).split(/\s+/).filter(Boolean);
+  const words = normalizeText(searchText)
+    .split(/\s+/)
+    .filter(Boolean)
+    // A stored 42.5 is found as 42.50 too.
+    .map(word => (/^\d+\.\d*0$/.test(word) ? String(Number(word)) : word));
   if (words.length === 0) {
     return () => true;
   }

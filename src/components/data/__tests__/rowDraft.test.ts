@@ -1,4 +1,8 @@
-import { createRowValues, getCellNameProblem, type CellDraft } from '../rowDraft';
+import {
+  createRowValues,
+  getCellNameProblem,
+  type CellDraft,
+} from '../rowDraft';
 
 it.each([
   ['42.50', 'new', 42.5],
@@ -10,7 +14,9 @@ it.each([
   ['+4915112345678', 'new', '+4915112345678'],
   ['9007199254740993', 'number', '9007199254740993'],
 ] as const)('stores %j in a %s column as %j', (text, kind, expected) => {
-  expect(createRowValues([{ name: 'value', text, kind }])).toEqual({ value: expected });
+  expect(createRowValues([{ name: 'value', text, kind }])).toEqual({
+    value: expected,
+  });
 });
 
 it('refuses a new column that is named like another', () => {
@@ -18,5 +24,7 @@ it('refuses a new column that is named like another', () => {
     { name: 'amount', text: '1', kind: 'number' },
     { name: 'Amount ', text: '2', kind: 'new' },
   ];
-  expect(getCellNameProblem(cells[1]!, cells)).toBe('Another column has this name');
+  expect(getCellNameProblem(cells[1]!, cells)).toBe(
+    'Another column has this name',
+  );
 });

@@ -13,7 +13,10 @@ it('equals the decimal sum of any numbers and decimal texts', () => {
     fc.property(fc.array(value, { maxLength: 60, size: 'max' }), values => {
       const sum = createExactSum();
       values.forEach(sum.addValue);
-      const expected = values.reduce<Big>((total, item) => total.plus(item), new Big(0));
+      const expected = values.reduce<Big>(
+        (total, item) => total.plus(item),
+        new Big(0),
+      );
       expect(sum.getTotal().eq(expected)).toBe(true);
     }),
     { seed: 1 },

@@ -3,7 +3,10 @@ import { runNode, startApp } from '../../../../dev/testing/testApp';
 import type { JsonObject, JsonValue } from '../../../model/json';
 
 async function runExtraction(text: JsonValue, config: JsonObject = {}) {
-  const node = createNode('data.extractNumber', 'Amount', { source: '{{T.text}}', ...config });
+  const node = createNode('data.extractNumber', 'Amount', {
+    source: '{{T.text}}',
+    ...config,
+  });
   return runNode(await startApp(), node, { text });
 }
 
@@ -12,7 +15,10 @@ it.each([
   ['first', 4412],
   ['last', 900],
 ])('selects the %s number and lists all', async (selectionMode, value) => {
-  const { output } = await runExtraction('Card 4412: spent $42.50, balance $900', { selectionMode });
+  const { output } = await runExtraction(
+    'Card 4412: spent $42.50, balance $900',
+    { selectionMode },
+  );
   expect(output).toEqual({ value, candidates: [4412, 42.5, 900] });
 });
 
@@ -25,5 +31,8 @@ it.each([
   ['Payment declined', 'data.noNumber'],
   ['Card ending in 4412 was blocked on 09/01/2027', 'data.noAmount'],
 ])('fails on %j', async (text, errorCode) => {
-  expect(await runExtraction(text)).toMatchObject({ status: 'error', errorCode });
+  expect(await runExtraction(text)).toMatchObject({
+    status: 'error',
+    errorCode,
+  });
 });

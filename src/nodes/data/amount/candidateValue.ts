@@ -38,14 +38,20 @@ function isNegative(candidate: Candidate, previous?: Candidate): boolean {
   return hasLeadingSign || hasTrailingSign;
 }
 
+/** Decides whether `1.234` is a decimal; otherwise its separator groups thousands. */
 function getDecimalSeparator(candidate: Candidate): DecimalSeparator {
-  const { text, prefix, suffix, after } = candidate;
+  const { text, prefix, suffix, before, after } = candidate;
   const separator = getAmbiguousSeparator(text);
-  return separator &&
-    (hasThreeDecimals(prefix + suffix, separator) ||
-      (text.indexOf(separator) === 1 &&
-        /[€$]|eur|usd/.test(prefix + suffix) &&
-        UNIT_PRICE_PATTERN.test(after)))
+  if (separator === null) {
+    return 'auto';
+  }
+  const currency = prefix + suffix;
+  const isJsonNumber = separator === '.' && /": ?-?$/.test(before);
+  const isUnitPrice =
+    /[€$]|eur|usd/.test(currency) &&
+    text.indexOf(separator) === 1 &&
+    UNIT_PRICE_PATTERN.test(after);
+  return isJsonNumber || isUnitPrice || hasThreeDecimals(currency, separator)
     ? separator
     : 'auto';
 }

@@ -6,7 +6,8 @@ import { joinSplitPrices } from './joinSplitPrices';
 import { normalizeCharacters } from './normalizeCharacters';
 import type { DecimalSeparator } from './numberFormats';
 import { scanLiterals } from './scanLiterals';
-import { EXCLUDED, scoreCandidate } from './scoreCandidate';
+import { EXCLUDED, scoreForm } from './scoreForm';
+import { scoreRole } from './scoreRole';
 
 export const SELECTION_MODES = ['amount', 'first', 'last'] as const;
 
@@ -25,8 +26,10 @@ export interface NumberResult {
 
 /** Returns the index of the first best candidate, or -1 if all are excluded. */
 function findAmountIndex(candidates: Candidate[]): number {
-  const scores = candidates.map((candidate, index) =>
-    scoreCandidate(candidate, candidates[index - 1]),
+  const scores = candidates.map(
+    (candidate, index) =>
+      scoreForm(candidate, candidates[index + 1]) +
+      scoreRole(candidate, candidates[index - 1]),
   );
   const bestScore = scores.reduce(
     (left, right) => Math.max(left, right),

@@ -1,4 +1,8 @@
-import { createAmountRows, getTable, insertRows } from '../../../../dev/testing/tables';
+import {
+  createAmountRows,
+  getTable,
+  insertRows,
+} from '../../../../dev/testing/tables';
 import { startApp, type TestApp } from '../../../../dev/testing/testApp';
 import type { RowList } from '../rowList';
 
@@ -9,7 +13,10 @@ beforeEach(async () => {
 });
 
 async function openList(searchText = '') {
-  const list = app.tables.createRowList(getTable(app, 'expenses').id, searchText);
+  const list = app.tables.createRowList(
+    getTable(app, 'expenses').id,
+    searchText,
+  );
   list.open();
   await app.platform.clock.advance(0);
   return list;
@@ -32,7 +39,11 @@ it('lists every row once when a run inserts between two loads', async () => {
   const list = await openList();
   await app.tables.insertRow('expenses', { amount: 101 });
   await list.loadMore();
-  expect(listAmounts(list)).toEqual(createAmountRows(101).map(row => row.amount).reverse());
+  expect(listAmounts(list)).toEqual(
+    createAmountRows(101)
+      .map(row => row.amount)
+      .reverse(),
+  );
   expect(list.state.getState().status).toBe('complete');
 });
 
@@ -45,11 +56,19 @@ it('finds rows with every word of the search in any column, ignoring case', asyn
   expect(listAmounts(await openList('food CAFÉ'))).toEqual([4.5]);
 });
 
+it('finds a number by its form with trailing zeros', async () => {
+  await insertRows(app, 'expenses', [{ amount: 42.5 }, { amount: 42 }]);
+  expect(listAmounts(await openList('42.50'))).toEqual([42.5]);
+});
+
 it('adds only those new rows that belong to its table and search', async () => {
   await app.tables.createTable('expenses');
   const list = await openList('cafe');
   await app.tables.insertRow('other', { amount: 1, shop: 'Cafe' });
-  await insertRows(app, 'expenses', [{ amount: 2, shop: 'Cafe' }, { amount: 3, shop: 'Rail' }]);
+  await insertRows(app, 'expenses', [
+    { amount: 2, shop: 'Cafe' },
+    { amount: 3, shop: 'Rail' },
+  ]);
   expect(listAmounts(list)).toEqual([2]);
 });
 
@@ -70,7 +89,9 @@ it('stops reading once it is closed', async () => {
 
 it('loads again after a failed read', async () => {
   await app.tables.insertRow('expenses', { amount: 1 });
-  jest.spyOn(app.platform.keyValueStore, 'getMany').mockRejectedValueOnce(new Error('I/O error'));
+  jest
+    .spyOn(app.platform.keyValueStore, 'getMany')
+    .mockRejectedValueOnce(new Error('I/O error'));
   const list = await openList();
   expect(list.state.getState().status).toBe('failed');
   await list.loadMore();

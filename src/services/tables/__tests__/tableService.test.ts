@@ -1,6 +1,15 @@
-import { createManualWorkflow, createNode } from '../../../../dev/testing/factories';
+import {
+  createManualWorkflow,
+  createNode,
+} from '../../../../dev/testing/factories';
 import { getTable, insertRows } from '../../../../dev/testing/tables';
-import { restartApp, runWorkflow, startApp, startRun, type TestApp } from '../../../../dev/testing/testApp';
+import {
+  restartApp,
+  runWorkflow,
+  startApp,
+  startRun,
+  type TestApp,
+} from '../../../../dev/testing/testApp';
 
 let app: TestApp;
 
@@ -9,16 +18,24 @@ beforeEach(async () => {
 });
 
 function createInsert(table: string, label = 'Save') {
-  return createNode('store.insert', label, { table, values: { note: 'expenses' } });
+  return createNode('store.insert', label, {
+    table,
+    values: { note: 'expenses' },
+  });
 }
 
 function listRowCounts() {
-  return app.tables.state.getState().map(({ name, rowCount }) => [name, rowCount]);
+  return app.tables.state
+    .getState()
+    .map(({ name, rowCount }) => [name, rowCount]);
 }
 
 async function startDelayedInsert() {
   const delay = createNode('logic.delay', 'Wait', { durationMs: 5000 });
-  const runId = await startRun(app, createManualWorkflow(delay, createInsert('expenses')));
+  const runId = await startRun(
+    app,
+    createManualWorkflow(delay, createInsert('expenses')),
+  );
   await app.platform.clock.advance(1000);
   return runId;
 }
@@ -32,11 +49,19 @@ describe('renameTable', () => {
   it('rewrites only the fields that name the table, in one write', async () => {
     const { id } = await app.tables.createTable('expenses');
     const query = createNode('store.query', 'Find', { table: 'EXPENSES' });
-    await app.workflows.saveWorkflow(createManualWorkflow(createInsert('expenses'), query, createInsert('other', 'Log')));
+    await app.workflows.saveWorkflow(
+      createManualWorkflow(
+        createInsert('expenses'),
+        query,
+        createInsert('other', 'Log'),
+      ),
+    );
     app.platform.keyValueStore.resetMetrics();
     await app.tables.renameTable(id, ' spending ');
     expect(app.platform.keyValueStore.metrics.writeCount).toBe(1);
-    expect(app.workflows.state.getState()[0]?.nodes.map(node => node.config)).toEqual([
+    expect(
+      app.workflows.state.getState()[0]?.nodes.map(node => node.config),
+    ).toEqual([
       {},
       { table: 'spending', values: { note: 'expenses' } },
       { table: 'spending' },
@@ -46,9 +71,13 @@ describe('renameTable', () => {
 
   it('changes neither the table nor its workflows when the write fails', async () => {
     const { id } = await app.tables.createTable('expenses');
-    await app.workflows.saveWorkflow(createManualWorkflow(createInsert('expenses')));
+    await app.workflows.saveWorkflow(
+      createManualWorkflow(createInsert('expenses')),
+    );
     app.platform.keyValueStore.setDiskFull(true);
-    await expect(app.tables.renameTable(id, 'spending')).rejects.toMatchObject({ code: 'engine.writeFailed' });
+    await expect(app.tables.renameTable(id, 'spending')).rejects.toMatchObject({
+      code: 'engine.writeFailed',
+    });
     expect(listRowCounts()).toEqual([['expenses', 0]]);
     expect(app.tables.listWorkflowsUsing('expenses')).toHaveLength(1);
   });
@@ -60,7 +89,10 @@ describe('renameTable', () => {
     await app.tables.createTable('expenses');
     app = await restartApp(app);
     await finishRun(runId);
-    expect(listRowCounts()).toEqual([['expenses', 0], ['spending', 1]]);
+    expect(listRowCounts()).toEqual([
+      ['expenses', 0],
+      ['spending', 1],
+    ]);
   });
 
   it('frees the old name for later runs', async () => {
@@ -68,7 +100,10 @@ describe('renameTable', () => {
     await app.tables.renameTable(id, 'spending');
     await app.platform.clock.advance(1);
     await runWorkflow(app, createManualWorkflow(createInsert('expenses')));
-    expect(listRowCounts()).toEqual([['expenses', 1], ['spending', 0]]);
+    expect(listRowCounts()).toEqual([
+      ['expenses', 1],
+      ['spending', 0],
+    ]);
   });
 });
 

@@ -1,5 +1,14 @@
-import { createAmountRows, getTable, insertRows, readAllRows } from '../../../../dev/testing/tables';
-import { restartApp, startApp, type TestApp } from '../../../../dev/testing/testApp';
+import {
+  createAmountRows,
+  getTable,
+  insertRows,
+  readAllRows,
+} from '../../../../dev/testing/tables';
+import {
+  restartApp,
+  startApp,
+  type TestApp,
+} from '../../../../dev/testing/testApp';
 import { MAX_ROW_BYTES } from '../../../model/limits';
 import { getPageKey, getTableKey, TABLE_INDEX_KEY } from '../tableRecords';
 
@@ -23,13 +32,20 @@ describe('tables', () => {
   it('finds a table whatever the case and outer spaces of its name', async () => {
     await app.tables.insertRow('Expenses', { amount: 1 });
     await app.tables.insertRow(' EXPENSES ', { amount: 2 });
-    expect(app.tables.state.getState()).toMatchObject([{ name: 'Expenses', rowCount: 2 }]);
+    expect(app.tables.state.getState()).toMatchObject([
+      { name: 'Expenses', rowCount: 2 },
+    ]);
   });
 
-  it.each(['', ' ', 'EXPENSES', 'x'.repeat(61), '{{T.name}}'])('refuses the name "%s"', async name => {
-    await app.tables.createTable('expenses');
-    await expect(app.tables.createTable(name)).rejects.toMatchObject({ code: 'data.invalidTableName' });
-  });
+  it.each(['', ' ', 'EXPENSES', 'x'.repeat(61), '{{T.name}}'])(
+    'refuses the name "%s"',
+    async name => {
+      await app.tables.createTable('expenses');
+      await expect(app.tables.createTable(name)).rejects.toMatchObject({
+        code: 'data.invalidTableName',
+      });
+    },
+  );
 
   it('renames a table to another case of its own name', async () => {
     const { id } = await app.tables.createTable('expenses');
@@ -40,7 +56,9 @@ describe('tables', () => {
   it('leaves no key of a deleted table', async () => {
     const { id } = await insertRows(app, 'expenses', createAmountRows(120));
     await app.tables.deleteTable(id);
-    expect(JSON.stringify([...app.platform.keyValueStore.entries])).not.toContain(id);
+    expect(
+      JSON.stringify([...app.platform.keyValueStore.entries]),
+    ).not.toContain(id);
   });
 });
 
@@ -49,11 +67,17 @@ describe('rows', () => {
     await insertRows(app, 'expenses', createAmountRows(70));
     app = await restartApp(app);
     await app.tables.insertRow('expenses', { amount: 71 });
-    expect(await readAmounts()).toEqual(Array.from({ length: 71 }, (_, index) => 71 - index));
+    expect(await readAmounts()).toEqual(
+      Array.from({ length: 71 }, (_, index) => 71 - index),
+    );
   });
 
   it('loses no row of concurrent inserts into a new table', async () => {
-    await Promise.all(createAmountRows(120).map(values => app.tables.insertRow('expenses', values)));
+    await Promise.all(
+      createAmountRows(120).map(values =>
+        app.tables.insertRow('expenses', values),
+      ),
+    );
     expect(new Set(await readAmounts()).size).toBe(120);
     expect(app.tables.state.getState()).toMatchObject([{ rowCount: 120 }]);
   });
@@ -64,35 +88,46 @@ describe('rows', () => {
     app = await restartApp(app);
     const [row] = await readAllRows(app, 'expenses');
     expect(JSON.stringify(row?.values)).toBe(json);
-    expect(getTable(app, 'expenses').columns[0]).toMatchObject({ name: '__proto__', sum: '5' });
+    expect(getTable(app, 'expenses').columns[0]).toMatchObject({
+      name: '__proto__',
+      sum: '5',
+    });
   });
 
   it('accepts a row of 64 KB and refuses one more byte', async () => {
     const text = 'x'.repeat(MAX_ROW_BYTES - '{"text":""}'.length);
     await app.tables.insertRow('notes', { text });
-    await expect(app.tables.insertRow('notes', { text: `${text}x` })).rejects.toMatchObject({
+    await expect(
+      app.tables.insertRow('notes', { text: `${text}x` }),
+    ).rejects.toMatchObject({
       code: 'data.rowTooLarge',
       parameters: { limit: 64 },
     });
     expect(getTable(app, 'notes').rowCount).toBe(1);
   });
 
-  it.each([1, 50, 51, 130])('deletes row %i of 130 and subtracts it from the totals', async amount => {
-    await insertRows(app, 'expenses', createAmountRows(130));
-    const row = (await readAllRows(app, 'expenses'))[130 - amount]!;
-    await app.tables.deleteRow('EXPENSES', row.id);
-    expect(await readAmounts()).not.toContain(amount);
-    const sum = String(8515 - amount);
-    expect(getTable(app, 'expenses')).toMatchObject({
-      rowCount: 129,
-      columns: [{ sum, dailySums: { [row.day]: sum } }],
-    });
-  });
+  it.each([1, 50, 51, 130])(
+    'deletes row %i of 130 and subtracts it from the totals',
+    async amount => {
+      await insertRows(app, 'expenses', createAmountRows(130));
+      const row = (await readAllRows(app, 'expenses'))[130 - amount]!;
+      await app.tables.deleteRow('EXPENSES', row.id);
+      expect(await readAmounts()).not.toContain(amount);
+      const sum = String(8515 - amount);
+      expect(getTable(app, 'expenses')).toMatchObject({
+        rowCount: 129,
+        columns: [{ sum, dailySums: { [row.day]: sum } }],
+      });
+    },
+  );
 
   it('counts a row that is deleted twice at once only once', async () => {
     await app.tables.insertRow('expenses', { amount: 1 });
     const { id } = await app.tables.insertRow('expenses', { amount: 2 });
-    await Promise.all([app.tables.deleteRow('expenses', id), app.tables.deleteRow('expenses', id)]);
+    await Promise.all([
+      app.tables.deleteRow('expenses', id),
+      app.tables.deleteRow('expenses', id),
+    ]);
     expect(getTable(app, 'expenses').rowCount).toBe(1);
   });
 
@@ -100,12 +135,20 @@ describe('rows', () => {
     await app.tables.insertRow('expenses', { amount: 1 });
     const { id } = await app.tables.insertRow('expenses', { amuont: 2 });
     await app.tables.deleteRow('expenses', id);
-    expect(getTable(app, 'expenses').columns).toMatchObject([{ name: 'amount' }]);
+    expect(getTable(app, 'expenses').columns).toMatchObject([
+      { name: 'amount' },
+    ]);
   });
 
   it('keeps sums free of binary noise', async () => {
-    const table = await insertRows(app, 'expenses', [{ amount: 0.1 }, { amount: '0.2' }, { amount: 'n/a' }]);
-    expect(table.columns).toMatchObject([{ sum: '0.3', numberCount: 2, textCount: 1 }]);
+    const table = await insertRows(app, 'expenses', [
+      { amount: 0.1 },
+      { amount: '0.2' },
+      { amount: 'n/a' },
+    ]);
+    expect(table.columns).toMatchObject([
+      { sum: '0.3', numberCount: 2, textCount: 1 },
+    ]);
   });
 });
 
@@ -146,7 +189,9 @@ describe('scans', () => {
 
   it('fails when its table is deleted meanwhile', async () => {
     const { id } = await insertRows(app, 'expenses', createAmountRows(700));
-    const scan = app.nodeServices.tables.scanRows(id, { visitRows: () => true }).catch(error => error.code);
+    const scan = app.nodeServices.tables
+      .scanRows(id, { visitRows: () => true })
+      .catch(error => error.code);
     await app.tables.deleteTable(id);
     expect(await scan).toBe('data.tableMissing');
   });
@@ -155,33 +200,45 @@ describe('scans', () => {
 describe('faults', () => {
   it('reports a failed insert and shows nothing as saved', async () => {
     app.platform.keyValueStore.setDiskFull(true);
-    await expect(app.tables.insertRow('expenses', { amount: 1 })).rejects.toMatchObject({ code: 'engine.writeFailed' });
+    await expect(
+      app.tables.insertRow('expenses', { amount: 1 }),
+    ).rejects.toMatchObject({ code: 'engine.writeFailed' });
     expect(app.tables.state.getState()).toEqual([]);
   });
 
-  it.each([1, 2, 3])('keeps rows and totals in step when killed at insert %i', async writeNumber => {
-    await insertRows(app, 'expenses', createAmountRows(49));
-    app.platform.keyValueStore.haltAtWrite(writeNumber);
-    void insertRows(app, 'expenses', createAmountRows(3));
-    await app.platform.clock.advance(0);
-    app = await restartApp(app);
-    const amounts = (await readAmounts()) as number[];
-    expect(amounts).toHaveLength(48 + writeNumber);
-    expect(getTable(app, 'expenses')).toMatchObject({
-      rowCount: amounts.length,
-      columns: [{ sum: String(amounts.reduce((sum, amount) => sum + amount)) }],
-    });
-  });
+  it.each([1, 2, 3])(
+    'keeps rows and totals in step when killed at insert %i',
+    async writeNumber => {
+      await insertRows(app, 'expenses', createAmountRows(49));
+      app.platform.keyValueStore.haltAtWrite(writeNumber);
+      void insertRows(app, 'expenses', createAmountRows(3));
+      await app.platform.clock.advance(0);
+      app = await restartApp(app);
+      const amounts = (await readAmounts()) as number[];
+      expect(amounts).toHaveLength(48 + writeNumber);
+      expect(getTable(app, 'expenses')).toMatchObject({
+        rowCount: amounts.length,
+        columns: [
+          { sum: String(amounts.reduce((sum, amount) => sum + amount)) },
+        ],
+      });
+    },
+  );
 
-  it.each([2, 3])('finishes a deletion that was killed at write %i', async writeNumber => {
-    const { id } = await insertRows(app, 'expenses', createAmountRows(120));
-    app.platform.keyValueStore.haltAtWrite(writeNumber);
-    void app.tables.deleteTable(id);
-    await app.platform.clock.advance(0);
-    app = await restartApp(app);
-    expect(app.tables.state.getState()).toEqual([]);
-    expect(JSON.stringify([...app.platform.keyValueStore.entries])).not.toContain(id);
-  });
+  it.each([2, 3])(
+    'finishes a deletion that was killed at write %i',
+    async writeNumber => {
+      const { id } = await insertRows(app, 'expenses', createAmountRows(120));
+      app.platform.keyValueStore.haltAtWrite(writeNumber);
+      void app.tables.deleteTable(id);
+      await app.platform.clock.advance(0);
+      app = await restartApp(app);
+      expect(app.tables.state.getState()).toEqual([]);
+      expect(
+        JSON.stringify([...app.platform.keyValueStore.entries]),
+      ).not.toContain(id);
+    },
+  );
 
   it('keeps and reports a corrupt page, and reads and appends around it', async () => {
     const { id } = await insertRows(app, 'expenses', createAmountRows(60));
@@ -201,7 +258,9 @@ describe('faults', () => {
     app.platform.keyValueStore.entries.set(getKey(table.id), '?');
     app = await restartApp(app);
     expect(app.tables.state.getState()).toEqual([table]);
-    expect(app.storageHealth.getState().corruptKeys).toEqual([getKey(table.id)]);
+    expect(app.storageHealth.getState().corruptKeys).toEqual([
+      getKey(table.id),
+    ]);
   });
 
   it('holds no table after Clear all data', async () => {
