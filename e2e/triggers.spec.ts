@@ -2,7 +2,9 @@ import type { Page } from '@playwright/test';
 import { createGrants } from '../dev/fakes/phoneState';
 import { createNode, createWorkflow } from '../dev/testing/factories';
 import type { Workflow } from '../src/model/workflow';
+import { EditorDriver } from './support/editor';
 import { expect, test } from './support/fixtures';
+import { fillField, saveForm } from './support/forms';
 
 const BANK_ALERT = createNode('trigger.notification', 'Alert', {
   packages: ['com.example.northbank'],
@@ -20,6 +22,54 @@ function saveWorkflow(page: Page, workflow: Workflow): Promise<void> {
 function tapButton(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole('button', { name, exact: true }).tap();
 }
+
+test(
+  'posts the summary of a notification from the chosen app',
+  { tag: '@acceptance' },
+  async ({ page, app, touch }) => {
+    await app.setPhoneState({ grants: createGrants(true) });
+    await page.evaluate(() =>
+      window.cuewirePreview.services.ai.saveKey('gemini', 'test-key'),
+    );
+    const editor = new EditorDriver(page, touch);
+    await editor.createWorkflow();
+    await editor.addNode('Notification');
+    await tapButton(page, 'Choose apps');
+    await page.getByRole('searchbox', { name: 'Search apps' }).fill('chat');
+    await page.getByRole('checkbox', { name: 'Chat' }).tap();
+    await tapButton(page, 'Done');
+    await expect(
+      page.getByRole('dialog', { name: 'Choose apps' }),
+    ).toBeHidden();
+    await saveForm(page);
+    await editor.addNodeAfter('Notification', 'Summarize');
+    await saveForm(page);
+    await editor.addNodeAfter('Summary', 'Notify');
+    await fillField(page, 'Title', '{{Notification.title}}');
+    await saveForm(page);
+    await editor.save();
+    await editor.goBack();
+    await page.getByRole('switch', { name: 'New workflow' }).tap();
+    await tapButton(page, 'Switch on anyway');
+    await tapButton(page, 'Continue');
+    await expect(page.getByRole('switch')).toBeChecked();
+
+    await app.receiveNotification({ packageName: 'com.example.mail' });
+    await app.receiveNotification({
+      packageName: 'com.example.chat',
+      title: 'Dinner',
+      text: 'We moved it to 8 pm.',
+    });
+    await expect
+      .poll(() => app.getPhoneState(), { timeout: 5000 })
+      .toMatchObject({
+        postedNotifications: [
+          { title: 'Dinner', text: 'In short: We moved it to 8 pm.' },
+        ],
+      });
+    await expect(page.getByTestId('workflow-card')).toContainText('Succeeded');
+  },
+);
 
 test(
   'shows "Permission needed" without notification access, which opens the explainer',

@@ -12,9 +12,12 @@ import {
   CheckboxIndicator,
   EmptyState,
   getRowPosition,
+  IconBadge,
   ListRow,
 } from '../shared';
 
+// Taller than two lines of text, so that all rows have the same height.
+const ICON_SIZE = 40;
 const SEARCH_OPTIONS = {
   keys: ['label'],
   threshold: 0.3,
@@ -98,22 +101,23 @@ export function AppList({
             aria-checked={isSelected}
             title={label}
             position={getRowPosition(index, matches.length)}
-            {...(iconUri === null
-              ? {
-                  icon: PackageX,
-                  tone: 'warning',
-                  subtitle: t('triggers.appPicker.notInstalled'),
-                  subtitleTone: 'warning',
-                }
-              : {
-                  leading: (
-                    <Image
-                      aria-hidden
-                      source={{ uri: iconUri }}
-                      style={styles.icon}
-                    />
-                  ),
-                })}
+            subtitle={
+              iconUri === null
+                ? t('triggers.appPicker.notInstalled')
+                : undefined
+            }
+            subtitleTone="warning"
+            leading={
+              iconUri === null ? (
+                <IconBadge icon={PackageX} tone="warning" size={ICON_SIZE} />
+              ) : (
+                <Image
+                  aria-hidden
+                  source={{ uri: iconUri }}
+                  style={styles.icon}
+                />
+              )
+            }
             trailing={
               rowRole === 'checkbox' ? (
                 <CheckboxIndicator isChecked={isSelected} />
@@ -131,5 +135,5 @@ export function AppList({
 
 const styles = StyleSheet.create({
   list: { padding: spacing.lg, paddingTop: spacing.xs },
-  icon: { width: 36, height: 36, borderRadius: radii.control },
+  icon: { width: ICON_SIZE, height: ICON_SIZE, borderRadius: radii.control },
 });
