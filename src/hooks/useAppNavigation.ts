@@ -5,13 +5,14 @@ import {
   type RouteProp,
 } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import type { RunStatus } from '../model/run';
 import type { Workflow } from '../model/workflow';
 import type { Permission } from '../platform/device';
 import type { RunRequest } from '../services/runs/runJob';
 
 export type TabRouteParams = {
   Workflows: undefined;
-  Runs: { workflowId?: string } | undefined;
+  Runs: { workflowId?: string; status?: RunStatus } | undefined;
   Data: undefined;
   Settings: undefined;
 };

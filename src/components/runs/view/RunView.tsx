@@ -28,6 +28,7 @@ export function RunView({ run }: { run: Run }): ReactElement {
   const [expandedIds, setExpandedIds] = useState<readonly string[]>([]);
   const failedStep = findFailedStep(run);
   const failedIndex = failedStep ? run.steps.indexOf(failedStep) : -1;
+  const isInterrupted = run.steps.some(({ errorCode }) => errorCode === 'engine.interrupted');
 
   function toggleStep({ nodeId }: Step): void {
     setExpandedIds(ids =>
@@ -39,11 +40,12 @@ export function RunView({ run }: { run: Run }): ReactElement {
     <View style={styles.header}>
       <ProgressCard run={run} />
       {run.error !== null && !failedStep && (
-        <Banner tone={RUN_STATUS_TONES[run.status]} text={run.error} />
+        <Banner
+          tone={RUN_STATUS_TONES[run.status]}
+          title={isInterrupted ? run.error : undefined}
+          text={isInterrupted ? t('runs.view.interrupted') : run.error}
+        />
       )}
-      {run.steps.some(
-        ({ errorCode }) => errorCode === 'engine.interrupted',
-      ) && <Banner tone="primary" text={t('runs.view.interrupted')} />}
       {failedIndex >= VISIBLE_STEP_COUNT && (
         <Button
           variant="destructive"

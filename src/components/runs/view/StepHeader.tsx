@@ -2,16 +2,18 @@ import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { t } from '../../../i18n';
 import { formatDuration } from '../../../i18n/formatTime';
-import type { Step, StepStatus } from '../../../model/run';
-import { findDefinition } from '../../../nodes/registry';
+import type { Step } from '../../../model/run';
 import { spacing, TOUCH_TARGET_SIZE, type Tone } from '../../../theme';
 import { AppText, StatusChip } from '../../shared';
+import { getDisplayStatus, getStepSummary, hasStepStarted, type StepDisplayStatus } from './describeStep';
 
 export const STEP_BADGE_SIZE = 32;
 
-const STEP_STATUS_TONES: Record<StepStatus, Tone> = {
+const STEP_STATUS_TONES: Record<StepDisplayStatus, Tone> = {
   pending: 'muted',
   running: 'primary',
+  waiting: 'primary',
+  cancelled: 'muted',
   ok: 'success',
   error: 'error',
   skipped: 'muted',
@@ -23,33 +25,16 @@ interface StepHeaderProps {
   onPress(): void;
 }
 
-export function hasStepStarted({ status }: Step): boolean {
-  return status !== 'pending' && status !== 'skipped';
-}
-
-function getSummary(step: Step): string {
-  if (step.status !== 'ok') {
-    return '';
-  }
-  try {
-    return findDefinition(step.type)?.getStepSummary(step) ?? '';
-  } catch {
-    // A truncated or older log can lack the values that the summary reads; the tree still shows the rest.
-    return '';
-  }
-}
-
 /** A step's label, duration, status and summary, as the button that expands it. */
 export function StepHeader({
   step,
   isExpanded,
   onPress,
 }: StepHeaderProps): ReactElement {
-  const { status, usage } = step;
+  const { usage } = step;
+  const status = getDisplayStatus(step);
   const hasStarted = hasStepStarted(step);
-  const isWaiting =
-    status === 'running' && findDefinition(step.type)?.canSuspend;
-  const summary = getSummary(step);
+  const summary = getStepSummary(step);
   return (
     <Pressable
       testID="run-step-header"
@@ -69,14 +54,14 @@ export function StepHeader({
         >
           {step.label}
         </AppText>
-        {hasStarted && status !== 'running' && (
+        {(status === 'ok' || status === 'error') && (
           <AppText variant="mono" tone="muted">
             {formatDuration(step.ms)}
           </AppText>
         )}
         <View testID="run-step-status">
           <StatusChip
-            label={t(`runs.stepStatuses.${isWaiting ? 'waiting' : status}`)}
+            label={t(`runs.stepStatuses.${status}`)}
             tone={STEP_STATUS_TONES[status]}
           />
         </View>

@@ -6,14 +6,9 @@ import { DISABLED_OPACITY, spacing, useTheme } from '../../../theme';
 import { AppText, Banner, Button } from '../../shared';
 import { LoggedNodeBadge } from '../LoggedNodeBadge';
 import { RecoveryActionButton } from '../RecoveryActionButton';
-import { hasStepStarted, STEP_BADGE_SIZE, StepHeader } from './StepHeader';
+import { getDisplayStatus, hasStepStarted } from './describeStep';
+import { STEP_BADGE_SIZE, StepHeader } from './StepHeader';
 import { StepValues } from './StepValues';
-
-/** Failures that no edit of the node would have prevented. */
-const EXTERNAL_ERROR_CODES = new Set<string | null>([
-  'engine.cancelled',
-  'engine.interrupted',
-]);
 
 interface StepItemProps {
   step: Step;
@@ -32,8 +27,9 @@ export function StepItem({
   onFix,
 }: StepItemProps): ReactElement {
   const { colors } = useTheme();
+  const error = getDisplayStatus(step) === 'error' ? step.error : null;
   const hasDetails =
-    isExpanded || step.error !== null || step.warnings.length > 0;
+    isExpanded || error !== null || step.warnings.length > 0;
   return (
     <View testID="run-step" style={styles.item}>
       <View style={styles.rail}>
@@ -59,7 +55,7 @@ export function StepItem({
             {step.warnings.map((warning, index) => (
               <Banner key={index} tone="warning" text={warning} />
             ))}
-            {step.error !== null && <Banner tone="error" text={step.error} />}
+            {error !== null && <Banner tone="error" text={error} />}
             {step.takenPort === 'error' && (
               <AppText variant="caption" tone="muted">
                 {t('runs.step.handled')}
@@ -68,8 +64,8 @@ export function StepItem({
             {step.recoveryAction && (
               <RecoveryActionButton action={step.recoveryAction} />
             )}
-            {step.error !== null &&
-              !EXTERNAL_ERROR_CODES.has(step.errorCode) && (
+            {error !== null &&
+              step.errorCode !== 'engine.interrupted' && (
                 <Button
                   variant={step.recoveryAction ? 'text' : 'outline'}
                   label={t('runs.step.fix')}

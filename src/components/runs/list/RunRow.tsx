@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { t } from '../../../i18n';
+import { formatClockTime } from '../../../i18n/formatTime';
+import { isRunFinished, type RunSummary } from '../../../model/run';
+import { spacing } from '../../../theme';
+import { AppText, ListRow, type RowPosition } from '../../shared';
+import { describeWait, formatRunDuration, joinDetails } from '../describeRun';
+import { LoggedNodeBadge } from '../LoggedNodeBadge';
+import { RunStatusChip } from '../RunStatusChip';
+
+interface RunRowProps {
+  run: RunSummary;
+  position: RowPosition;
+  nowMs: number;
+}
+
+function describeSteps(run: RunSummary, nowMs: number): string {
+  return isRunFinished(run)
+    ? joinDetails([t('runs.stepCount', { count: run.executedStepCount }), formatRunDuration(run, nowMs)])
+    : t('runs.list.inProgress');
+}
+
+export function RunRow({ run, position, nowMs }: RunRowProps): ReactElement {
+  const navigation = useAppNavigation();
+  const wait = describeWait(run, nowMs);
+  const warning = wait === null && run.error === null ? run.warning : null;
+  const detail = warning === null ? (wait ?? run.error ?? describeSteps(run, nowMs)) : t('runs.list.warning', { warning });
+  return (
+    <ListRow
+      testID="run-row"
+      title={run.workflowName}
+      subtitle={joinDetails([run.isTest && t('runs.origins.test'), detail])}
+      subtitleTone={warning === null ? 'muted' : 'warning'}
+      position={position}
+      leading={<LoggedNodeBadge type={run.triggerType} />}
+      trailing={
+        <View style={styles.trailing}>
+          <RunStatusChip run={run} />
+          <AppText variant="caption" tone="muted">{formatClockTime(run.startedAt)}</AppText>
+        </View>
+      }
+      onPress={() => navigation.navigate('Run', { runId: run.id })}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ trailing: { alignItems: 'flex-end', gap: spacing.xs } });
