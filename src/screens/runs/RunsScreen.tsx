@@ -13,21 +13,31 @@ import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import { getErrorMessage } from '../../nodes/getErrorMessage';
 
-export function RunsScreen({ navigation, route: { params } }: BottomTabScreenProps<TabRouteParams, 'Runs'>): ReactElement {
+export function RunsScreen({
+  navigation,
+  route: { params },
+}: BottomTabScreenProps<TabRouteParams, 'Runs'>): ReactElement {
   // Deleting the workflow lifts its filter, which could no longer be named.
   const workflowId = useStore(
     useServices().workflows.state,
     workflows => workflows.find(({ id }) => id === params?.workflowId)?.id,
   );
   const filter = { workflowId, status: params?.status };
-  const { status, summaries, runCount, error, loadNextPage, refresh } = useRunList(filter);
+  const { status, summaries, runCount, error, loadNextPage, refresh } =
+    useRunList(filter);
 
   function renderBody(): ReactElement {
     if (status === 'loading') {
       return <LoadingState />;
     }
     if (status === 'failed') {
-      return <ErrorState title={t('runs.list.loadFailed')} message={getErrorMessage(error)} onRetry={refresh} />;
+      return (
+        <ErrorState
+          title={t('runs.list.loadFailed')}
+          message={getErrorMessage(error)}
+          onRetry={refresh}
+        />
+      );
     }
     if (summaries.length > 0) {
       return <RunRows summaries={summaries} onEndReached={loadNextPage} />;
@@ -38,23 +48,37 @@ export function RunsScreen({ navigation, route: { params } }: BottomTabScreenPro
         tone="muted"
         title={t('runs.list.noResultsTitle')}
         message={t('runs.list.noResultsMessage')}
-        action={{ label: t('runs.list.clearFilters'), variant: 'outline', onPress: () => navigation.replaceParams({}) }}
+        action={{
+          label: t('runs.list.clearFilters'),
+          variant: 'outline',
+          onPress: () => navigation.replaceParams({}),
+        }}
       />
     ) : (
       <EmptyState
         icon={History}
         title={t('runs.list.emptyTitle')}
         message={t('runs.list.emptyMessage')}
-        action={{ label: t('runs.list.emptyAction'), variant: 'outline', onPress: () => navigation.navigate('Workflows') }}
+        action={{
+          label: t('runs.list.emptyAction'),
+          variant: 'outline',
+          onPress: () => navigation.navigate('Workflows'),
+        }}
       />
     );
   }
 
   const subtitle =
-    runCount === 0 ? t('runs.list.emptySubtitle') : t('runs.list.keptCount', { value: runCount.toLocaleString() });
+    runCount === 0
+      ? t('runs.list.emptySubtitle')
+      : t('runs.list.keptCount', { value: runCount.toLocaleString() });
   return (
-    <Screen header={<ScreenHeader title={t('runs.list.title')} subtitle={subtitle} />}>
-      {runCount > 0 && <RunFilters filter={filter} onChange={navigation.setParams} />}
+    <Screen
+      header={<ScreenHeader title={t('runs.list.title')} subtitle={subtitle} />}
+    >
+      {runCount > 0 && (
+        <RunFilters filter={filter} onChange={navigation.setParams} />
+      )}
       {renderBody()}
     </Screen>
   );

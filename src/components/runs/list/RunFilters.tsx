@@ -17,9 +17,16 @@ interface FilterChipProps<Value extends string> {
   onValueChange(value: Value | undefined): void;
 }
 
-function FilterChip<Value extends string>({ title, unfilteredLabel, options, value, onValueChange }: FilterChipProps<Value>): ReactElement {
+function FilterChip<Value extends string>({
+  title,
+  unfilteredLabel,
+  options,
+  value,
+  onValueChange,
+}: FilterChipProps<Value>): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
-  const label = options.find(option => option.value === value)?.label ?? unfilteredLabel;
+  const label =
+    options.find(option => option.value === value)?.label ?? unfilteredLabel;
   return (
     <>
       <Chip
@@ -46,7 +53,10 @@ interface RunFiltersProps {
   onChange(filter: RunFilter): void;
 }
 
-export function RunFilters({ filter, onChange }: RunFiltersProps): ReactElement {
+export function RunFilters({
+  filter,
+  onChange,
+}: RunFiltersProps): ReactElement {
   const workflows = useStore(useServices().workflows.state);
   return (
     <View style={styles.row}>
@@ -54,7 +64,10 @@ export function RunFilters({ filter, onChange }: RunFiltersProps): ReactElement 
         <FilterChip
           title={t('runs.list.workflowFilter')}
           unfilteredLabel={t('runs.list.allWorkflows')}
-          options={workflows.map(({ id, name }) => ({ value: id, label: name }))}
+          options={workflows.map(({ id, name }) => ({
+            value: id,
+            label: name,
+          }))}
           value={filter.workflowId}
           onValueChange={workflowId => onChange({ ...filter, workflowId })}
         />
@@ -62,7 +75,10 @@ export function RunFilters({ filter, onChange }: RunFiltersProps): ReactElement 
       <FilterChip
         title={t('runs.list.statusFilter')}
         unfilteredLabel={t('runs.list.anyStatus')}
-        options={RUN_STATUSES.map(status => ({ value: status, label: t(`runs.statuses.${status}`) }))}
+        options={RUN_STATUSES.map(status => ({
+          value: status,
+          label: t(`runs.statuses.${status}`),
+        }))}
         value={filter.status}
         onValueChange={status => onChange({ ...filter, status })}
       />
@@ -71,6 +87,11 @@ export function RunFilters({ filter, onChange }: RunFiltersProps): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  row: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+  },
   workflow: { flexShrink: 1 },
 });

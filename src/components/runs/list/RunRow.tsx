@@ -18,7 +18,10 @@ interface RunRowProps {
 
 function describeSteps(run: RunSummary, nowMs: number): string {
   return isRunFinished(run)
-    ? joinDetails([t('runs.stepCount', { count: run.executedStepCount }), formatRunDuration(run, nowMs)])
+    ? joinDetails([
+        t('runs.stepCount', { count: run.executedStepCount }),
+        formatRunDuration(run, nowMs),
+      ])
     : t('runs.list.inProgress');
 }
 
@@ -26,7 +29,10 @@ export function RunRow({ run, position, nowMs }: RunRowProps): ReactElement {
   const navigation = useAppNavigation();
   const wait = describeWait(run, nowMs);
   const warning = wait === null && run.error === null ? run.warning : null;
-  const detail = warning === null ? (wait ?? run.error ?? describeSteps(run, nowMs)) : t('runs.list.warning', { warning });
+  const detail =
+    warning === null
+      ? (wait ?? run.error ?? describeSteps(run, nowMs))
+      : t('runs.list.warning', { warning });
   return (
     <ListRow
       testID="run-row"
@@ -38,7 +44,9 @@ export function RunRow({ run, position, nowMs }: RunRowProps): ReactElement {
       trailing={
         <View style={styles.trailing}>
           <RunStatusChip run={run} />
-          <AppText variant="caption" tone="muted">{formatClockTime(run.startedAt)}</AppText>
+          <AppText variant="caption" tone="muted">
+            {formatClockTime(run.startedAt)}
+          </AppText>
         </View>
       }
       onPress={() => navigation.navigate('Run', { runId: run.id })}
@@ -46,4 +54,6 @@ export function RunRow({ run, position, nowMs }: RunRowProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ trailing: { alignItems: 'flex-end', gap: spacing.xs } });
+const styles = StyleSheet.create({
+  trailing: { alignItems: 'flex-end', gap: spacing.xs },
+});

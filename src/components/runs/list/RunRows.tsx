@@ -18,9 +18,15 @@ interface RunRowsProps {
 }
 
 /** Runs grouped by day. */
-export function RunRows({ summaries, onEndReached }: RunRowsProps): ReactElement {
+export function RunRows({
+  summaries,
+  onEndReached,
+}: RunRowsProps): ReactElement {
   const nowMs = useNow();
-  const items = useMemo(() => groupByDay(summaries, run => run.startedAt), [summaries]);
+  const items = useMemo(
+    () => groupByDay(summaries, run => run.startedAt),
+    [summaries],
+  );
   return (
     <FlashList
       data={items}
@@ -28,7 +34,10 @@ export function RunRows({ summaries, onEndReached }: RunRowsProps): ReactElement
       getItemType={({ type }) => type}
       renderItem={({ item, index }) =>
         item.type === 'heading' ? (
-          <Section title={formatDayHeading(item.timestamp, nowMs)} style={index > 0 && styles.laterHeading} />
+          <Section
+            title={formatDayHeading(item.timestamp, nowMs)}
+            style={index > 0 && styles.laterHeading}
+          />
         ) : (
           <RunRow run={item.entry} position={item.position} nowMs={nowMs} />
         )
@@ -42,6 +51,10 @@ export function RunRows({ summaries, onEndReached }: RunRowsProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.xxl },
+  content: {
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.xxl,
+  },
   laterHeading: { paddingTop: spacing.md },
 });

@@ -25,7 +25,10 @@ export interface RunList {
 }
 
 /** The runs that match `filter`, newest first. Its promises never reject. */
-export function createRunList({ runs, platform }: AppServices, filter: RunFilter): RunList {
+export function createRunList(
+  { runs, platform }: AppServices,
+  filter: RunFilter,
+): RunList {
   const state = createStore<RunListState>(() => ({
     status: 'loading',
     summaries: [],
@@ -41,7 +44,10 @@ export function createRunList({ runs, platform }: AppServices, filter: RunFilter
     let pageCount = isStale ? 0 : loadedPageCount;
     let cursor = isStale ? null : nextCursor;
     isStale = false;
-    while (pageCount === 0 || (pageCount < requestedPageCount && cursor !== null)) {
+    while (
+      pageCount === 0 ||
+      (pageCount < requestedPageCount && cursor !== null)
+    ) {
       const page = await runs.listRuns(filter, cursor);
       summaries.push(...page.summaries);
       cursor = page.nextCursor;
@@ -49,7 +55,11 @@ export function createRunList({ runs, platform }: AppServices, filter: RunFilter
     }
     loadedPageCount = pageCount;
     nextCursor = cursor;
-    state.setState({ status: 'loaded', summaries, runCount: runs.state.getState().runCount });
+    state.setState({
+      status: 'loaded',
+      summaries,
+      runCount: runs.state.getState().runCount,
+    });
   }
 
   const requestRead = createCoalescedTask(() =>
@@ -73,10 +83,13 @@ export function createRunList({ runs, platform }: AppServices, filter: RunFilter
     start() {
       let cancelTimer: (() => void) | null = null;
       function scheduleRefresh(): void {
-        cancelTimer ??= platform.clock.startTimer(REFRESH_DELAY_PER_PAGE_MS * Math.max(1, loadedPageCount), () => {
-          cancelTimer = null;
-          void refresh();
-        });
+        cancelTimer ??= platform.clock.startTimer(
+          REFRESH_DELAY_PER_PAGE_MS * Math.max(1, loadedPageCount),
+          () => {
+            cancelTimer = null;
+            void refresh();
+          },
+        );
       }
       const unsubscribeFromRuns = runs.subscribe(scheduleRefresh);
       // Pruning changes only the history's state.

@@ -1,11 +1,16 @@
+import { usePreventRemove } from '@react-navigation/native';
 import History from 'lucide-react-native/icons/history';
 import Play from 'lucide-react-native/icons/play';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useRouteParams } from '../../../hooks/useAppNavigation';
+import {
+  useAppNavigation,
+  useRouteParams,
+} from '../../../hooks/useAppNavigation';
 import { useServices } from '../../../hooks/useServices';
 import { t } from '../../../i18n';
 import type { JsonObject } from '../../../model/json';
+import { confirmDiscardChanges } from '../../../store/dialogs';
 import { showErrorToast } from '../../../store/showErrorToast';
 import { showToast } from '../../../store/toasts';
 import { spacing } from '../../../theme';
@@ -33,6 +38,7 @@ export function SamplePayloadForm({
 }: SamplePayloads): ReactElement {
   const { workflows } = useServices();
   const { workflow, origin } = useRouteParams<'SamplePayload'>();
+  const navigation = useAppNavigation();
   const runExclusively = useExclusiveAction();
   const startRun = useRunStarter('replace');
   const draft = usePayloadDraft(initialPayload);
@@ -40,6 +46,13 @@ export function SamplePayloadForm({
   const [shouldSkipDelays, setShouldSkipDelays] = useState(hasDelays);
   const { node, trigger } = getTrigger(workflow);
   const hasPayloadEditor = trigger.payloadEditor !== 'none';
+
+  usePreventRemove(draft.isEdited, async ({ data: { action } }) => {
+    // Starting the run replaces this screen, after it has stored the payload.
+    if (action.type === 'REPLACE' || (await confirmDiscardChanges())) {
+      navigation.dispatch(action);
+    }
+  });
 
   function fillPayload(payload: JsonObject): void {
     draft.setPayload(payload);

@@ -15,6 +15,7 @@ export interface PayloadDraft {
   typedJson: string | null;
   /** Why `typedJson` is not a payload. */
   jsonError: string | undefined;
+  isEdited: boolean;
   setPayload(payload: JsonObject): void;
   setProperty(name: string, value: JsonValue): void;
   setTypedJson(text: string): void;
@@ -41,9 +42,11 @@ function applyTypedJson(
 }
 
 export function usePayloadDraft(initialPayload: JsonObject): PayloadDraft {
-  const [state, setState] = useState(() => createState(initialPayload));
+  const [initialState] = useState(() => createState(initialPayload));
+  const [state, setState] = useState(initialState);
   return {
     ...state,
+    isEdited: state !== initialState,
     setPayload: payload => setState(createState(payload)),
     setProperty: (name, value) =>
       setState(({ payload }) => createState({ ...payload, [name]: value })),

@@ -1,18 +1,16 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import X from 'lucide-react-native/icons/x';
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../../i18n';
 import { isRunFinished, type Run, type Step } from '../../../model/run';
 import { spacing } from '../../../theme';
-import { BottomActionBar } from '../../layout';
 import { Banner, Button } from '../../shared';
 import { TestRowsBanner } from '../../workflows/TestRowsBanner';
 import { findFailedStep } from '../describeRun';
 import { RUN_STATUS_TONES } from '../RunStatusChip';
 import { ProgressCard } from './ProgressCard';
+import { RunActionBar } from './RunActionBar';
 import { StepItem } from './StepItem';
 import { useRunActions } from './useRunActions';
 
@@ -28,7 +26,9 @@ export function RunView({ run }: { run: Run }): ReactElement {
   const [expandedIds, setExpandedIds] = useState<readonly string[]>([]);
   const failedStep = findFailedStep(run);
   const failedIndex = failedStep ? run.steps.indexOf(failedStep) : -1;
-  const isInterrupted = run.steps.some(({ errorCode }) => errorCode === 'engine.interrupted');
+  const isInterrupted = run.steps.some(
+    ({ errorCode }) => errorCode === 'engine.interrupted',
+  );
 
   function toggleStep({ nodeId }: Step): void {
     setExpandedIds(ids =>
@@ -69,6 +69,7 @@ export function RunView({ run }: { run: Run }): ReactElement {
             step={item}
             isLast={index === run.steps.length - 1}
             isExpanded={expandedIds.includes(item.nodeId)}
+            isErrorHandled={run.status === 'succeeded'}
             onToggle={toggleStep}
             onFix={fixStep}
           />
@@ -77,25 +78,11 @@ export function RunView({ run }: { run: Run }): ReactElement {
         maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
         contentContainerStyle={styles.content}
       />
-      <BottomActionBar>
-        {isRunFinished(run) ? (
-          <Button
-            key="replay"
-            variant="outline"
-            icon={RotateCw}
-            label={t('runs.view.replay')}
-            onPress={replayRun}
-          />
-        ) : (
-          <Button
-            key="cancel"
-            variant="destructive"
-            icon={X}
-            label={t('common.cancel')}
-            onPress={cancelRun}
-          />
-        )}
-      </BottomActionBar>
+      <RunActionBar
+        isFinished={isRunFinished(run)}
+        onCancel={cancelRun}
+        onReplay={replayRun}
+      />
     </>
   );
 }

@@ -5,7 +5,12 @@ import { formatDuration } from '../../../i18n/formatTime';
 import type { Step } from '../../../model/run';
 import { spacing, TOUCH_TARGET_SIZE, type Tone } from '../../../theme';
 import { AppText, StatusChip } from '../../shared';
-import { getDisplayStatus, getStepSummary, hasStepStarted, type StepDisplayStatus } from './describeStep';
+import {
+  getDisplayStatus,
+  getStepSummary,
+  hasStepStarted,
+  type StepDisplayStatus,
+} from './describeStep';
 
 export const STEP_BADGE_SIZE = 32;
 

@@ -14,6 +14,7 @@ interface StepItemProps {
   step: Step;
   isLast: boolean;
   isExpanded: boolean;
+  isErrorHandled: boolean;
   onToggle(step: Step): void;
   onFix(step: Step): void;
 }
@@ -23,13 +24,13 @@ export function StepItem({
   step,
   isLast,
   isExpanded,
+  isErrorHandled,
   onToggle,
   onFix,
 }: StepItemProps): ReactElement {
   const { colors } = useTheme();
   const error = getDisplayStatus(step) === 'error' ? step.error : null;
-  const hasDetails =
-    isExpanded || error !== null || step.warnings.length > 0;
+  const hasDetails = isExpanded || error !== null || step.warnings.length > 0;
   return (
     <View testID="run-step" style={styles.item}>
       <View style={styles.rail}>
@@ -56,7 +57,7 @@ export function StepItem({
               <Banner key={index} tone="warning" text={warning} />
             ))}
             {error !== null && <Banner tone="error" text={error} />}
-            {step.takenPort === 'error' && (
+            {error !== null && isErrorHandled && (
               <AppText variant="caption" tone="muted">
                 {t('runs.step.handled')}
               </AppText>
@@ -64,14 +65,13 @@ export function StepItem({
             {step.recoveryAction && (
               <RecoveryActionButton action={step.recoveryAction} />
             )}
-            {error !== null &&
-              step.errorCode !== 'engine.interrupted' && (
-                <Button
-                  variant={step.recoveryAction ? 'text' : 'outline'}
-                  label={t('runs.step.fix')}
-                  onPress={() => onFix(step)}
-                />
-              )}
+            {error !== null && step.errorCode !== 'engine.interrupted' && (
+              <Button
+                variant={step.recoveryAction ? 'text' : 'outline'}
+                label={t('runs.step.fix')}
+                onPress={() => onFix(step)}
+              />
+            )}
             {isExpanded && <StepValues key={step.nodeId} step={step} />}
           </View>
         )}

@@ -8,7 +8,11 @@ export function hasStepStarted({ status }: Step): boolean {
 }
 
 /** Refines the stored status: a running delay is `waiting`, and a step aborted by Cancel is no `error`. */
-export function getDisplayStatus({ status, type, errorCode }: Step): StepDisplayStatus {
+export function getDisplayStatus({
+  status,
+  type,
+  errorCode,
+}: Step): StepDisplayStatus {
   if (status === 'running' && findDefinition(type)?.canSuspend) {
     return 'waiting';
   }
