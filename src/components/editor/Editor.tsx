@@ -48,6 +48,7 @@ export function Editor({ store }: { store: EditorStore }): ReactElement {
     [services, store],
   );
   const guidedSetup = useGuidedSetup(store, commands, isGuided);
+  const nextStep = guidedSetup?.nextStep ?? undefined;
   const { status, isSaving, saveDraft } = useDraftSaving(store);
   const problems = validateWorkflow(draft, useValidationContext());
   const topProblems = listTopProblems(problems);
@@ -71,7 +72,7 @@ export function Editor({ store }: { store: EditorStore }): ReactElement {
   }
 
   async function handleSave(): Promise<void> {
-    if ((await saveDraft()) && !guidedSetup?.nextStep) {
+    if ((await saveDraft()) && !nextStep) {
       guidedSetup?.dismiss();
     }
   }
@@ -140,6 +141,7 @@ export function Editor({ store }: { store: EditorStore }): ReactElement {
         workflow={draft}
         nodeId={form?.nodeId ?? null}
         shouldShowErrors={form?.shouldShowErrors}
+        progress={nextStep?.nodeId === form?.nodeId ? nextStep : undefined}
         onSave={node => {
           commands.updateNode(node);
           guidedSetup?.continueAfter(node.id);

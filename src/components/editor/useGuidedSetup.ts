@@ -3,13 +3,8 @@ import { useValidationContext } from '../../hooks/useValidationContext';
 import { sortTopologically } from '../../model/graph';
 import type { EditorStore } from '../../store/editorStore';
 import { validateWorkflow } from '../../workflow/validateWorkflow';
+import type { SetupProgress } from '../fields/NodeFormSheet';
 import type { EditorCommands } from './editorCommands';
-
-export interface SetupProgress {
-  /** Starts at 1. */
-  stepNumber: number;
-  stepCount: number;
-}
 
 export interface GuidedSetup {
   /** The next node that has errors, or `null` once none has. */

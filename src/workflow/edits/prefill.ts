@@ -40,11 +40,33 @@ function listUpstreamOutputs(
   });
 }
 
-function isOfType({ valueType }: OutputField, prefillType: string): boolean {
-  // A boolean is the outcome of a branch that was already taken.
-  return prefillType === 'any'
-    ? valueType !== 'boolean'
-    : valueType === prefillType;
+/** An object, such as a response body, reads as JSON text. A boolean is a branch that was already taken. */
+const ACCEPTED_VALUE_TYPES = {
+  text: ['text', 'object'],
+  object: ['object'],
+  any: ['text', 'number', 'object', 'list'],
+};
+
+/** Picks from the nearest node with a fitting output. A comparison prefers a label, then a single value. */
+function findBestOutput(
+  outputs: UpstreamOutput[],
+  prefillType: keyof typeof ACCEPTED_VALUE_TYPES,
+): UpstreamOutput | undefined {
+  const accepted = outputs.filter(({ valueType }) =>
+    ACCEPTED_VALUE_TYPES[prefillType].includes(valueType),
+  );
+  const [first] = accepted;
+  if (prefillType !== 'any') {
+    return first;
+  }
+  const nearest = accepted.filter(({ source }) => source === first?.source);
+  return (
+    nearest.find(({ options }) => options) ??
+    nearest.find(
+      ({ valueType }) => valueType === 'text' || valueType === 'number',
+    ) ??
+    first
+  );
 }
 
 /** Fills the node's empty fields that have a `prefillType` from the nearest upstream output. */
@@ -62,18 +84,10 @@ export function prefillNode(workflow: Workflow, nodeId: string): Workflow {
     return workflow;
   }
   const { name, prefillType } = emptyField;
-  const outputs = listUpstreamOutputs(workflow, nodeId).filter(output =>
-    isOfType(output, prefillType),
+  const output = findBestOutput(
+    listUpstreamOutputs(workflow, nodeId),
+    prefillType,
   );
-  const listField = fields.find(
-    field => field.kind === 'textList' && field.shouldOfferUpstreamOptions,
-  );
-  const output =
-    (listField &&
-      outputs.find(
-        ({ source, options }) => options && source === outputs[0]?.source,
-      )) ??
-    outputs[0];
   if (!output) {
     return workflow;
   }
@@ -81,6 +95,9 @@ export function prefillNode(workflow: Workflow, nodeId: string): Workflow {
     ...config,
     [name]: formatToken(output.source.label, output.path),
   };
+  const listField = fields.find(
+    field => field.kind === 'textList' && field.shouldOfferUpstreamOptions,
+  );
   if (listField?.kind === 'textList' && output.options) {
     const items = config[listField.name] as string[];
     filledConfig[listField.name] =
