@@ -1,5 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-import type { Port } from '../../src/model/workflow';
+import type { Port, Workflow } from '../../src/model/workflow';
 import type { Touch } from './touch';
 
 /** Drives the editor. Nodes are named by their labels, palette entries by their titles. */
@@ -26,6 +26,20 @@ export class EditorDriver {
     await this.page.getByRole('button', { name: 'Create', exact: true }).tap();
     await this.page.getByRole('button', { name: /^Blank workflow/ }).tap();
     await expect(this.getToolbarButton('Add node')).toBeVisible();
+  }
+
+  /** Stores `workflow`, and opens it from the Workflows tab. */
+  async openWorkflow(workflow: Workflow): Promise<void> {
+    await expect(
+      this.page.getByRole('button', { name: 'Create', exact: true }),
+    ).toBeVisible();
+    await this.page.evaluate(
+      json =>
+        window.cuewirePreview.services.workflows.saveWorkflow(JSON.parse(json)),
+      JSON.stringify(workflow),
+    );
+    await this.page.getByTestId('workflow-card').getByText(workflow.name).tap();
+    await expect(this.page.getByTestId('canvas')).toBeVisible();
   }
 
   /** Adds an unconnected node. The form of an incomplete trigger opens. */

@@ -17,7 +17,7 @@ export const EdgeCurve = memo(function EdgeCurveContent({
   ...sceneEdge
 }: SceneEdge & { color: string; strokeWidth: number }): ReactElement[] {
   const { from, to } = getEdgeEnds(sceneEdge);
-  return getEdgeRoute(from, to).map((segment, index) => {
+  return getEdgeRoute(from, to, sceneEdge.laneX).map((segment, index) => {
     const margin = segment.controls ? strokeWidth : strokeWidth / 2;
     const { x, y, width, height } = getSegmentBounds(segment, margin);
     const frame = { left: x, top: y, width, height };

@@ -26,7 +26,7 @@ const PORT_TONES: Partial<Record<Port, Tone>> = {
 const PORT_SIZE = 14;
 const ADD_BUTTON_SIZE = 20;
 const PORT_Y = CARD_HEIGHT - CARD_BORDER_WIDTH;
-const LABEL_OFFSET = 6;
+const LABEL_OFFSET = 8;
 
 /** An output port on the bottom edge of its card. */
 export function PortMarker({
@@ -113,9 +113,9 @@ const styles = StyleSheet.create({
   },
   labelBox: {
     position: 'absolute',
-    top: PORT_Y + LABEL_OFFSET + 1,
+    top: PORT_Y + PORT_SIZE / 2,
     marginLeft: LABEL_OFFSET,
-    width: PORT_SPACING - 2 * LABEL_OFFSET + 2,
+    width: PORT_SPACING - LABEL_OFFSET - 3,
     flexDirection: 'row',
   },
   label: { borderRadius: 4 },

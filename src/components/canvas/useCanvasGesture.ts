@@ -50,6 +50,7 @@ export function useCanvasGesture(
   const touched = useSharedValue<Drag | null>(null);
   const isDragging = useSharedValue(false);
   const pointer = useSharedValue<Point>({ x: 0, y: 0 });
+  const pinchFocus = useSharedValue<Point>({ x: 0, y: 0 });
   const pressedRect = useSharedValue<Rect | null>(null);
 
   useEffect(() => {
@@ -165,11 +166,23 @@ export function useCanvasGesture(
     const pinch = Gesture.Pinch()
       .withTestId('canvas-pinch')
       .onStart(cancelDrag)
-      .onChange(({ focalX, focalY, scaleChange }) => {
-        const focus = { x: focalX, y: focalY };
+      // The event's own focal point jumps to the remaining finger when one lifts.
+      .onTouchesMove(({ allTouches: [first, second] }) => {
+        if (first && second) {
+          pinchFocus.set({
+            x: (first.x + second.x) / 2,
+            y: (first.y + second.y) / 2,
+          });
+        }
+      })
+      .onChange(({ scaleChange }) => {
         setTransform(
           viewport,
-          zoomAroundPoint(getTransform(viewport), focus, scaleChange),
+          zoomAroundPoint(
+            getTransform(viewport),
+            pinchFocus.get(),
+            scaleChange,
+          ),
         );
       });
 
@@ -205,6 +218,7 @@ export function useCanvasGesture(
     handlers,
     handleTap,
     isDragging,
+    pinchFocus,
     pointer,
     pressedRect,
     touched,

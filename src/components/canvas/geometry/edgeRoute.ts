@@ -15,7 +15,7 @@ export interface Segment {
 export const MAX_CURVE_WIDTH = 240;
 export const MAX_CURVE_HEIGHT = 100;
 const MIN_CURVE_HEIGHT = 16;
-const DETOUR_MARGIN = 24;
+const DETOUR_MARGIN = 28;
 const CORNER_RADIUS = 28;
 const SAMPLE_COUNT = 12;
 
@@ -35,7 +35,7 @@ function interpolatePoint(from: Point, to: Point, progress: number): Point {
 /** Returns an S-shaped curve that leaves `from` and enters `to` downward. */
 export function createCurve(from: Point, to: Point): Segment {
   'worklet';
-  const reach = Math.min(Math.abs(to.y - from.y) * 0.6, MAX_CURVE_HEIGHT);
+  const reach = Math.min(Math.abs(to.y - from.y) * 0.75, MAX_CURVE_HEIGHT);
   return {
     from,
     to,
@@ -81,31 +81,54 @@ function createRoundedRoute(
   return segments;
 }
 
-/** Routes an edge from an output port to an input port. Its lines are horizontal or vertical. */
-export function getEdgeRoute(from: Point, to: Point): Segment[] {
+/** Tells whether `to` is too high for the edge to simply flow down to it. */
+export function isDetour(from: Point, to: Point): boolean {
+  'worklet';
+  return to.y - from.y < MIN_CURVE_HEIGHT;
+}
+
+function createLaneRoute(from: Point, to: Point, laneX: number): Segment[] {
+  'worklet';
+  const exitY = from.y + DETOUR_MARGIN;
+  const entryY = to.y - DETOUR_MARGIN;
+  const corners = [
+    { x: from.x, y: exitY },
+    { x: laneX, y: exitY },
+  ];
+  if (laneX !== to.x || entryY < exitY) {
+    corners.push({ x: laneX, y: entryY }, { x: to.x, y: entryY });
+  }
+  return createRoundedRoute(from, corners, to);
+}
+
+/**
+ * Routes an edge from an output port to an input port. Its lines are horizontal or vertical.
+ * @param laneX The x at which it passes other cards, from `findLaneX`.
+ */
+export function getEdgeRoute(
+  from: Point,
+  to: Point,
+  laneX?: number,
+): Segment[] {
   'worklet';
   const width = Math.abs(to.x - from.x);
   const height = to.y - from.y;
-  if (width < 1 && height >= 0) {
+  if (laneX !== undefined) {
+    return createLaneRoute(from, to, laneX);
+  }
+  if (isDetour(from, to)) {
+    const outerX = Math.max(from.x, to.x) + CARD_WIDTH / 2 + DETOUR_MARGIN;
+    return createLaneRoute(
+      from,
+      to,
+      width > CARD_WIDTH ? (from.x + to.x) / 2 : outerX,
+    );
+  }
+  if (width < 1) {
     return [{ from, to }];
   }
-  if (height < MIN_CURVE_HEIGHT) {
-    const laneX =
-      width > CARD_WIDTH
-        ? (from.x + to.x) / 2
-        : Math.max(from.x, to.x) + CARD_WIDTH / 2 + DETOUR_MARGIN;
-    const exitY = from.y + DETOUR_MARGIN;
-    const entryY = to.y - DETOUR_MARGIN;
-    const corners = [
-      { x: from.x, y: exitY },
-      { x: laneX, y: exitY },
-      { x: laneX, y: entryY },
-      { x: to.x, y: entryY },
-    ];
-    return createRoundedRoute(from, corners, to);
-  }
   if (width > MAX_CURVE_WIDTH) {
-    const laneY = to.y - Math.min(height / 2, 2 * DETOUR_MARGIN);
+    const laneY = to.y - Math.min(height / 2, DETOUR_MARGIN);
     const corners = [
       { x: from.x, y: laneY },
       { x: to.x, y: laneY },

@@ -83,7 +83,10 @@ export function findEdgeAt(
   let maxDistance = TOUCH_RADIUS / scale;
   for (const sceneEdge of edges) {
     const { from, to } = getEdgeEnds(sceneEdge);
-    const distance = getDistanceToRoute(point, getEdgeRoute(from, to));
+    const distance = getDistanceToRoute(
+      point,
+      getEdgeRoute(from, to, sceneEdge.laneX),
+    );
     if (distance <= maxDistance) {
       maxDistance = distance;
       nearestEdge = sceneEdge.edge;

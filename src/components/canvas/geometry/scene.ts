@@ -13,6 +13,7 @@ import {
   type PortLayout,
   type Rect,
 } from '../../../workflow/layout/cardLayout';
+import { findLaneX } from './edgeLane';
 
 export interface VisiblePort extends PortLayout {
   /** True while a port other than `error` has no edge. */
@@ -29,6 +30,8 @@ export interface SceneEdge {
   edge: Edge;
   source: WorkflowNode;
   target: WorkflowNode;
+  /** Set when the edge makes a detour around cards. */
+  laneX: number | undefined;
 }
 
 export interface Scene {
@@ -51,7 +54,11 @@ export function getInputPoint({ x, y, width }: Rect): Point {
   return { x: x + width / 2, y };
 }
 
-export function getEdgeEnds({ edge, source, target }: SceneEdge): {
+export function getEdgeEnds({
+  edge,
+  source,
+  target,
+}: Omit<SceneEdge, 'laneX'>): {
   from: Point;
   to: Point;
 } {
@@ -82,20 +89,22 @@ export function createScene(
 ): Scene {
   const nodesById = new Map(nodes.map(node => [node.id, node]));
   const outgoingEdges = groupEdges(edges, 'fromNodeId');
+  const cards = nodes.map(node => ({
+    ...getCardRect(node),
+    nodeId: node.id,
+    ports: listVisiblePorts(
+      node,
+      outgoingEdges.get(node.id) ?? [],
+      node.id === selectedNodeId,
+    ),
+  }));
   return {
-    cards: nodes.map(node => ({
-      ...getCardRect(node),
-      nodeId: node.id,
-      ports: listVisiblePorts(
-        node,
-        outgoingEdges.get(node.id) ?? [],
-        node.id === selectedNodeId,
-      ),
-    })),
-    edges: edges.map(edge => ({
-      edge,
-      source: nodesById.get(edge.fromNodeId) as WorkflowNode,
-      target: nodesById.get(edge.toNodeId) as WorkflowNode,
-    })),
+    cards,
+    edges: edges.map(edge => {
+      const source = nodesById.get(edge.fromNodeId) as WorkflowNode;
+      const target = nodesById.get(edge.toNodeId) as WorkflowNode;
+      const { from, to } = getEdgeEnds({ edge, source, target });
+      return { edge, source, target, laneX: findLaneX(from, to, cards) };
+    }),
   };
 }

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import {
+  createEdge,
   createManualWorkflow,
   createNode,
   createWorkflow,
@@ -60,6 +61,33 @@ describe('getEdgeRoute', () => {
       }),
       { seed: 1, numRuns: 500 },
     );
+  });
+});
+
+describe('the lane of an edge', () => {
+  function findLane(targetPosition: { x: number; y: number }) {
+    const target = { ...createValueNode('B'), ...targetPosition };
+    const workflow = createWorkflow(
+      [createNode('trigger.manual', 'T'), createValueNode('A'), target],
+      { edges: [createEdge('T', 'B')] },
+    );
+    return createScene(workflow, null).edges[0]?.laneX;
+  }
+
+  it('is absent when no card is in the way', () => {
+    expect(findLane({ x: 200, y: 120 })).toBeUndefined();
+  });
+
+  it('passes beside a card between the two ends', () => {
+    expect(findLane({ x: 0, y: 240 })).toBe(204);
+  });
+
+  it("is the target's column when that is clear", () => {
+    expect(findLane({ x: -200, y: 240 })).toBe(-108);
+  });
+
+  it('passes beside its own cards on the way up', () => {
+    expect(findLane({ x: 20, y: -240 })).toBe(224);
   });
 });
 
