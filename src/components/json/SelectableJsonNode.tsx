@@ -43,7 +43,7 @@ export function SelectableJsonNode({
         onPress={() => onSelectPath(path)}
         style={({ pressed }) => [styles.row, pressed && pressedStyle]}
       >
-        <AppText variant="mono" numberOfLines={2} style={styles.fill}>
+        <AppText variant="mono" numberOfLines={2} style={styles.value}>
           <JsonKey path={path} />
           <JsonLiteral value={value} maxLength={MAX_PREVIEW_LENGTH} />
         </AppText>
@@ -111,6 +111,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
   fill: { flex: 1 },
+  value: { flex: 1, paddingVertical: spacing.xs },
   label: { flexShrink: 1 },
   icon: { width: TOUCH_TARGET_SIZE, alignItems: 'center' },
 });

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { t } from '../../../i18n';
 import { spacing } from '../../../theme';
 import { AppText, Field, SegmentedControl, TextField } from '../../shared';
@@ -7,6 +7,9 @@ import type { FieldKindProps } from '../fieldProps';
 
 const UNIT_DURATIONS_MS = { seconds: 1000, minutes: 60_000, hours: 3_600_000 };
 const UNITS = ['seconds', 'minutes', 'hours'] as const;
+// With large text, the units move below the amount instead of breaking their words.
+const MIN_UNIT_WIDTH = 74;
+
 type Unit = (typeof UNITS)[number];
 
 interface DurationEntry {
@@ -41,6 +44,7 @@ export function DurationField({
 }: FieldKindProps<'duration'>): ReactElement {
   const units = UNITS.filter(unit => UNIT_DURATIONS_MS[unit] < field.max);
   const [entry, setEntry] = useState(() => createEntry(value, units));
+  const { fontScale } = useWindowDimensions();
   const hasUnitChoice = units.length > 1;
 
   function updateEntry(changes: Partial<DurationEntry>): void {
@@ -75,7 +79,10 @@ export function DurationField({
             }))}
             value={entry.unit}
             onValueChange={unit => updateEntry({ unit })}
-            style={styles.units}
+            style={[
+              styles.units,
+              { minWidth: units.length * MIN_UNIT_WIDTH * fontScale },
+            ]}
           />
         )}
       </View>
@@ -84,8 +91,8 @@ export function DurationField({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
-  amount: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  amount: { flex: 1, minWidth: 64 },
   units: { flex: 3.6 },
   unit: { paddingRight: spacing.md },
 });
