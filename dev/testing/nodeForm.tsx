@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { NodeConfigSheet } from '../../src/components/fields/NodeConfigSheet';
+import type { SetupProgress } from '../../src/components/fields/NodeFormSheet';
 import type { Workflow, WorkflowNode } from '../../src/model/workflow';
 import { renderInApp } from './renderApp';
 import type { TestApp } from './testApp';
@@ -9,12 +10,13 @@ interface NodeFormOptions {
   /** Defaults to the workflow's last node. */
   nodeId?: string;
   shouldShowErrors?: boolean;
+  progress?: SetupProgress;
 }
 
 /** Opens a node's form. `savedNodes` and `closeCount` record its callbacks. */
 export async function renderNodeForm(
   workflow: Workflow,
-  { app, nodeId, shouldShowErrors }: NodeFormOptions = {},
+  { app, nodeId, ...sheetProps }: NodeFormOptions = {},
 ) {
   const calls = { savedNodes: [] as WorkflowNode[], closeCount: 0 };
 
@@ -23,7 +25,7 @@ export async function renderNodeForm(
       <NodeConfigSheet
         workflow={workflow}
         nodeId={openNodeId}
-        shouldShowErrors={shouldShowErrors}
+        {...sheetProps}
         onSave={node => calls.savedNodes.push(node)}
         onClose={() => calls.closeCount++}
       />

@@ -88,6 +88,12 @@ describe('NodeConfigSheet', () => {
     expect(screen.getByRole('alert')).toBeOnTheScreen();
   });
 
+  it('shows its position in a guided setup', async () => {
+    const progress = { stepNumber: 1, stepCount: 2 };
+    await renderVariableForm(undefined, { progress });
+    expect(screen.getByText('Step 1 of 2')).toBeOnTheScreen();
+  });
+
   it('closes at once when dismissed without edits', async () => {
     const form = await renderVariableForm();
     await pressControl('Close');

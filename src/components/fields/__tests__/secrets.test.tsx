@@ -64,7 +64,7 @@ describe('secrets in a node form', () => {
   it("creates a secret for the URL's host and inserts it", async () => {
     const { app } = await renderRequestForm('');
     await pressControl(`Insert a value into ${HEADER_VALUE_LABEL}`);
-    await pressControl('New secret');
+    await pressControl(t('web.secrets.new'));
     fillInput(t('web.secrets.name'), 'key');
     fillInput(t('web.secrets.value'), 'new-credential');
     await pressControl(t('web.secrets.save'));

@@ -1,11 +1,18 @@
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useContext, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { t } from '../../../i18n';
 import { formatValue } from '../../../model/json';
-import { spacing, useTheme } from '../../../theme';
-import { Chip, ChipRow, Field, IconButton, TextField } from '../../shared';
+import { spacing } from '../../../theme';
+import {
+  Card,
+  Chip,
+  ChipRow,
+  Field,
+  IconButton,
+  TextField,
+} from '../../shared';
 import type { FieldKindProps } from '../fieldProps';
 import { TemplateInput } from '../TemplateInput';
 import {
@@ -24,7 +31,6 @@ export function KeyValueField({
   onChange,
   error,
 }: FieldKindProps<'keyValue'>): ReactElement {
-  const { colors } = useTheme();
   const { rowDrafts, setRowDraft } = useContext(RowDraftsContext);
   const savedRows = convertMapToRows(value);
   const rows =
@@ -49,38 +55,36 @@ export function KeyValueField({
   function renderRow(row: KeyValueRow, rowIndex: number): ReactElement {
     const position = { label: field.label, number: rowIndex + 1 };
     return (
-      <View key={rowIndex} style={[styles.row, { borderColor: colors.border }]}>
-        <View style={styles.inputs}>
-          <TextField
-            aria-label={t('forms.entries.name', position)}
-            placeholder={field.keyExample}
-            isMono
-            error={isRowError ? rowProblems[rowIndex] : undefined}
-            value={row.name}
-            onChangeText={name => updateRow(rowIndex, { name })}
-            trailing={
-              <IconButton
-                variant="plain"
-                tone="muted"
-                icon={X}
-                label={t('common.removeItem', {
-                  label: t('forms.entries.row', position),
-                })}
-                onPress={() =>
-                  updateRows(rows.filter((_, index) => index !== rowIndex))
-                }
-              />
-            }
-          />
-          <TemplateInput
-            isCompact
-            label={t('forms.entries.value', position)}
-            example={field.valueExample}
-            value={formatValue(row.value)}
-            onChange={text => updateRow(rowIndex, { value: text })}
-          />
-        </View>
-      </View>
+      <Card key={rowIndex} style={styles.row}>
+        <TextField
+          aria-label={t('forms.entries.name', position)}
+          placeholder={field.keyExample}
+          isMono
+          error={isRowError ? rowProblems[rowIndex] : undefined}
+          value={row.name}
+          onChangeText={name => updateRow(rowIndex, { name })}
+          trailing={
+            <IconButton
+              variant="plain"
+              tone="muted"
+              icon={X}
+              label={t('common.removeItem', {
+                label: t('forms.entries.row', position),
+              })}
+              onPress={() =>
+                updateRows(rows.filter((_, index) => index !== rowIndex))
+              }
+            />
+          }
+        />
+        <TemplateInput
+          isCompact
+          label={t('forms.entries.value', position)}
+          example={field.valueExample}
+          value={formatValue(row.value)}
+          onChange={text => updateRow(rowIndex, { value: text })}
+        />
+      </Card>
     );
   }
 
@@ -90,9 +94,7 @@ export function KeyValueField({
       hint={field.hint}
       error={isRowError ? undefined : error}
     >
-      {rows.length > 0 && (
-        <View style={styles.rows}>{rows.map(renderRow)}</View>
-      )}
+      {rows.map(renderRow)}
       <ChipRow>
         <Chip
           icon={Plus}
@@ -106,7 +108,5 @@ export function KeyValueField({
 }
 
 const styles = StyleSheet.create({
-  rows: { gap: spacing.md },
-  row: { paddingLeft: spacing.sm, borderLeftWidth: 2 },
-  inputs: { gap: spacing.xs },
+  row: { gap: spacing.sm, padding: spacing.sm },
 });

@@ -31,7 +31,7 @@ export function SecretsCard({
         action={
           <Button
             variant="text"
-            label={t('forms.tokens.newSecret')}
+            label={t('web.secrets.new')}
             onPress={() => setIsCreating(true)}
           />
         }
