@@ -4,7 +4,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { t } from '../../i18n';
+import { formatValue } from '../../model/json';
 import { formatPath, type Path } from '../../model/path';
+import { truncateText } from '../../model/text';
 import { radii, spacing, TOUCH_TARGET_SIZE, useTheme } from '../../theme';
 import { AppText, IconButton } from '../shared';
 import { JsonChildren } from './JsonChildren';
@@ -40,6 +42,7 @@ export function SelectableJsonNode({
       <Pressable
         role="button"
         aria-label={selectLabel}
+        accessibilityHint={truncateText(formatValue(value), MAX_PREVIEW_LENGTH)}
         onPress={() => onSelectPath(path)}
         style={({ pressed }) => [styles.row, pressed && pressedStyle]}
       >

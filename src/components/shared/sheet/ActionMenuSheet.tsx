@@ -28,9 +28,9 @@ export function ActionMenuSheet({
   return (
     <Sheet {...sheetProps} isBodyDraggable>
       <ListGroup>
-        {actions.map(action => (
+        {actions.map((action, index) => (
           <ListRow
-            key={action.label}
+            key={index}
             title={action.label}
             subtitle={action.description}
             icon={action.icon}
