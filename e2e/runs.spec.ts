@@ -1,0 +1,151 @@
+import type { Page } from '@playwright/test';
+import { createGrants } from '../dev/fakes/phoneState';
+import {
+  createManualWorkflow,
+  createNode,
+  createWorkflow,
+} from '../dev/testing/factories';
+import type { Workflow } from '../src/model/workflow';
+import { EditorDriver } from './support/editor';
+import { expect, test } from './support/fixtures';
+import {
+  expandStep,
+  expectStepStatus,
+  getRunRows,
+  getStep,
+  getSteps,
+  submitSamplePayload,
+  waitForRunStatus,
+} from './support/runs';
+
+const LIGHT = createNode('device.flashlight', 'Light');
+
+async function saveWorkflow(page: Page, workflow: Workflow): Promise<void> {
+  await page.evaluate(
+    json =>
+      window.cuewirePreview.services.workflows
+        .saveWorkflow(JSON.parse(json))
+        .then(() => undefined),
+    JSON.stringify(workflow),
+  );
+}
+
+function tapButton(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole('button', { name, exact: true }).tap();
+}
+
+test.beforeEach(({ app }) => app.setPhoneState({ grants: createGrants(true) }));
+
+test('runs an edited sample, copies an output, and goes back to the list', async ({
+  page,
+  app,
+}) => {
+  await saveWorkflow(
+    page,
+    createWorkflow([
+      createNode('trigger.notification', 'Alert', {
+        packages: ['com.example.northbank'],
+      }),
+      createNode('data.extractNumber', 'Amount', { source: '{{Alert.text}}' }),
+    ]),
+  );
+  await tapButton(page, /^Run now/);
+  await submitSamplePayload(page, { Text: 'Paid 12.75 at the bakery' });
+  await waitForRunStatus(page, 'Succeeded');
+  await expect(await expandStep(page, 'Amount')).toContainText('value: 12.75');
+  await tapButton(page, 'Copy output');
+  expect((await app.getPhoneState()).clipboardText).toContain('"value": 12.75');
+
+  await app.pressBackButton();
+  await expect(page.getByTestId('workflow-card')).toBeVisible();
+});
+
+test('repeats the test of an unsaved draft, and fixes its step in the same editor', async ({
+  page,
+  app,
+  touch,
+}) => {
+  await app.setPhoneState({ flashlight: 'busy' });
+  const editor = new EditorDriver(page, touch);
+  await editor.createWorkflow();
+  await editor.addNode('Manual');
+  await editor.addNodeAfter('Manual', 'Flashlight');
+  await editor.startTestRun();
+  await waitForRunStatus(page, 'Failed');
+  await tapButton(page, 'Run again with this input');
+  await expect
+    .poll(() =>
+      page.evaluate(
+        () => window.cuewirePreview.services.runs.state.getState().runCount,
+      ),
+    )
+    .toBe(2);
+  await waitForRunStatus(page, 'Failed');
+
+  await tapButton(page, 'Fix in editor');
+  await expect(page.getByRole('dialog', { name: 'Flashlight' })).toBeVisible();
+  await expect(editor.getCard('Manual')).toBeAttached();
+});
+
+test('cancels a waiting run once on a double tap', async ({ page }) => {
+  await saveWorkflow(
+    page,
+    createManualWorkflow(
+      createNode('logic.delay', 'Wait', { durationMs: 3_600_000 }),
+      LIGHT,
+    ),
+  );
+  await tapButton(page, /^Run now/);
+  await expect(page.getByText(/^Waiting until/)).toBeVisible();
+  await page
+    .getByRole('button', { name: 'Cancel', exact: true })
+    .dblclick({ delay: 40 });
+  await waitForRunStatus(page, 'Cancelled');
+  await expectStepStatus(page, 'Light', 'Skipped');
+
+  await tapButton(page, 'Back');
+  await page.getByRole('tab', { name: 'Runs' }).tap();
+  await expect(getRunRows(page)).toHaveText([/Cancelled/]);
+});
+
+test('mounts few of 500 steps, and scrolls to the failed one', async ({
+  page,
+  app,
+}) => {
+  await app.setPhoneState({ flashlight: 'busy' });
+  const nodes = Array.from({ length: 499 }, (_, index) =>
+    index === 150
+      ? LIGHT
+      : createNode('data.set', `Set ${index}`, {
+          name: `value${index}`,
+          expression: '1',
+        }),
+  );
+  await saveWorkflow(page, createManualWorkflow(...nodes));
+  await tapButton(page, /^Run now/);
+  await waitForRunStatus(page, 'Failed');
+  await tapButton(page, 'Show the failed step');
+
+  await expect(getStep(page, 'Light')).toBeInViewport();
+  expect(await getSteps(page).count()).toBeLessThan(60);
+});
+
+test('pages to the oldest run while scrolling', async ({ page }) => {
+  await page.evaluate(async json => {
+    const { runs } = window.cuewirePreview.services;
+    for (let index = 0; index < 120; index++) {
+      const workflow = { ...JSON.parse(json), name: `Run ${index}` };
+      await runs.startRun({ workflow, origin: 'manual', triggerPayload: {} });
+    }
+  }, JSON.stringify(createManualWorkflow()));
+  await page.getByRole('tab', { name: 'Runs' }).tap();
+  await expect(getRunRows(page).filter({ hasText: 'Run 119' })).toBeVisible();
+
+  await page.mouse.move(200, 400);
+  await expect(async () => {
+    await page.mouse.wheel(0, 4000);
+    await expect(page.getByText('Run 0', { exact: true })).toBeInViewport({
+      timeout: 500,
+    });
+  }).toPass();
+});
