@@ -27,7 +27,9 @@ export function WorkflowList({
   const nowMs = useNow();
   const summaryContext = useSummaryContext();
   const [menuWorkflow, setMenuWorkflow] = useState<Workflow | null>(null);
-  const [workflowToExport, setWorkflowToExport] = useState<Workflow | null>(null);
+  const [workflowToExport, setWorkflowToExport] = useState<Workflow | null>(
+    null,
+  );
   const normalizedQuery = normalizeText(query);
 
   function matchesQuery(workflow: Workflow): boolean {
@@ -72,7 +74,10 @@ export function WorkflowList({
         />
       )}
       {workflowToExport && (
-        <ExportSheet workflows={[workflowToExport]} onRequestClose={() => setWorkflowToExport(null)} />
+        <ExportSheet
+          workflows={[workflowToExport]}
+          onRequestClose={() => setWorkflowToExport(null)}
+        />
       )}
     </>
   );
