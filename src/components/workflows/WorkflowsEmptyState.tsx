@@ -5,6 +5,7 @@ import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { ScrollBody } from '../layout';
 import { EmptyState } from '../shared';
+import { FeaturedTemplates } from '../templates/FeaturedTemplates';
 import { WorkflowsIllustration } from './WorkflowsIllustration';
 
 export function WorkflowsEmptyState({
@@ -21,6 +22,7 @@ export function WorkflowsEmptyState({
         action={{ label: t('common.create'), icon: Plus, onPress: onCreate }}
         style={styles.emptyState}
       />
+      <FeaturedTemplates />
     </ScrollBody>
   );
 }

@@ -1,6 +1,15 @@
-// SCAFFOLD: the owner replaces this body and keeps the exported names.
-import type { ReactNode } from 'react';
+import type { ReactElement } from 'react';
+import { TemplateDetail } from '../../components/templates/TemplateDetail';
+import { TemplateGallery } from '../../components/templates/TemplateGallery';
+import { useRouteParams } from '../../hooks/useAppNavigation';
+import { TEMPLATE_IDS } from '../../services/templates/templates';
 
-export function TemplatesScreen(): ReactNode {
-  return null;
+export function TemplatesScreen(): ReactElement {
+  const params = useRouteParams<'Templates'>();
+  const templateId = TEMPLATE_IDS.find(id => id === params?.templateId);
+  return templateId ? (
+    <TemplateDetail templateId={templateId} />
+  ) : (
+    <TemplateGallery />
+  );
 }
