@@ -1,0 +1,42 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import {
+  createManualWorkflow,
+  createNode,
+} from '../../../../dev/testing/factories';
+import { renderInApp } from '../../../../dev/testing/renderApp';
+import { startApp } from '../../../../dev/testing/testApp';
+import type { RunOrigin } from '../../../model/run';
+import { TestRowsBanner } from '../TestRowsBanner';
+
+const WORKFLOW = createManualWorkflow(
+  createNode('store.insert', 'Save', {
+    table: 'expenses',
+    values: { amount: 5 },
+  }),
+);
+
+async function renderBanner(origin: RunOrigin) {
+  const app = await startApp();
+  await app.tables.insertRow('expenses', { amount: 1 });
+  const run = await app.runs.waitForRun(
+    await app.runs.startRun({ workflow: WORKFLOW, triggerPayload: {}, origin }),
+  );
+  return renderInApp(<TestRowsBanner run={run} />, app);
+}
+
+describe('TestRowsBanner', () => {
+  it('deletes only the row that the test run added', async () => {
+    const app = await renderBanner('test');
+    await act(async () => fireEvent.press(screen.getByText('Delete test row')));
+    expect(app.tables.findTable('expenses')).toMatchObject({
+      rowCount: 1,
+      columns: [{ name: 'amount', sum: '1' }],
+    });
+    expect(screen.queryByText('Delete test row')).toBeNull();
+  });
+
+  it('offers nothing for a real run', async () => {
+    await renderBanner('manual');
+    expect(screen.queryByText('Delete test row')).toBeNull();
+  });
+});

@@ -1,0 +1,124 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import {
+  createManualWorkflow,
+  createNode,
+  createWorkflow,
+} from '../../../../dev/testing/factories';
+import { renderInApp } from '../../../../dev/testing/renderApp';
+import {
+  restartApp,
+  runWorkflow,
+  startApp,
+} from '../../../../dev/testing/testApp';
+import type { Workflow } from '../../../model/workflow';
+import { WorkflowsScreen } from '../WorkflowsScreen';
+
+const TORCH = {
+  ...createManualWorkflow(createNode('device.flashlight', 'Flashlight')),
+  name: 'Torch',
+};
+
+async function renderList(...workflows: Workflow[]) {
+  const app = await startApp();
+  await app.workflows.addWorkflows(workflows);
+  return renderInApp(<WorkflowsScreen />, app);
+}
+
+async function pressButton(name: string) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
+
+async function pressSwitch(name: string) {
+  await act(async () => fireEvent.press(screen.getByRole('switch', { name })));
+}
+
+describe('WorkflowsScreen', () => {
+  it('shows the status and time of the last run', async () => {
+    const app = await renderList(TORCH);
+    expect(screen.getByText('Not run yet')).toBeOnTheScreen();
+    await act(() => runWorkflow(app, TORCH));
+    expect(screen.getByText('Succeeded')).toBeOnTheScreen();
+    expect(screen.getByText('Just now')).toBeOnTheScreen();
+  });
+
+  it('refuses to enable an invalid workflow, with the reason', async () => {
+    const workflow = createWorkflow([
+      createNode('trigger.manual', 'A'),
+      createNode('trigger.manual', 'B'),
+    ], { edges: [] });
+    const app = await renderList(workflow);
+    await pressSwitch(workflow.name);
+    expect(screen.getByText('Only one trigger allowed')).toBeOnTheScreen();
+    await pressButton('Close');
+    expect(app.workflows.findWorkflow(workflow.id)?.enabled).toBe(false);
+  });
+
+  it('offers a test run at the first enable only', async () => {
+    const app = await renderList(TORCH);
+    await pressSwitch('Torch');
+    await pressButton('Switch on anyway');
+    await pressSwitch('Torch');
+    await pressSwitch('Torch');
+    expect(screen.queryByText('Test it first?')).toBeNull();
+    expect(app.workflows.findWorkflow(TORCH.id)?.enabled).toBe(true);
+  });
+
+  it('enables a workflow that has run without asking', async () => {
+    const app = await renderList(TORCH);
+    await act(() => runWorkflow(app, TORCH));
+    await pressSwitch('Torch');
+    expect(screen.getByRole('switch', { name: 'Torch' })).toBeChecked();
+  });
+
+  it('renames a workflow', async () => {
+    await renderList(TORCH);
+    await pressButton('More actions: Torch');
+    await pressButton('Rename');
+    const input = screen.getByLabelText('Name');
+    fireEvent.changeText(input, 'Lamp');
+    await act(async () => fireEvent(input, 'submitEditing'));
+    expect(screen.getByRole('switch', { name: 'Lamp' })).toBeOnTheScreen();
+  });
+
+  it('duplicates a workflow', async () => {
+    await renderList(TORCH);
+    await pressButton('More actions: Torch');
+    await pressButton('Duplicate');
+    expect(screen.getByText('2 saved · 0 on')).toBeOnTheScreen();
+  });
+
+  it('keeps a workflow whose deletion is cancelled', async () => {
+    const app = await renderList(TORCH);
+    await pressButton('More actions: Torch');
+    await pressButton('Delete');
+    await pressButton('Cancel');
+    expect(app.workflows.findWorkflow(TORCH.id)).toBeDefined();
+  });
+
+  it('finds workflows by the label of a step, and says when none match', async () => {
+    await renderList(TORCH, createManualWorkflow());
+    await pressButton('Search');
+    const input = screen.getByPlaceholderText('Search workflows');
+    await act(async () => fireEvent.changeText(input, 'FLASH'));
+    expect(screen.getAllByTestId('workflow-card')).toHaveLength(1);
+    await act(async () => fireEvent.changeText(input, 'zebra'));
+    expect(screen.getByText('No matching workflows')).toBeOnTheScreen();
+  });
+
+  it('reports a failed write', async () => {
+    const app = await renderList(TORCH);
+    app.platform.keyValueStore.setDiskFull(true);
+    await act(() => runWorkflow(app, TORCH).catch(() => undefined));
+    expect(screen.getByText(/wasn't saved/)).toBeOnTheScreen();
+  });
+
+  it('reports a corrupt record, and lists the other workflows', async () => {
+    const app = await startApp();
+    await app.workflows.addWorkflows([TORCH, { ...TORCH, id: 'damaged' }]);
+    await app.platform.keyValueStore.setMany({ 'workflow:damaged': '{' });
+    await renderInApp(<WorkflowsScreen />, await restartApp(app));
+    expect(screen.getByText(/1 saved item is damaged/)).toBeOnTheScreen();
+    expect(screen.getAllByTestId('workflow-card')).toHaveLength(1);
+  });
+});
