@@ -1,3 +1,4 @@
+import type { InternalAxiosRequestConfig } from 'axios';
 import { Buffer } from 'buffer';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { set } from 'date-fns/set';
@@ -53,7 +54,7 @@ export async function createSamplePhone(
   let responseDelayMs = RESPONSE_DELAY_MS;
   const platform = createFakePlatform({
     clock,
-    async httpAdapter(config) {
+    async httpAdapter(config: InternalAxiosRequestConfig) {
       clock.setTime(clock.now() + responseDelayMs);
       const data = Buffer.from(FORECAST);
       return { status: 200, statusText: '', headers: {}, data, config };
@@ -99,7 +100,11 @@ export async function createSamplePhone(
     const text = `Spent ${purchase}`;
     await executeRun(
       spending,
-      receivePayload({ packageName: BANK_PACKAGE, title: 'Card payment', text }),
+      receivePayload({
+        packageName: BANK_PACKAGE,
+        title: 'Card payment',
+        text,
+      }),
     );
   }
 

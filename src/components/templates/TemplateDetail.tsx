@@ -30,10 +30,11 @@ export function TemplateDetail({
     const draft = await createTemplateDraft(services, templateId);
     const params = { workflowId: draft.id, draft, isGuided: true };
     // The editor replaces the template screens, so that leaving it shows the workflow list.
-    navigation.dispatch(({ routes }) =>
+    navigation.dispatch(state =>
       CommonActions.reset({
+        ...state,
         index: 1,
-        routes: [...routes.slice(0, 1), { name: 'Editor', params }],
+        routes: [...state.routes.slice(0, 1), { name: 'Editor', params }],
       }),
     );
   }

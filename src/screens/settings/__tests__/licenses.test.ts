@@ -6,7 +6,10 @@ import { notices } from '../licenses.json';
 describe('licenses.json', () => {
   it('has the declared license of each dependency', () => {
     const expectedNotices = Object.keys(dependencies).map(name => {
-      const manifest = readFileSync(`node_modules/${name}/package.json`, 'utf8');
+      const manifest = readFileSync(
+        `node_modules/${name}/package.json`,
+        'utf8',
+      );
       return { name, license: JSON.parse(manifest).license };
     });
     expect(notices.map(({ name, license }) => ({ name, license }))).toEqual(

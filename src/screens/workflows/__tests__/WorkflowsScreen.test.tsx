@@ -43,10 +43,10 @@ describe('WorkflowsScreen', () => {
   });
 
   it('refuses to enable an invalid workflow, with the reason', async () => {
-    const workflow = createWorkflow([
-      createNode('trigger.manual', 'A'),
-      createNode('trigger.manual', 'B'),
-    ], { edges: [] });
+    const workflow = createWorkflow(
+      [createNode('trigger.manual', 'A'), createNode('trigger.manual', 'B')],
+      { edges: [] },
+    );
     const app = await renderList(workflow);
     await pressSwitch(workflow.name);
     expect(screen.getByText('Only one trigger allowed')).toBeOnTheScreen();

@@ -59,7 +59,9 @@ describe('the templates', () => {
       const workflow = getTemplateWorkflow(templateId);
       const labels = validateWorkflow(workflow, {
         secretNames: new Set(),
-      }).map(({ nodeId }) => workflow.nodes.find(({ id }) => id === nodeId)?.label);
+      }).map(
+        ({ nodeId }) => workflow.nodes.find(({ id }) => id === nodeId)?.label,
+      );
       return [templateId, labels];
     });
     expect(Object.fromEntries(labelsById)).toEqual({
@@ -221,7 +223,10 @@ describe('Morning briefing', () => {
 
   it('posts a summary of the response at 07:30', async () => {
     expect(listPosted(await waitForMorning(200))).toEqual([
-      { title: 'Good morning', text: expect.stringContaining('Rain until noon') },
+      {
+        title: 'Good morning',
+        text: expect.stringContaining('Rain until noon'),
+      },
     ]);
   });
 

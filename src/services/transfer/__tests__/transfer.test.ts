@@ -152,11 +152,16 @@ describe('import', () => {
         ),
       /“Überblick”, nodes\[2\]\.type/,
     ],
-  ])('refuses a %s file and changes nothing', async (_name, getText, reason) => {
-    const entries = new Map(app.platform.keyValueStore.entries);
-    expect(await importText(getText()).catch(getErrorMessage)).toMatch(reason);
-    expect(app.platform.keyValueStore.entries).toEqual(entries);
-  });
+  ])(
+    'refuses a %s file and changes nothing',
+    async (_name, getText, reason) => {
+      const entries = new Map(app.platform.keyValueStore.entries);
+      expect(await importText(getText()).catch(getErrorMessage)).toMatch(
+        reason,
+      );
+      expect(app.platform.keyValueStore.entries).toEqual(entries);
+    },
+  );
 
   it('refuses an oversized file without reading it', async () => {
     const readText = jest.fn();
