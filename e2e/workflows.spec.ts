@@ -6,16 +6,9 @@ import {
   createWorkflow,
 } from '../dev/testing/factories';
 import type { Workflow } from '../src/model/workflow';
+import { openTab, saveWorkflow, tapButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { saveForm } from './support/forms';
-
-function tapButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).tap();
-}
-
-function openTab(page: Page, name: string): Promise<void> {
-  return page.getByRole('tab', { name }).tap();
-}
 
 async function listWorkflows(page: Page): Promise<Workflow[]> {
   return JSON.parse(

@@ -5,6 +5,8 @@ import {
   FAKE_AI_MODES,
   type FakeAiMode,
 } from '../../fakes/ai/createFakeAiProviders';
+import { createGrants } from '../../fakes/phoneState';
+import { loadSampleData } from '../../sampleData/loadSampleData';
 import { pressBackButton } from '../androidRuntime';
 import { reinstallApp } from '../persistence';
 import { Checkbox, Section, type PanelProps } from './controls';
@@ -28,6 +30,13 @@ const PERMISSION_LABELS: Record<Permission, string> = {
 function subscribeToWindowWidth(listener: () => void): () => void {
   WIDE_WINDOW_QUERY.addEventListener('change', listener);
   return () => WIDE_WINDOW_QUERY.removeEventListener('change', listener);
+}
+
+async function restartWithSampleData(): Promise<void> {
+  const { platform, services } = window.cuewirePreview;
+  await loadSampleData(services);
+  platform.phone.setState({ grants: createGrants(true) });
+  window.location.reload();
 }
 
 function DeviceSection({ platform: { phone } }: PanelProps): ReactElement {
@@ -146,6 +155,7 @@ export function PhonePanel({ platform }: PanelProps): ReactElement | null {
           />
         </Section>
         <Section title="App data">
+          <button onClick={restartWithSampleData} title="Replaces all data">Load sample data</button>
           <button onClick={reinstallApp}>Reset to a fresh install</button>
         </Section>
         <PostNotificationSection platform={platform} />

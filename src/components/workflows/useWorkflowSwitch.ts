@@ -60,7 +60,8 @@ export function useWorkflowSwitch(): (
       return showRefusal(workflow, reason);
     }
     const hasRun = runs.state.getState().lastRuns.has(workflow.id);
-    const choice = hasRun ? 'enable' : await offerTestRun();
+    const { hasBeenEnabled } = await workflows.getLocalState(workflow.id);
+    const choice = hasRun || hasBeenEnabled ? 'enable' : await offerTestRun();
     if (choice === 'test') {
       return launchRun(workflow, 'test');
     }
@@ -69,6 +70,7 @@ export function useWorkflowSwitch(): (
       (await confirmCosts(workflow.id, workflow.nodes))
     ) {
       await workflows.setEnabled(workflow.id, true);
+      await workflows.updateLocalState(workflow.id, { hasBeenEnabled: true });
       await promptForPermissions(workflow, 'enable');
     }
   }
