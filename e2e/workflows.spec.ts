@@ -9,6 +9,7 @@ import type { Workflow } from '../src/model/workflow';
 import { openTab, saveWorkflow, tapButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { saveForm } from './support/forms';
+import { submitSamplePayload } from './support/runs';
 
 async function listWorkflows(page: Page): Promise<Workflow[]> {
   return JSON.parse(
@@ -98,7 +99,7 @@ test('leads from first launch through a template to a working automation', async
   await saveForm(page);
 
   await tapButton(page, 'Test it');
-  await tapButton(page, /^Start test/);
+  await submitSamplePayload(page);
   await tapButton(page, 'Delete test row');
   await expect(page.getByText('Test row deleted')).toBeVisible();
 

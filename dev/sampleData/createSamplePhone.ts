@@ -1,5 +1,4 @@
 import type { InternalAxiosRequestConfig } from 'axios';
-import { Buffer } from 'buffer';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { set } from 'date-fns/set';
 import { createAppServices } from '../../src/app/createAppServices';
@@ -56,8 +55,13 @@ export async function createSamplePhone(
     clock,
     async httpAdapter(config: InternalAxiosRequestConfig) {
       clock.setTime(clock.now() + responseDelayMs);
-      const data = Buffer.from(FORECAST);
-      return { status: 200, statusText: '', headers: {}, data, config };
+      return {
+        status: 200,
+        statusText: '',
+        headers: {},
+        data: FORECAST,
+        config,
+      };
     },
   });
   const services = createAppServices(platform);

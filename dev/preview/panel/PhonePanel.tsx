@@ -155,7 +155,9 @@ export function PhonePanel({ platform }: PanelProps): ReactElement | null {
           />
         </Section>
         <Section title="App data">
-          <button onClick={restartWithSampleData} title="Replaces all data">Load sample data</button>
+          <button onClick={restartWithSampleData} title="Replaces all data">
+            Load sample data
+          </button>
           <button onClick={reinstallApp}>Reset to a fresh install</button>
         </Section>
         <PostNotificationSection platform={platform} />

@@ -10,6 +10,7 @@ import type { Workflow } from '../../model/workflow';
 import { spacing } from '../../theme';
 import { getRunRefusal } from '../../workflow/validateWorkflow';
 import { useMissingPermissions } from '../permissions/useMissingPermissions';
+import { RunStatusChip } from '../runs/RunStatusChip';
 import { AppText, StatusChip } from '../shared';
 import type { TriggerStatus } from '../triggers/useTriggerStatus';
 
@@ -18,15 +19,6 @@ interface WorkflowStatusProps {
   triggerProblem: TriggerStatus['problem'];
   nowMs: number;
 }
-
-const TONES = {
-  queued: 'muted',
-  running: 'primary',
-  succeeded: 'success',
-  failed: 'error',
-  cancelled: 'muted',
-  timed_out: 'warning',
-} as const;
 
 /** What keeps the workflow from working, or else its last run. Each chip opens its subject. */
 export function WorkflowStatus({
@@ -73,9 +65,8 @@ export function WorkflowStatus({
   }
   return (
     <View style={styles.lastRun}>
-      <StatusChip
-        label={lastRun.status}
-        tone={TONES[lastRun.status]}
+      <RunStatusChip
+        run={lastRun}
         onPress={() => navigation.navigate('Run', { runId: lastRun.id })}
       />
       <AppText

@@ -207,7 +207,7 @@ describe('Morning briefing', () => {
         status,
         statusText: '',
         headers: { 'content-type': 'text/plain' },
-        data: Buffer.from('Rain until noon.'),
+        data: 'Rain until noon.',
         config,
       }),
     });
