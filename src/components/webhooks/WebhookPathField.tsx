@@ -14,9 +14,9 @@ import type { FieldProps } from '../fields/fieldProps';
 import { Banner, CodeBlock, Field, TextField } from '../shared';
 import {
   describeListener,
-  formatCurlCommand,
   formatOrigin,
   hasListenerFailed,
+  listCurlParts,
   maskToken,
 } from './listenerText';
 import {
@@ -110,9 +110,9 @@ function RequestExamples({
       </Field>
       <Field label={t('webhooks.form.curl')} hint={t('webhooks.form.curlHint')}>
         <CodeBlock
-          code={formatCurlCommand(url, maskToken(token))}
+          code={listCurlParts(url, maskToken(token)).join('\n')}
           copyLabel={t('webhooks.form.copyCurl')}
-          onCopy={() => copyText(formatCurlCommand(url, token))}
+          onCopy={() => copyText(listCurlParts(url, token).join(' '))}
         />
       </Field>
     </>

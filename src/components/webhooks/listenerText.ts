@@ -40,11 +40,12 @@ export function maskToken(token: string): string {
   return `••••••••${token.slice(-TOKEN_SUFFIX_LENGTH)}`;
 }
 
-export function formatCurlCommand(url: string, token: string): string {
+/** Returns the command's parts: shown one per line, and copied as a single line. */
+export function listCurlParts(url: string, token: string): string[] {
   return [
     `curl ${url}`,
     `-H 'Authorization: Bearer ${token}'`,
     "-H 'Content-Type: application/json'",
     `-d '${JSON.stringify(createSampleBody())}'`,
-  ].join(' ');
+  ];
 }

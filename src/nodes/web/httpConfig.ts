@@ -81,7 +81,7 @@ export function getHttpFields(config: HttpConfig): FieldDescriptor[] {
       kind: 'template',
       name: 'url',
       label: t('web.request.url'),
-      example: 'https://api.example.com/weather?city=Oslo',
+      example: 'https://api.example.com/items',
       requiredMessage: t('web.request.urlRequired'),
       isCode: true,
     },

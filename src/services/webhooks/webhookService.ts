@@ -152,7 +152,12 @@ export function createWebhookService({
   }
 
   async function updateSettings(changes: Partial<Settings>): Promise<void> {
-    await settings.update(current => ({ ...current, ...changes }));
+    await runExclusively(async () => {
+      if (changes.webhookEnabled) {
+        await loadToken();
+      }
+      await settings.update(current => ({ ...current, ...changes }));
+    });
     // Waits for the restart that the subscription has queued.
     await runExclusively(async () => undefined);
   }
@@ -172,12 +177,7 @@ export function createWebhookService({
       backgroundExecution.setListening(false);
       return runExclusively(applySettings);
     },
-    async setEnabled(webhookEnabled) {
-      if (webhookEnabled) {
-        await runExclusively(loadToken);
-      }
-      await updateSettings({ webhookEnabled });
-    },
+    setEnabled: webhookEnabled => updateSettings({ webhookEnabled }),
     async setPort(webhookPort) {
       const reason = getPortProblem(webhookPort);
       if (reason !== null) {

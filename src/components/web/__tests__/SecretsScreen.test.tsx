@@ -1,0 +1,100 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  createManualWorkflow,
+  createNode,
+} from '../../../../dev/testing/factories';
+import { renderInApp } from '../../../../dev/testing/renderApp';
+import { startApp, type TestApp } from '../../../../dev/testing/testApp';
+import { SecretsScreen } from '../../../screens/settings/SecretsScreen';
+
+const SECRET = { name: 'weather', host: 'api.example.com' };
+let app: TestApp;
+
+beforeEach(async () => {
+  app = await startApp();
+});
+
+async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function submitForm(values: Record<string, string>) {
+  for (const [label, text] of Object.entries(values)) {
+    fireEvent.changeText(await screen.findByLabelText(label), text);
+  }
+  await pressButton('Save secret');
+}
+
+function saveUsingWorkflow() {
+  const node = createNode('http.request', 'Request', {
+    url: 'https://api.example.com/?key={{secrets.weather}}',
+  });
+  return app.workflows.saveWorkflow(createManualWorkflow(node));
+}
+
+it('adds a secret for the host of a pasted URL', async () => {
+  await renderInApp(<SecretsScreen />, app);
+  await pressButton('New secret');
+  await submitForm({
+    Name: 'weather',
+    Value: ' abc\n',
+    'Send only to': 'https://api.example.com/v1',
+  });
+  await screen.findByText(/Not used by a workflow/);
+  expect(await app.secrets.readValue(SECRET)).toBe('abc');
+});
+
+it('shows each problem beside its field, and overwrites no secret', async () => {
+  await app.secrets.saveSecret({ ...SECRET, value: 'abc' });
+  await renderInApp(<SecretsScreen />, app);
+  await pressButton('New secret');
+  await submitForm({ Name: 'Weather', 'Send only to': 'not a host' });
+  expect(await screen.findByText('Another secret has this name')).toBeVisible();
+  expect(screen.getByText('Enter the value')).toBeVisible();
+  expect(screen.getByText('Enter a host, like api.example.com')).toBeVisible();
+});
+
+it('keeps the typed value when the save fails', async () => {
+  await renderInApp(<SecretsScreen />, app);
+  app.platform.keyValueStore.setDiskFull(true);
+  await pressButton('New secret');
+  await submitForm({
+    Name: 'weather',
+    Value: 'abc',
+    'Send only to': SECRET.host,
+  });
+  await screen.findByText(/Couldn't save to this phone/);
+  expect(screen.getByLabelText('Value')).toHaveDisplayValue('abc');
+});
+
+it('asks for a secret that a workflow names, with its host filled in', async () => {
+  await saveUsingWorkflow();
+  await renderInApp(<SecretsScreen />, app);
+  await pressButton(/Needs value/);
+  await submitForm({ Value: 'abc' });
+  await waitFor(() => expect(screen.queryByText('Needs value')).toBeNull());
+  expect(await app.secrets.readValue(SECRET)).toBe('abc');
+});
+
+it('marks a secret that cannot be decrypted, until it is replaced', async () => {
+  await app.secrets.saveSecret({ ...SECRET, value: 'abc' });
+  app.platform.secretStore.makeUndecryptable();
+  await renderInApp(<SecretsScreen />, app);
+  await pressButton(/Needs value/);
+  await pressButton('Replace value');
+  await submitForm({ Value: 'def' });
+  await waitFor(() => expect(screen.queryByText('Needs value')).toBeNull());
+  expect(await app.secrets.readValue(SECRET)).toBe('def');
+});
+
+it('names the affected workflow before deleting a secret', async () => {
+  await app.secrets.saveSecret({ ...SECRET, value: 'abc' });
+  await saveUsingWorkflow();
+  await renderInApp(<SecretsScreen />, app);
+  await pressButton(/weather/);
+  await pressButton('Delete');
+  await screen.findByText(/^Used by Test workflow\. /);
+  fireEvent.press(screen.getAllByRole('button', { name: 'Delete' }).at(-1)!);
+  await screen.findByText('Needs value');
+  expect(app.secrets.state.getState()).toEqual([]);
+});

@@ -1,0 +1,60 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { renderInApp } from '../../../../dev/testing/renderApp';
+import { startApp } from '../../../../dev/testing/testApp';
+import { WebhookSettingsScreen } from '../../../screens/settings/WebhookSettingsScreen';
+
+async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+function pressSwitch() {
+  fireEvent.press(screen.getByRole('switch', { name: 'Listen for webhooks' }));
+}
+
+async function submitPort(text: string) {
+  fireEvent.changeText(await screen.findByDisplayValue(/^\d+$/), text);
+  await pressButton('Save');
+}
+
+it('shows the address once it listens', async () => {
+  await renderInApp(<WebhookSettingsScreen />);
+  pressSwitch();
+  expect(await screen.findByText('127.0.0.1, port 8787')).toBeVisible();
+});
+
+it('reports a port in use, and listens on the one that the user picks', async () => {
+  const { platform } = await renderInApp(<WebhookSettingsScreen />);
+  platform.tcpServer.occupiedPorts.add(8787);
+  pressSwitch();
+  await screen.findByText('Another app is using port 8787');
+  await pressButton('Change port');
+  await submitPort('80');
+  await screen.findByText('Enter a whole number from 1024 to 65535');
+  await submitPort('9000');
+  await screen.findByText('Listening');
+  expect(platform.tcpServer.isListening(9000)).toBe(true);
+});
+
+it('copies the token without showing it', async () => {
+  const { platform, webhooks } = await renderInApp(<WebhookSettingsScreen />);
+  await pressButton('Copy token');
+  const token = webhooks.state.getState().token!;
+  expect(platform.phone.getState().clipboardText).toBe(token);
+  expect(screen.queryByText(token, { exact: false })).toBeNull();
+});
+
+it('replaces the token after a confirmation', async () => {
+  const { webhooks } = await renderInApp(<WebhookSettingsScreen />);
+  await pressButton('Make a new token');
+  const { token } = webhooks.state.getState();
+  await pressButton('Replace token');
+  await screen.findByText('New token made');
+  expect(webhooks.state.getState().token).not.toBe(token);
+});
+
+it('says when the phone has no local network', async () => {
+  const app = await startApp();
+  app.platform.phone.setState({ isConnected: false });
+  await renderInApp(<WebhookSettingsScreen />, app);
+  expect(await screen.findByText(/isn't on a local network/)).toBeVisible();
+});
