@@ -1,7 +1,6 @@
-import type { Page } from '@playwright/test';
 import { createGrants } from '../dev/fakes/phoneState';
 import { createNode, createWorkflow } from '../dev/testing/factories';
-import type { Workflow } from '../src/model/workflow';
+import { saveWorkflow, tapButton } from './support/actions';
 import { EditorDriver } from './support/editor';
 import { expect, test } from './support/fixtures';
 import { fillField, saveForm } from './support/forms';
@@ -10,19 +9,6 @@ import { expectStepStatus } from './support/runs';
 const BANK_ALERT = createNode('trigger.notification', 'Alert', {
   packages: ['com.example.northbank'],
 });
-
-function saveWorkflow(page: Page, workflow: Workflow): Promise<void> {
-  return page.evaluate(async json => {
-    const { workflows } = window.cuewirePreview.services;
-    const draft: Workflow = JSON.parse(json);
-    await workflows.saveWorkflow(draft);
-    await workflows.setEnabled(draft.id, draft.enabled);
-  }, JSON.stringify(workflow));
-}
-
-function tapButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).tap();
-}
 
 test(
   'posts the summary of a notification from the chosen app',
