@@ -1,0 +1,74 @@
+import { act, screen } from '@testing-library/react-native';
+import { createManualWorkflow, createNode } from '../../../../dev/testing/factories';
+import { renderApp } from '../../../../dev/testing/renderApp';
+import { pressControl } from '../../../../dev/testing/runScreens';
+import { runWorkflow, startApp } from '../../../../dev/testing/testApp';
+import { navigationRef } from '../../../app/navigationRef';
+import { REFRESH_DELAY_PER_PAGE_MS } from '../../../components/runs/list/runList';
+
+const GREETER = {
+  ...createManualWorkflow(createNode('data.set', 'Set', { name: 'a', expression: '{{T.absent}}' })),
+  name: 'Greeter',
+};
+const SPENDING = {
+  ...createManualWorkflow(createNode('data.extractNumber', 'Amount', { source: 'None' })),
+  name: 'Spending',
+};
+
+async function renderRuns(workflowId?: string) {
+  const app = await startApp();
+  for (const workflow of [GREETER, SPENDING]) {
+    await app.workflows.saveWorkflow(workflow);
+    await runWorkflow(app, workflow);
+  }
+  await renderApp(app);
+  act(() => navigationRef.navigate('Tabs', { screen: 'Runs', params: { workflowId } }));
+  await act(() => app.platform.clock.advance(0));
+  return app;
+}
+
+function expectRows(...patterns: RegExp[]) {
+  const rows = screen.queryAllByTestId('run-row');
+  expect(rows).toHaveLength(patterns.length);
+  patterns.forEach((pattern, index) => expect(rows[index]).toHaveTextContent(pattern));
+}
+
+test('replaces "No runs yet" with a new run, marked as a test', async () => {
+  const app = await renderApp();
+  await pressControl(app, 'Runs', 'tab');
+  expect(screen.getByText('No runs yet')).toBeVisible();
+
+  await act(async () => {
+    await app.runs.startRun({ workflow: createManualWorkflow(), origin: 'test', triggerPayload: {} });
+    await app.platform.clock.advance(REFRESH_DELAY_PER_PAGE_MS);
+  });
+  expectRows(/Test run · 1 step/);
+});
+
+test('lists runs newest first, with their errors and warnings', async () => {
+  await renderRuns();
+  expect(screen.getByText('Today')).toBeVisible();
+  expectRows(/Amount: .*Failed/, /Warning · Set: .*Succeeded/);
+});
+
+test('combines the filters, and clears both when nothing matches', async () => {
+  const app = await renderRuns();
+  await pressControl(app, /^Filter by status/);
+  await pressControl(app, 'Failed', 'radio');
+  expectRows(/Spending/);
+
+  await pressControl(app, /^Filter by workflow/);
+  await pressControl(app, 'Greeter', 'radio');
+  expect(screen.getByText('No matching runs')).toBeVisible();
+
+  await pressControl(app, 'Clear filters');
+  expectRows(/Spending/, /Greeter/);
+});
+
+test("filters by the route's workflow until it is deleted", async () => {
+  const app = await renderRuns(GREETER.id);
+  expectRows(/Greeter/);
+  await act(() => app.workflows.deleteWorkflow(GREETER.id));
+  await act(() => app.platform.clock.advance(0));
+  expectRows(/Spending/, /Greeter/);
+});
