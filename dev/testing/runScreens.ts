@@ -2,10 +2,23 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { navigationRef } from '../../src/app/navigationRef';
 import { DOUBLE_TAP_TIMEOUT_MS } from '../../src/components/runs/view/RunActionBar';
 import type { Run } from '../../src/model/run';
+import { useDialogStore } from '../../src/store/dialogs';
 import type { TestApp } from './testApp';
 
+/** For `beforeEach`: holds the navigators' timers, and closes the previous test's dialogs. */
+export function resetScreens(): void {
+  jest.useFakeTimers({
+    doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'],
+  });
+  useDialogStore.setState(useDialogStore.getInitialState());
+}
+
 /** Presses the control, and applies the updates that follow without a timer. */
-export async function pressControl(app: TestApp, name: string | RegExp, role = 'button'): Promise<void> {
+export async function pressControl(
+  app: TestApp,
+  name: string | RegExp,
+  role = 'button',
+): Promise<void> {
   await act(() => app.platform.clock.advance(DOUBLE_TAP_TIMEOUT_MS));
   fireEvent.press(screen.getByRole(role, { name }));
   await act(() => app.platform.clock.advance(0));

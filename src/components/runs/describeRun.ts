@@ -1,13 +1,13 @@
+import { millisecondsInSecond } from 'date-fns/constants';
 import { isSameDay } from 'date-fns/isSameDay';
+import { formatStepMessage } from '../../engine/steps';
 import { t } from '../../i18n';
 import {
   formatClockTime,
   formatDate,
   formatDuration,
-  formatSeconds,
 } from '../../i18n/formatTime';
 import type { Run, RunSummary, Step } from '../../model/run';
-import { formatStepMessage } from '../../engine/steps';
 
 export function joinDetails(details: (string | null | false)[]): string {
   return details.filter(Boolean).join(' · ');
@@ -30,18 +30,18 @@ export function describeWait(
     : t('runs.waitingUntilDay', { day: formatDate(resumeAt, nowMs), time });
 }
 
-/** The time from the start to the end, or to `nowMs` for an unfinished run. */
+/** The time from the start to the end, or the whole seconds so far. */
 export function formatRunDuration(
   { startedAt, endedAt }: RunSummary,
   nowMs: number,
 ): string {
-  const durationMs = Math.max(
-    0,
-    (endedAt === null ? nowMs : Date.parse(endedAt)) - Date.parse(startedAt),
+  const endMs = endedAt === null ? nowMs : Date.parse(endedAt);
+  const durationMs = Math.max(0, endMs - Date.parse(startedAt));
+  return formatDuration(
+    endedAt === null
+      ? durationMs - (durationMs % millisecondsInSecond)
+      : durationMs,
   );
-  return durationMs >= 100 && durationMs < 1000
-    ? formatSeconds(durationMs)
-    : formatDuration(durationMs);
 }
 
 /** Returns the step whose error is the run's error. */

@@ -77,7 +77,31 @@ export function SamplePayloadForm({
     <>
       <ScrollBody>
         {origin === 'test' && (
-          <Banner tone="primary" text={t('runs.testNotice')} />
+          <Banner tone="primary" text={t('runs.sample.testNotice')} />
+        )}
+        {hasPayloadEditor && (
+          <Card style={styles.card}>
+            <View style={styles.heading}>
+              <NodeIconBadge type={node.type} />
+              <View style={styles.headingText}>
+                <AppText role="heading" variant="heading">
+                  {t('runs.sample.heading')}
+                </AppText>
+                <AppText variant="caption" tone="muted">
+                  {t('runs.sample.explanation', { label: node.label })}
+                </AppText>
+              </View>
+            </View>
+            <PayloadFields trigger={trigger} draft={draft} />
+            {latestPayload && (
+              <Button
+                variant="outline"
+                icon={History}
+                label={t('runs.sample.fill')}
+                onPress={() => fillPayload(latestPayload)}
+              />
+            )}
+          </Card>
         )}
         {hasDelays && (
           <ListGroup>
@@ -93,30 +117,6 @@ export function SamplePayloadForm({
               }
             />
           </ListGroup>
-        )}
-        {hasPayloadEditor && (
-          <Card style={styles.card}>
-            <View style={styles.heading}>
-              <NodeIconBadge type={node.type} />
-              <View style={styles.headingText}>
-                <AppText role="heading" variant="heading">
-                  {t('runs.sample.heading')}
-                </AppText>
-                <AppText variant="caption" tone="muted">
-                  {t('runs.sample.explanation', { label: node.label })}
-                </AppText>
-              </View>
-            </View>
-            {latestPayload && (
-              <Button
-                variant="outline"
-                icon={History}
-                label={t('runs.sample.fill')}
-                onPress={() => fillPayload(latestPayload)}
-              />
-            )}
-            <PayloadFields trigger={trigger} draft={draft} />
-          </Card>
         )}
       </ScrollBody>
       <BottomActionBar>

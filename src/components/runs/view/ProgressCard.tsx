@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../../hooks/useNow';
 import { t } from '../../../i18n';
+import { formatDateTime } from '../../../i18n/formatTime';
 import { isRunFinished, type Run } from '../../../model/run';
 import { spacing } from '../../../theme';
 import { AppText, Card, ProgressBar } from '../../shared';
@@ -73,7 +74,7 @@ export function ProgressCard({ run }: { run: Run }): ReactElement {
         <AppText variant="bodyStrong" style={styles.title}>
           {getTitle(run)}
         </AppText>
-        <AppText variant="mono" tone="muted">
+        <AppText variant="mono" tone="muted" style={styles.totals}>
           {joinDetails([formatRunDuration(run, nowMs), formatTokenTotal(run)])}
         </AppText>
       </View>
@@ -87,11 +88,12 @@ export function ProgressCard({ run }: { run: Run }): ReactElement {
           {wait}
         </AppText>
       )}
-      {run.isTest && (
-        <AppText variant="caption" tone="muted">
-          {t('runs.testNotice')}
-        </AppText>
-      )}
+      <AppText variant="caption" tone="muted">
+        {joinDetails([
+          formatDateTime(run.startedAt, nowMs),
+          run.isTest && t('runs.view.testNotice'),
+        ])}
+      </AppText>
     </Card>
   );
 }
@@ -100,10 +102,9 @@ const styles = StyleSheet.create({
   card: { gap: spacing.sm },
   titleRow: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     columnGap: spacing.md,
   },
-  title: { flexShrink: 1 },
+  title: { flex: 1 },
+  totals: { maxWidth: '65%', textAlign: 'right' },
 });

@@ -1,9 +1,16 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { t } from '../../../i18n';
 import { formatDuration } from '../../../i18n/formatTime';
 import type { Step } from '../../../model/run';
-import { spacing, TOUCH_TARGET_SIZE, type Tone } from '../../../theme';
+import {
+  spacing,
+  TOUCH_TARGET_SIZE,
+  useTheme,
+  type Tone,
+} from '../../../theme';
 import { AppText, StatusChip } from '../../shared';
 import {
   getDisplayStatus,
@@ -36,6 +43,8 @@ export function StepHeader({
   isExpanded,
   onPress,
 }: StepHeaderProps): ReactElement {
+  const { colors } = useTheme();
+  const Chevron = isExpanded ? ChevronUp : ChevronDown;
   const { usage } = step;
   const status = getDisplayStatus(step);
   const hasStarted = hasStepStarted(step);
@@ -50,15 +59,22 @@ export function StepHeader({
       style={({ pressed }) => [styles.header, pressed && styles.pressed]}
     >
       <View style={styles.titleRow}>
-        <AppText
-          testID="run-step-label"
-          variant="bodyStrong"
-          tone={hasStarted ? 'text' : 'muted'}
-          numberOfLines={2}
-          style={styles.label}
-        >
-          {step.label}
-        </AppText>
+        <View style={styles.labelRow}>
+          <AppText
+            testID="run-step-label"
+            variant="bodyStrong"
+            tone={hasStarted ? 'text' : 'muted'}
+            numberOfLines={2}
+            style={styles.label}
+          >
+            {step.label}
+          </AppText>
+          {hasStarted && (
+            <View>
+              <Chevron size={14} color={colors.muted} />
+            </View>
+          )}
+        </View>
         {(status === 'ok' || status === 'error') && (
           <AppText variant="mono" tone="muted">
             {formatDuration(step.ms)}
@@ -98,6 +114,12 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
-  label: { flex: 1 },
+  labelRow: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
+  label: { flexShrink: 1 },
   usage: { paddingTop: spacing.xs },
 });

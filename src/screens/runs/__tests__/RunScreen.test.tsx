@@ -1,17 +1,44 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { createManualWorkflow, createNode, createWorkflow } from '../../../../dev/testing/factories';
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { createFakePlatform } from '../../../../dev/fakes/createFakePlatform';
+import {
+  createManualWorkflow,
+  createNode,
+  createWorkflow,
+} from '../../../../dev/testing/factories';
 import { renderApp } from '../../../../dev/testing/renderApp';
-import { findLatestRun, listRouteNames, openRun, pressControl } from '../../../../dev/testing/runScreens';
-import { runWorkflow, startApp, startRun, type TestApp } from '../../../../dev/testing/testApp';
+import {
+  findLatestRun,
+  listRouteNames,
+  openRun,
+  pressControl,
+  resetScreens,
+} from '../../../../dev/testing/runScreens';
+import {
+  restartApp,
+  runWorkflow,
+  startApp,
+  startRun,
+  type TestApp,
+} from '../../../../dev/testing/testApp';
 import { AppError } from '../../../model/appError';
 import type { JsonObject } from '../../../model/json';
 import type { Workflow } from '../../../model/workflow';
 
 const DELAY = createNode('logic.delay', 'Wait', { durationMs: 60_000 });
-const AMOUNT = createNode('data.extractNumber', 'Amount', { source: '{{T.text}}' });
-const SUMMARY = createNode('ai.prompt', 'Summary', { provider: 'gemini', mode: 'summarize', prompt: 'A long day.' });
+const AMOUNT = createNode('data.extractNumber', 'Amount', {
+  source: '{{T.text}}',
+});
+const SUMMARY = createNode('ai.prompt', 'Summary', {
+  provider: 'gemini',
+  mode: 'summarize',
+  prompt: 'A long day.',
+});
 
-async function renderRun(workflow: Workflow, payload: JsonObject = {}, testApp?: TestApp) {
+async function renderRun(
+  workflow: Workflow,
+  payload: JsonObject = {},
+  testApp?: TestApp,
+) {
   const app = testApp ?? (await startApp());
   await app.workflows.saveWorkflow(workflow);
   const runId = await startRun(app, workflow, payload);
@@ -25,14 +52,18 @@ function expectRunStatus(status: string) {
   expect(screen.getByTestId('run-status')).toHaveTextContent(status);
 }
 
+beforeEach(resetScreens);
+
 test('follows a waiting run to its end', async () => {
-  const app = await renderRun(createManualWorkflow(DELAY, AMOUNT), { text: 'Paid 42.50' });
-  expect(screen.getByText('Step 2 of 3')).toBeVisible();
-  expect(screen.getByText(/^Waiting until \d\d:\d\d$/)).toBeVisible();
+  const app = await renderRun(createManualWorkflow(DELAY, AMOUNT), {
+    text: 'Paid 42.50',
+  });
+  expect(screen.getByText('Step 2 of 3')).toBeOnTheScreen();
+  expect(screen.getByText(/^Waiting until \d\d:\d\d$/)).toBeOnTheScreen();
 
   await act(() => app.platform.clock.advance(60_000));
   expectRunStatus('Succeeded');
-  expect(screen.getByText('42.5')).toBeVisible();
+  expect(screen.getByText('42.5')).toBeOnTheScreen();
 });
 
 test('keeps an update that arrives before the first read resolves', async () => {
@@ -51,13 +82,15 @@ test('shows a cancelled step as cancelled, with nothing to fix', async () => {
   const app = await renderRun(createManualWorkflow(DELAY));
   await pressControl(app, 'Cancel');
   expectRunStatus('Cancelled');
-  expect(screen.getByRole('button', { name: /Wait.*Cancelled/ })).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Wait' })).toHaveTextContent(
+    /Cancelled/,
+  );
   expect(screen.queryByText('Fix in editor')).toBeNull();
 });
 
 test('ignores a tap on Cancel just after the run opens', async () => {
   const app = await renderRun(createManualWorkflow(DELAY));
-  fireEvent.press(screen.getByText('Cancel'));
+  await userEvent.press(screen.getByRole('button', { name: 'Cancel' }));
   await act(() => app.platform.clock.advance(0));
   expectRunStatus('Running');
 });
@@ -67,17 +100,22 @@ test('copies the side of a step that is shown', async () => {
   await pressControl(app, /^Amount/);
   await pressControl(app, 'Input', 'radio');
   await pressControl(app, 'Copy input');
-  expect(JSON.parse(app.platform.phone.getState().clipboardText)).toMatchObject({ source: 'Paid 7' });
+  expect(JSON.parse(app.platform.phone.getState().clipboardText)).toMatchObject(
+    { source: 'Paid 7' },
+  );
 });
 
 test('marks a truncated value, and replays the whole payload', async () => {
   const triggerPayload = { text: 'x'.repeat(100_000) };
   const app = await renderRun(createManualWorkflow(), triggerPayload);
-  await pressControl(app, /^T\b.*OK/);
-  expect(screen.getByText(/only the first 32 KB/)).toBeVisible();
+  await pressControl(app, 'T');
+  expect(screen.getByText(/only the first 32 KB/)).toBeOnTheScreen();
 
   await pressControl(app, 'Run again with this input');
-  expect(await findLatestRun(app)).toMatchObject({ origin: 'replay', triggerPayload });
+  expect(await findLatestRun(app)).toMatchObject({
+    origin: 'replay',
+    triggerPayload,
+  });
   expect(listRouteNames()).toEqual(['Tabs', 'Run']);
 });
 
@@ -87,26 +125,30 @@ test('refuses a replay after the trigger type changed', async () => {
   const { nodes } = createWorkflow([createNode('trigger.schedule', 'T')]);
   await act(() => app.workflows.saveWorkflow({ ...workflow, nodes }));
   await pressControl(app, 'Run again with this input');
-  expect(screen.getByText('The trigger has changed')).toBeVisible();
+  expect(screen.getByText('The trigger has changed')).toBeOnTheScreen();
   expect(app.runs.state.getState().runCount).toBe(1);
 });
 
 test("shows a step's warning", async () => {
-  await renderRun(createManualWorkflow(createNode('data.set', 'Set', { name: 'a', expression: '{{T.absent}}' })));
-  expect(screen.getByText(/has no value/)).toBeVisible();
+  await renderRun(
+    createManualWorkflow(
+      createNode('data.set', 'Set', { name: 'a', expression: '{{T.absent}}' }),
+    ),
+  );
+  expect(screen.getByText(/has no value/)).toBeOnTheScreen();
 });
 
 test('shows the model and tokens of an AI step', async () => {
   const app = await startApp();
   await app.ai.saveKey('gemini', 'test-key');
   await renderRun(createManualWorkflow(SUMMARY), {}, app);
-  expect(screen.getByText(/^gemini-.* · \d+ in, \d+ out$/)).toBeVisible();
-  expect(screen.getByText(/ · \d+ tokens$/)).toBeVisible();
+  expect(screen.getByText(/^gemini-.* · \d+ in, \d+ out$/)).toBeOnTheScreen();
+  expect(screen.getByText(/ · \d+ tokens$/)).toBeOnTheScreen();
 });
 
 test("leads from a missing key to the provider's settings", async () => {
   const app = await renderRun(createManualWorkflow(SUMMARY));
-  expect(screen.getByText('Add an API key in Settings')).toBeVisible();
+  expect(screen.getByText('Add an API key in Settings')).toBeOnTheScreen();
   await pressControl(app, 'Open Gemini settings');
   expect(listRouteNames()).toEqual(['Tabs', 'Run', 'ProviderSettings']);
 });
@@ -124,14 +166,19 @@ describe('Fix in editor', () => {
     const app = await renderRun(workflow);
     await act(() => app.workflows.deleteWorkflow(workflow.id));
     await pressControl(app, 'Fix in editor');
-    expect(screen.getByText('This workflow is gone')).toBeVisible();
+    expect(screen.getByText('This workflow is gone')).toBeOnTheScreen();
   });
 
   test('explains that the node was deleted', async () => {
     const app = await renderRun(workflow);
-    await act(() => app.workflows.saveWorkflow({ ...createManualWorkflow(), id: workflow.id }));
+    await act(() =>
+      app.workflows.saveWorkflow({
+        ...createManualWorkflow(),
+        id: workflow.id,
+      }),
+    );
     await pressControl(app, 'Fix in editor');
-    expect(screen.getByText('This step is gone')).toBeVisible();
+    expect(screen.getByText('This step is gone')).toBeOnTheScreen();
   });
 });
 
@@ -143,24 +190,44 @@ test('shows an error that belongs to no step', async () => {
   );
   await renderApp(app);
   await openRun(app, (await findLatestRun(app))!.id);
-  expect(screen.getByText('No step ran')).toBeVisible();
-  expect(screen.getByText(/^Not started/)).toBeVisible();
+  expect(screen.getByText('No step ran')).toBeOnTheScreen();
+  expect(screen.getByText(/^Not started/)).toBeOnTheScreen();
+});
+
+test('explains a run that the death of the process interrupted', async () => {
+  const app = await startApp(
+    createFakePlatform({ httpAdapter: () => new Promise(() => {}) }),
+  );
+  const request = createNode('http.request', 'Fetch', {
+    url: 'https://example.com',
+  });
+  const runId = await startRun(app, createManualWorkflow(request));
+  await app.platform.clock.advance(0);
+  await openRun(await renderApp(await restartApp(app)), runId);
+  expect(screen.getByText(/^Android closed Cuewire/)).toBeOnTheScreen();
+  expect(screen.queryByText('Fix in editor')).toBeNull();
 });
 
 test('lists a step of an unknown type', async () => {
   const app = await startApp();
   const run = await runWorkflow(app, createManualWorkflow());
-  const steps = run.steps.map(step => ({ ...step, type: 'removed.type', label: 'Old step' }));
+  const steps = run.steps.map(step => ({
+    ...step,
+    type: 'removed.type',
+    label: 'Old step',
+  }));
   jest.spyOn(app.runs, 'getRun').mockResolvedValue({ ...run, steps });
   await renderApp(app);
   await openRun(app, run.id);
-  expect(screen.getByText('Old step')).toBeVisible();
+  expect(screen.getByText('Old step')).toBeOnTheScreen();
 });
 
 test('retries a failed read, and explains a pruned run', async () => {
   const app = await renderApp();
-  jest.spyOn(app.runs, 'getRun').mockRejectedValueOnce(new Error('Read failed'));
+  jest
+    .spyOn(app.runs, 'getRun')
+    .mockRejectedValueOnce(new Error('Read failed'));
   await openRun(app, 'pruned');
   await pressControl(app, 'Try again');
-  expect(screen.getByText('This run is no longer kept')).toBeVisible();
+  expect(screen.getByText('This run is no longer kept')).toBeOnTheScreen();
 });

@@ -1,17 +1,24 @@
 import { act, screen } from '@testing-library/react-native';
-import { createManualWorkflow, createNode } from '../../../../dev/testing/factories';
+import {
+  createManualWorkflow,
+  createNode,
+} from '../../../../dev/testing/factories';
 import { renderApp } from '../../../../dev/testing/renderApp';
-import { pressControl } from '../../../../dev/testing/runScreens';
+import { pressControl, resetScreens } from '../../../../dev/testing/runScreens';
 import { runWorkflow, startApp } from '../../../../dev/testing/testApp';
 import { navigationRef } from '../../../app/navigationRef';
 import { REFRESH_DELAY_PER_PAGE_MS } from '../../../components/runs/list/runList';
 
 const GREETER = {
-  ...createManualWorkflow(createNode('data.set', 'Set', { name: 'a', expression: '{{T.absent}}' })),
+  ...createManualWorkflow(
+    createNode('data.set', 'Set', { name: 'a', expression: '{{T.absent}}' }),
+  ),
   name: 'Greeter',
 };
 const SPENDING = {
-  ...createManualWorkflow(createNode('data.extractNumber', 'Amount', { source: 'None' })),
+  ...createManualWorkflow(
+    createNode('data.extractNumber', 'Amount', { source: 'None' }),
+  ),
   name: 'Spending',
 };
 
@@ -22,7 +29,9 @@ async function renderRuns(workflowId?: string) {
     await runWorkflow(app, workflow);
   }
   await renderApp(app);
-  act(() => navigationRef.navigate('Tabs', { screen: 'Runs', params: { workflowId } }));
+  act(() =>
+    navigationRef.navigate('Tabs', { screen: 'Runs', params: { workflowId } }),
+  );
   await act(() => app.platform.clock.advance(0));
   return app;
 }
@@ -30,16 +39,24 @@ async function renderRuns(workflowId?: string) {
 function expectRows(...patterns: RegExp[]) {
   const rows = screen.queryAllByTestId('run-row');
   expect(rows).toHaveLength(patterns.length);
-  patterns.forEach((pattern, index) => expect(rows[index]).toHaveTextContent(pattern));
+  patterns.forEach((pattern, index) =>
+    expect(rows[index]).toHaveTextContent(pattern),
+  );
 }
+
+beforeEach(resetScreens);
 
 test('replaces "No runs yet" with a new run, marked as a test', async () => {
   const app = await renderApp();
   await pressControl(app, 'Runs', 'tab');
-  expect(screen.getByText('No runs yet')).toBeVisible();
+  expect(screen.getByText('No runs yet')).toBeOnTheScreen();
 
   await act(async () => {
-    await app.runs.startRun({ workflow: createManualWorkflow(), origin: 'test', triggerPayload: {} });
+    await app.runs.startRun({
+      workflow: createManualWorkflow(),
+      origin: 'test',
+      triggerPayload: {},
+    });
     await app.platform.clock.advance(REFRESH_DELAY_PER_PAGE_MS);
   });
   expectRows(/Test run · 1 step/);
@@ -47,7 +64,7 @@ test('replaces "No runs yet" with a new run, marked as a test', async () => {
 
 test('lists runs newest first, with their errors and warnings', async () => {
   await renderRuns();
-  expect(screen.getByText('Today')).toBeVisible();
+  expect(screen.getByText('Today')).toBeOnTheScreen();
   expectRows(/Amount: .*Failed/, /Warning · Set: .*Succeeded/);
 });
 
@@ -59,7 +76,7 @@ test('combines the filters, and clears both when nothing matches', async () => {
 
   await pressControl(app, /^Filter by workflow/);
   await pressControl(app, 'Greeter', 'radio');
-  expect(screen.getByText('No matching runs')).toBeVisible();
+  expect(screen.getByText('No matching runs')).toBeOnTheScreen();
 
   await pressControl(app, 'Clear filters');
   expectRows(/Spending/, /Greeter/);

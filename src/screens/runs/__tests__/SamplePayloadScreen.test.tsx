@@ -1,23 +1,40 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { createManualWorkflow, createNode, createWorkflow } from '../../../../dev/testing/factories';
+import {
+  createManualWorkflow,
+  createNode,
+  createWorkflow,
+} from '../../../../dev/testing/factories';
 import { renderApp } from '../../../../dev/testing/renderApp';
-import { findLatestRun, listRouteNames, pressControl } from '../../../../dev/testing/runScreens';
+import {
+  findLatestRun,
+  listRouteNames,
+  pressControl,
+  resetScreens,
+} from '../../../../dev/testing/runScreens';
 import { runWorkflow, startApp } from '../../../../dev/testing/testApp';
 import { navigationRef } from '../../../app/navigationRef';
 import type { Workflow } from '../../../model/workflow';
 
 const RUN_NOW = /^Run now/;
-const DELAYED_WORKFLOW = createManualWorkflow(createNode('logic.delay', 'Wait', { durationMs: 60_000 }));
+const DELAYED_WORKFLOW = createManualWorkflow(
+  createNode('logic.delay', 'Wait', { durationMs: 60_000 }),
+);
 const NOTIFICATION_WORKFLOW = createWorkflow([
-  createNode('trigger.notification', 'Alert', { packages: ['com.example.northbank'] }),
+  createNode('trigger.notification', 'Alert', {
+    packages: ['com.example.northbank'],
+  }),
 ]);
-const WEBHOOK_WORKFLOW = createWorkflow([createNode('trigger.webhook', 'Hook')]);
+const WEBHOOK_WORKFLOW = createWorkflow([
+  createNode('trigger.webhook', 'Hook'),
+]);
 
 async function renderWorkflow(workflow: Workflow) {
   const app = await startApp();
   await app.workflows.saveWorkflow(workflow);
   return renderApp(app);
 }
+
+beforeEach(resetScreens);
 
 describe('Run now', () => {
   test('starts one run on a double tap', async () => {
@@ -38,15 +55,21 @@ describe('Run now', () => {
   });
 
   test('refuses an invalid workflow with the reason, and offers the editor', async () => {
-    const app = await renderWorkflow(createManualWorkflow(createNode('trigger.manual', 'Second')));
+    const app = await renderWorkflow(
+      createManualWorkflow(createNode('trigger.manual', 'Second')),
+    );
     await pressControl(app, RUN_NOW);
-    expect(screen.getByText('Only one trigger allowed')).toBeVisible();
+    expect(screen.getByText('Only one trigger allowed')).toBeOnTheScreen();
     await pressControl(app, 'Open editor');
     expect(listRouteNames()).toEqual(['Tabs', 'Editor']);
   });
 
   test('starts nothing when the cost warning is declined', async () => {
-    const app = await renderWorkflow(createManualWorkflow(createNode('ai.prompt', 'Summary', { prompt: 'Text' })));
+    const app = await renderWorkflow(
+      createManualWorkflow(
+        createNode('ai.prompt', 'Summary', { prompt: 'Text' }),
+      ),
+    );
     await pressControl(app, RUN_NOW);
     await pressControl(app, 'Cancel');
     expect(await findLatestRun(app)).toBeNull();
@@ -59,7 +82,10 @@ describe('the sample form', () => {
     await pressControl(app, RUN_NOW);
     fireEvent.changeText(screen.getByLabelText('Text'), 'Paid 5');
     await pressControl(app, 'Start run');
-    expect((await findLatestRun(app))?.triggerPayload).toMatchObject({ text: 'Paid 5', app: 'com.example.northbank' });
+    expect((await findLatestRun(app))?.triggerPayload).toMatchObject({
+      text: 'Paid 5',
+      app: 'com.example.northbank',
+    });
 
     await pressControl(app, 'Back');
     await pressControl(app, RUN_NOW);
@@ -70,7 +96,11 @@ describe('the sample form', () => {
     const app = await renderWorkflow(NOTIFICATION_WORKFLOW);
     await act(async () => {
       await runWorkflow(app, NOTIFICATION_WORKFLOW, { text: 'Real' });
-      await app.runs.startRun({ workflow: NOTIFICATION_WORKFLOW, origin: 'test', triggerPayload: { text: 'Test' } });
+      await app.runs.startRun({
+        workflow: NOTIFICATION_WORKFLOW,
+        origin: 'test',
+        triggerPayload: { text: 'Test' },
+      });
     });
     await pressControl(app, RUN_NOW);
     await pressControl(app, 'Fill from the latest run');
@@ -95,23 +125,33 @@ describe('the JSON editor', () => {
   ])('refuses %s', async (text, message) => {
     await pressControl(await renderWorkflow(WEBHOOK_WORKFLOW), RUN_NOW);
     fireEvent.changeText(screen.getByLabelText('Sample JSON'), text);
-    expect(screen.getByText(message)).toBeVisible();
+    expect(screen.getByText(message)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Start run' })).toBeDisabled();
   });
 
   test('keeps every digit of a large integer', async () => {
     const app = await renderWorkflow(WEBHOOK_WORKFLOW);
     await pressControl(app, RUN_NOW);
-    fireEvent.changeText(screen.getByLabelText('Sample JSON'), '{"body": 12345678901234567891}');
+    fireEvent.changeText(
+      screen.getByLabelText('Sample JSON'),
+      '{"body": 12345678901234567891}',
+    );
     await pressControl(app, 'Start run');
-    expect((await findLatestRun(app))?.triggerPayload).toEqual({ body: '12345678901234567891' });
+    expect((await findLatestRun(app))?.triggerPayload).toEqual({
+      body: '12345678901234567891',
+    });
   });
 });
 
 describe('a test of an unsaved draft with a delay', () => {
   async function openTest() {
     const app = await renderApp();
-    act(() => navigationRef.navigate('Editor', { workflowId: DELAYED_WORKFLOW.id, draft: DELAYED_WORKFLOW }));
+    act(() =>
+      navigationRef.navigate('Editor', {
+        workflowId: DELAYED_WORKFLOW.id,
+        draft: DELAYED_WORKFLOW,
+      }),
+    );
     await pressControl(app, 'Test run');
     return app;
   }
@@ -121,7 +161,10 @@ describe('a test of an unsaved draft with a delay', () => {
     await pressControl(app, 'Start test');
     await pressControl(app, 'Run again with this input');
     expect(app.runs.state.getState().runCount).toBe(2);
-    expect(await findLatestRun(app)).toMatchObject({ isTest: true, status: 'succeeded' });
+    expect(await findLatestRun(app)).toMatchObject({
+      isTest: true,
+      status: 'succeeded',
+    });
     expect(listRouteNames()).toEqual(['Tabs', 'Editor', 'Run']);
   });
 
@@ -129,6 +172,6 @@ describe('a test of an unsaved draft with a delay', () => {
     const app = await openTest();
     await pressControl(app, 'Skip delays', 'switch');
     await pressControl(app, 'Start test');
-    expect(screen.getByText(/^Waiting until/)).toBeVisible();
+    expect(screen.getByText(/^Waiting until/)).toBeOnTheScreen();
   });
 });

@@ -1,5 +1,9 @@
 import { createManualWorkflow } from '../../../../../dev/testing/factories';
-import { runWorkflow, startApp, type TestApp } from '../../../../../dev/testing/testApp';
+import {
+  runWorkflow,
+  startApp,
+  type TestApp,
+} from '../../../../../dev/testing/testApp';
 import { createRunList, REFRESH_DELAY_PER_PAGE_MS } from '../runList';
 
 const WORKFLOW = createManualWorkflow();
