@@ -95,7 +95,7 @@ test('leads from first launch through a template to a working automation', async
 
   await tapButton(page, /^Choose apps/);
   await page.getByRole('checkbox', { name: 'Northbank' }).tap();
-  await tapButton(page, /^Done/);
+  await tapButton(page, 'Done');
   await saveForm(page);
 
   await tapButton(page, 'Test it');
@@ -105,8 +105,8 @@ test('leads from first launch through a template to a working automation', async
 
   await app.pressBackButton();
   await tapButton(page, 'Keep it');
+  await tapButton(page, 'Switch on');
   await app.pressBackButton();
-  await page.getByRole('switch', { name: 'Log my spending' }).tap();
   await expect(page.getByText('1 saved · 1 on')).toBeVisible();
 
   await app.receiveNotification({

@@ -52,7 +52,14 @@ export async function createSamplePhone(
   const clock = createFakeClock(nowMs - (dayCount + 1) * millisecondsInDay);
   let responseDelayMs = RESPONSE_DELAY_MS;
   const platform = createFakePlatform({
-    clock,
+    clock: {
+      ...clock,
+      // Each reading advances the clock, so that steps and runs have a duration.
+      now() {
+        clock.setTime(clock.now() + 1);
+        return clock.now();
+      },
+    },
     async httpAdapter(config: InternalAxiosRequestConfig) {
       clock.setTime(clock.now() + responseDelayMs);
       return {

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
@@ -14,6 +15,7 @@ import { CreateWorkflowSheet } from '../../components/workflows/CreateWorkflowSh
 import { StorageHealthBanner } from '../../components/workflows/StorageHealthBanner';
 import { WorkflowList } from '../../components/workflows/WorkflowList';
 import { WorkflowsEmptyState } from '../../components/workflows/WorkflowsEmptyState';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';
@@ -24,7 +26,8 @@ export function WorkflowsScreen(): ReactElement {
   const [query, setQuery] = useState<string | null>(null);
   const [isCreateOpen, setIsCreateOpen] = useState(false);
   const isEmpty = workflows.length === 0;
-  const isSearching = query !== null;
+  const isSearching = query !== null && !isEmpty;
+  useBackButton(useIsFocused() && isSearching, () => setQuery(null));
 
   function openCreateSheet(): void {
     setQuery(null);

@@ -17,7 +17,9 @@ async function renderSection(runCount = 0) {
 
 async function pressText(text: string) {
   const element = await screen.findByText(text);
-  await act(async () => fireEvent.press(element));
+  await act(async () => {
+    fireEvent.press(element);
+  });
 }
 
 describe('DataSettingsSection', () => {

@@ -27,7 +27,9 @@ async function renderBanner(origin: RunOrigin) {
 describe('TestRowsBanner', () => {
   it('deletes only the row that the test run added', async () => {
     const app = await renderBanner('test');
-    await act(async () => fireEvent.press(screen.getByText('Delete test row')));
+    await act(async () => {
+      fireEvent.press(screen.getByText('Delete test row'));
+    });
     expect(app.tables.findTable('expenses')).toMatchObject({
       rowCount: 1,
       columns: [{ name: 'amount', sum: '1' }],

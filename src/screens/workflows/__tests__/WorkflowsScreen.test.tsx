@@ -26,11 +26,15 @@ async function renderList(...workflows: Workflow[]) {
 
 async function pressButton(name: string) {
   const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
+  await act(async () => {
+    fireEvent.press(button);
+  });
 }
 
 async function pressSwitch(name: string) {
-  await act(async () => fireEvent.press(screen.getByRole('switch', { name })));
+  await act(async () => {
+    fireEvent.press(screen.getByRole('switch', { name }));
+  });
 }
 
 describe('WorkflowsScreen', () => {
@@ -77,7 +81,9 @@ describe('WorkflowsScreen', () => {
     await pressButton('Rename');
     const input = screen.getByLabelText('Name');
     fireEvent.changeText(input, 'Lamp');
-    await act(async () => fireEvent(input, 'submitEditing'));
+    await act(async () => {
+      fireEvent(input, 'submitEditing');
+    });
     expect(screen.getByRole('switch', { name: 'Lamp' })).toBeOnTheScreen();
   });
 
@@ -100,9 +106,13 @@ describe('WorkflowsScreen', () => {
     await renderList(TORCH, createManualWorkflow());
     await pressButton('Search');
     const input = screen.getByPlaceholderText('Search workflows');
-    await act(async () => fireEvent.changeText(input, 'FLASH'));
+    await act(async () => {
+      fireEvent.changeText(input, 'FLASH');
+    });
     expect(screen.getAllByTestId('workflow-card')).toHaveLength(1);
-    await act(async () => fireEvent.changeText(input, 'zebra'));
+    await act(async () => {
+      fireEvent.changeText(input, 'zebra');
+    });
     expect(screen.getByText('No matching workflows')).toBeOnTheScreen();
   });
 

@@ -177,7 +177,7 @@ describe('Sort my messages', () => {
   it('saves a request that can wait, without an alert', async () => {
     const app = await enableTemplate('sortMessages', MESSAGE_CONFIGS);
     await receiveNotification(app, { text: 'One thing to do: buy milk' });
-    expect(app.tables.findTable('to do')?.rowCount).toBe(1);
+    expect(app.tables.findTable('tasks')?.rowCount).toBe(1);
     expect(listPosted(app)).toEqual([]);
   });
 });
