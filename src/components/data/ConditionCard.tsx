@@ -6,8 +6,8 @@ import type { FilterCondition } from '../../nodes/data/queryTable';
 import { OPERATORS } from '../../nodes/logic/comparison';
 import { spacing } from '../../theme';
 import { TemplateInput } from '../fields/TemplateInput';
-import { Card, Chip, Field, IconButton, OptionSheet } from '../shared';
-import { NamePicker } from './NamePicker';
+import { Card, ChipRow, Field, IconButton, TextField } from '../shared';
+import { DropdownChip } from './DropdownChip';
 
 interface ConditionCardProps {
   condition: FilterCondition;
@@ -27,29 +27,56 @@ export function ConditionCard({
   onChange,
   onRemove,
 }: ConditionCardProps): ReactElement {
-  const [isOperatorOpen, setIsOperatorOpen] = useState(false);
-  const operatorLabel = t(`logic.operators.${operator}.label`);
+  const [isOtherChosen, setIsOtherChosen] = useState(false);
+  const isTypingColumn = isOtherChosen || !columnNames.includes(field);
+  const columnLabel = t('data.filter.column', { number });
   return (
     <Card style={styles.card}>
       <Field error={error}>
-        <View>
-          <NamePicker
-            isCompact
-            label={t('data.filter.column', { number })}
-            names={columnNames}
-            value={field}
-            onChange={name => onChange({ field: name })}
-            otherLabel={t('data.columnField.other')}
-            example={t('data.filter.columnExample')}
-          />
-          <View style={styles.operatorRow}>
-            <Chip
-              variant="dropdown"
-              tone="primary"
-              label={operatorLabel}
-              aria-label={t('data.filter.operator', { number, operatorLabel })}
-              onPress={() => setIsOperatorOpen(true)}
+        <View style={styles.inputs}>
+          {isTypingColumn && (
+            <TextField
+              aria-label={columnLabel}
+              placeholder={t('data.filter.columnExample')}
+              autoCapitalize="none"
+              value={field}
+              onChangeText={name => {
+                setIsOtherChosen(true);
+                onChange({ field: name });
+              }}
             />
+          )}
+          <View style={styles.header}>
+            <View style={styles.chips}>
+              <ChipRow>
+                {columnNames.length > 0 && (
+                  <DropdownChip
+                    title={columnLabel}
+                    options={[
+                      ...columnNames.map(name => ({
+                        value: name,
+                        label: name,
+                      })),
+                      { value: null, label: t('data.columnField.other') },
+                    ]}
+                    value={isTypingColumn ? null : field}
+                    onValueChange={name => {
+                      setIsOtherChosen(name === null);
+                      onChange({ field: name ?? '' });
+                    }}
+                  />
+                )}
+                <DropdownChip
+                  title={t('data.filter.operator', { number })}
+                  options={OPERATORS.map(option => ({
+                    value: option,
+                    label: t(`logic.operators.${option}.label`),
+                  }))}
+                  value={operator}
+                  onValueChange={option => onChange({ operator: option })}
+                />
+              </ChipRow>
+            </View>
             <IconButton
               variant="plain"
               tone="muted"
@@ -70,22 +97,13 @@ export function ConditionCard({
           )}
         </View>
       </Field>
-      <OptionSheet
-        isOpen={isOperatorOpen}
-        onRequestClose={() => setIsOperatorOpen(false)}
-        title={t('logic.if.operator')}
-        options={OPERATORS.map(option => ({
-          value: option,
-          label: t(`logic.operators.${option}.label`),
-        }))}
-        value={operator}
-        onValueChange={option => onChange({ operator: option })}
-      />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { marginBottom: spacing.xs },
-  operatorRow: { flexDirection: 'row', justifyContent: 'space-between' },
+  card: { marginBottom: spacing.xs, paddingTop: spacing.sm },
+  inputs: { gap: spacing.xs },
+  header: { flexDirection: 'row', alignItems: 'flex-start' },
+  chips: { flex: 1 },
 });

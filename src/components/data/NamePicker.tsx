@@ -4,7 +4,6 @@ import { isSameName } from '../../storage/tables/tableNames';
 import { Chip, ChipRow, Field, TextField } from '../shared';
 
 interface NamePickerProps {
-  /** Names the control for screen readers, and above it unless `isCompact`. */
   label: string;
   names: string[];
   value: string;
@@ -16,7 +15,6 @@ interface NamePickerProps {
   example: string;
   hint?: string;
   error?: string;
-  isCompact?: boolean;
 }
 
 /** Picks one of `names`, or takes a typed name. Without names it is a text input. */
@@ -30,7 +28,6 @@ export function NamePicker({
   example,
   hint,
   error,
-  isCompact = false,
 }: NamePickerProps): ReactElement {
   const [isOtherChosen, setIsOtherChosen] = useState(false);
   const selectedName = names.includes(value)
@@ -57,7 +54,7 @@ export function NamePicker({
   }
 
   return (
-    <Field label={isCompact ? undefined : label} hint={hint} error={error}>
+    <Field label={label} hint={hint} error={error}>
       {names.length > 0 && (
         <ChipRow role="radiogroup" aria-label={label}>
           {noneLabel !== undefined && renderChip('', noneLabel)}

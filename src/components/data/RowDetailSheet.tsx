@@ -3,6 +3,7 @@ import Table2 from 'lucide-react-native/icons/table-2';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useCopyText } from '../../hooks/useCopyText';
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import { formatDateTime } from '../../i18n/formatTime';
@@ -41,12 +42,12 @@ export function RowDetailSheet({
   nowMs,
   onClose,
 }: RowDetailSheetProps): ReactElement {
-  const { tables, platform } = useServices();
+  const { tables } = useServices();
+  const copyText = useCopyText();
 
   function copyRow(): void {
     const flatRow = flattenRow(row, getMetadataNames(table));
-    platform.clipboard.setText(JSON.stringify(flatRow, null, 2));
-    showToast({ message: t('common.copied') });
+    copyText(JSON.stringify(flatRow, null, 2));
   }
 
   async function deleteRow(): Promise<void> {

@@ -47,7 +47,6 @@ export const extractNumberNode = defineNode({
       label: t('data.extract.source'),
       example: t('data.extract.sourceExample'),
       requiredMessage: t('data.extract.sourceRequired'),
-      isMultiline: true,
       prefillType: 'text',
     },
     {

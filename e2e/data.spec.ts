@@ -1,0 +1,123 @@
+import type { Page } from '@playwright/test';
+import { readFile } from 'node:fs/promises';
+import { EditorDriver } from './support/editor';
+import { expect, test } from './support/fixtures';
+import {
+  fillField,
+  fillKeyValueRow,
+  getForm,
+  saveForm,
+  tapFormButton,
+} from './support/forms';
+import { submitSamplePayload, waitForRunStatus } from './support/runs';
+
+function tapButton(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole('button', { name, exact: true }).tap();
+}
+
+function openDataTab(page: Page): Promise<void> {
+  return page.getByRole('tab', { name: 'Data' }).tap();
+}
+
+/** Opens a table of the rows "Shop 1" to "Shop `rowCount`", with amounts to match. */
+async function openExpenses(page: Page, rowCount: number): Promise<void> {
+  await openDataTab(page);
+  await page.evaluate(async count => {
+    const { tables } = window.cuewirePreview.services;
+    for (let amount = 1; amount <= count; amount++) {
+      await tables.insertRow('expenses', { shop: `Shop ${amount}`, amount });
+    }
+  }, rowCount);
+  await tapButton(page, /^expenses/);
+}
+
+test(
+  'logs the amount of a test notification as a row of "expenses"',
+  { tag: '@acceptance' },
+  async ({ page, app, touch }) => {
+    await app.setPermission('notificationAccess', true);
+    const editor = new EditorDriver(page, touch);
+    await editor.createWorkflow();
+    await editor.addNode('Notification');
+    await tapFormButton(page, 'Choose apps');
+    await page.getByRole('checkbox', { name: /Northbank/ }).tap();
+    await tapFormButton(page, 'Done');
+    await expect(getForm(page)).toHaveAccessibleName('Notification');
+    await saveForm(page);
+    await editor.addNodeAfter('Notification', 'Extract number');
+    await editor.addNodeAfter('Amount', 'Save row');
+    await fillField(page, 'Table', 'expenses');
+    await fillKeyValueRow(page, 'Columns', 1, {
+      name: 'amount',
+      value: '{{Amount.value}}',
+    });
+    await saveForm(page);
+    await editor.save();
+
+    await editor.startTestRun();
+    await submitSamplePayload(page, { Text: 'Spent 42.50 at Cafe' });
+    await waitForRunStatus(page, 'Succeeded');
+
+    await app.launch();
+    await openDataTab(page);
+    await tapButton(page, /^expenses 1 row/);
+    await expect(page.getByTestId('table-row')).toHaveText([/^amount.*42\.5$/]);
+  },
+);
+
+test('creates a table, adds a row that survives a restart, and deletes the row', async ({
+  page,
+  app,
+}) => {
+  await openDataTab(page);
+  await tapButton(page, 'New table');
+  await page.getByRole('textbox', { name: 'Table name' }).fill('Weights');
+  await tapButton(page, 'Create');
+  await tapButton(page, 'Add row');
+  await fillField(page, 'New column', 'kg');
+  await fillField(page, 'Value', '71.4');
+  await saveForm(page);
+  await expect(page.getByTestId('table-sum')).toHaveText('71.40');
+
+  await app.launch();
+  await openDataTab(page);
+  await tapButton(page, /^Weights/);
+  await page.getByTestId('table-row').tap();
+  await tapButton(page, 'Delete row');
+  await tapButton(page, 'Delete');
+  await expect(page.getByText('No rows yet')).toBeVisible();
+});
+
+test('scrolls to the oldest of many rows while mounting only a few', async ({
+  page,
+}) => {
+  await openExpenses(page, 240);
+  const rows = page.getByTestId('table-row');
+  await expect(page.getByText('Shop 240')).toBeVisible();
+  await page.mouse.move(200, 700);
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(page.getByText('Shop 1', { exact: true })).toBeInViewport({
+      timeout: 500,
+    });
+  }).toPass();
+  expect(await rows.count()).toBeLessThan(60);
+});
+
+test('keeps the focus while a search narrows the rows', async ({ page }) => {
+  await openExpenses(page, 120);
+  await page.getByPlaceholder('Search rows').pressSequentially('shop 117');
+  await expect(
+    page.getByTestId('table-row').filter({ visible: true }),
+  ).toHaveText([/^Shop 117/]);
+});
+
+test('exports a table as a CSV file', async ({ page }) => {
+  await openExpenses(page, 2);
+  await tapButton(page, 'Export');
+  const download = page.waitForEvent('download');
+  await tapButton(page, 'Save file');
+  expect(await readFile(await (await download).path(), 'utf8')).toMatch(
+    /^\uFEFFshop,amount,createdAt,id\r\nShop 2,2,.+\r\nShop 1,1,.+\r\n$/,
+  );
+});
