@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
+import { createGrants } from '../dev/fakes/phoneState';
 import { EditorDriver } from './support/editor';
 import { expect, test } from './support/fixtures';
 import {
@@ -35,7 +36,7 @@ test(
   'logs the amount of a test notification as a row of "expenses"',
   { tag: '@acceptance' },
   async ({ page, app, touch }) => {
-    await app.setPermission('notificationAccess', true);
+    await app.setPhoneState({ grants: createGrants(true) });
     const editor = new EditorDriver(page, touch);
     await editor.createWorkflow();
     await editor.addNode('Notification');

@@ -55,7 +55,7 @@ export function AmountPreviewField({
   const upstreamSample = resolveSample(source);
   const sample =
     typedSample ??
-    (upstreamSample === '' ? t('data.extract.sourceExample') : upstreamSample);
+    (upstreamSample === '' ? t('data.extract.preview.sample') : upstreamSample);
   const { isFound, text, otherNumbers } = useMemo(
     () => createPreview(sample, { selectionMode, decimalSeparator }),
     [sample, selectionMode, decimalSeparator],

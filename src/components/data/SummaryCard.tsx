@@ -86,7 +86,7 @@ export function SummaryCard({
       <OptionSheet
         isOpen={isPickerOpen}
         onRequestClose={() => setIsPickerOpen(false)}
-        title={t('data.query.sumField')}
+        title={t('data.summary.chooseColumn')}
         options={numericColumns.map(({ name, sum }) => ({
           value: name,
           label: name,

@@ -42,7 +42,7 @@ export const insertRowNode = defineNode({
       label: t('data.insert.values'),
       hint: t('data.insert.valuesHint'),
       keyExample: t('data.columnExample'),
-      valueExample: t('data.insert.valueExample'),
+      valueExample: t('data.tokenExample'),
       addLabel: t('data.addColumn'),
       requiredMessage: t('data.insert.valuesRequired'),
     },
@@ -84,7 +84,10 @@ export const insertRowNode = defineNode({
     const { startedAt } = context.run;
     const table = tables.findTable(name, startedAt)?.name ?? name.trim();
     context.recordInput({ table, values });
-    const { id } = await tables.insertRow(name, values, startedAt);
+    const { id } = await tables.insertRow(name, values, {
+      namedAt: startedAt,
+      signal: context.signal,
+    });
     return { output: { id, values } };
   },
 });

@@ -35,6 +35,13 @@ export interface RowChange {
   row: DataRow;
 }
 
+export interface InsertOptions {
+  /** As for `findTable`. */
+  namedAt?: string;
+  /** Rejects an insert that has not been written yet with `engine.cancelled`. */
+  signal?: AbortSignal;
+}
+
 /** Every change is one atomic write, and rejects with an `AppError`. */
 export interface TableRepository {
   /** The tables with their counts and sums, sorted by name. */
@@ -51,11 +58,11 @@ export interface TableRepository {
     writeEntries: (entries: RecordEntries, oldName: string) => Promise<void>,
   ): Promise<void>;
   deleteTable(tableId: string): Promise<void>;
-  /** Creates the table if `findTable(tableName, namedAt)` finds none. */
+  /** Creates the table if it does not exist. */
   insertRow(
     tableName: string,
     values: JsonObject,
-    namedAt?: string,
+    options?: InsertOptions,
   ): Promise<DataRow>;
   /** Does nothing if the row is absent. */
   deleteRow(tableId: string, rowId: string): Promise<void>;
@@ -139,6 +146,7 @@ export function createTableRepository(
   async function appendRow(
     table: DataTable,
     values: JsonObject,
+    signal: AbortSignal | undefined,
   ): Promise<DataRow> {
     if (exceedsByteCount(JSON.stringify(values), MAX_ROW_BYTES)) {
       throw new AppError('data.rowTooLarge', { limit: MAX_ROW_BYTES / 1024 });
@@ -147,6 +155,9 @@ export function createTableRepository(
     const day = lightFormat(new Date(createdAt), 'yyyy-MM-dd');
     const row = { id: createId(), createdAt, day, values };
     const lastPage = await readPage(table.id, table.pageCount - 1);
+    if (signal?.aborted) {
+      throw new AppError('engine.cancelled');
+    }
     const hasRoom = lastPage !== null && !isPageFull(lastPage);
     const pageCount = table.pageCount + (hasRoom ? 0 : 1);
     const latestInsertAt =
@@ -212,11 +223,12 @@ export function createTableRepository(
       }),
     deleteTable: tableId =>
       runExclusively(() => catalog.removeTable(getTable(tableId))),
-    insertRow: (tableName, values, namedAt) =>
+    insertRow: (tableName, values, { namedAt, signal } = {}) =>
       runExclusively(() =>
         appendRow(
           findTable(tableName, namedAt) ?? prepareTable(tableName),
           values,
+          signal,
         ),
       ),
     async deleteRow(tableId, rowId) {

@@ -18,6 +18,8 @@ const WORKFLOW = createManualWorkflow(
   }),
 );
 
+beforeEach(() => jest.useFakeTimers());
+
 async function openExpenses() {
   const app = await startApp();
   await app.workflows.saveWorkflow(WORKFLOW);
@@ -52,6 +54,7 @@ it('refuses to rename a table to the name of another', async () => {
   fillInput('Table name', 'NOTES');
   await pressControl('Rename');
   expect(screen.getByText('Another table has this name')).toBeOnTheScreen();
+  await pressControl('Cancel');
 });
 
 it('names the workflows that use a table before deleting it, then returns to the list', async () => {

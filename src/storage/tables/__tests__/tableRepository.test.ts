@@ -82,6 +82,18 @@ describe('rows', () => {
     expect(app.tables.state.getState()).toMatchObject([{ rowCount: 120 }]);
   });
 
+  it('writes nothing for an insert that is cancelled while it waits', async () => {
+    const controller = new AbortController();
+    const insert = app.tables.insertRow(
+      'expenses',
+      { amount: 1 },
+      { signal: controller.signal },
+    );
+    controller.abort();
+    await expect(insert).rejects.toMatchObject({ code: 'engine.cancelled' });
+    expect(app.tables.state.getState()).toEqual([]);
+  });
+
   it('keeps columns named like object properties', async () => {
     const json = '{"__proto__":5,"constructor":"a","id":"b","createdAt":"c"}';
     await app.tables.insertRow('expenses', JSON.parse(json));
