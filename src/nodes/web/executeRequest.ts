@@ -2,34 +2,21 @@ import type { HttpResponse } from '../../api/http/message';
 import { t } from '../../i18n';
 import { AppError, toAppError } from '../../model/appError';
 import { redactCredentialHeaders } from '../../model/credentials';
-import { formatValue, type JsonObject } from '../../model/json';
+import { formatValue } from '../../model/json';
 import type { ExecutionContext, NodeResult } from '../execution';
 import { formatLine } from '../summaryText';
 import { buildRequest, resolveRequest } from './buildRequest';
 import type { HttpConfig } from './httpConfig';
 import { createTextRedactor, redactJson, type TextRedactor } from './redaction';
 import {
-  listCredentialValues,
   listSecretHeaderNames,
   listSecretValues,
+  listSuppliedCredentials,
   readNamedSecrets,
 } from './requestSecrets';
 import { formatStatus, parseResponseBody } from './response';
 
 const MIN_ERROR_STATUS = 400;
-
-/** Redacts the values of `fields`, and keeps their names. */
-function redactFields(
-  fields: JsonObject,
-  redactText: TextRedactor,
-): JsonObject {
-  return Object.fromEntries(
-    Object.entries(fields).map(([name, value]) => [
-      name,
-      redactJson(value, redactText),
-    ]),
-  );
-}
 
 /** A redirect's host comes from the server, which can put a secret into it. */
 function redactError(error: unknown, redactText: TextRedactor): AppError {
@@ -59,20 +46,15 @@ export async function executeRequest(
     secrets,
   );
   const redactSecrets = createTextRedactor(secretValues);
-  const redactLog = createTextRedactor([
-    ...secretValues,
-    ...listCredentialValues(resolved),
-  ]);
+  const redactSupplied = createTextRedactor(
+    listSuppliedCredentials(resolved, secretValues),
+  );
+  const redactLog: TextRedactor = text => redactSupplied(redactSecrets(text));
   context.recordInput({
     method: config.method,
-    ...redactFields(
-      {
-        url: resolved.urlText,
-        headers: redactCredentialHeaders(resolved.headers),
-        ...(resolved.body !== undefined && { body: resolved.body }),
-      },
-      redactLog,
-    ),
+    url: redactLog(resolved.urlText),
+    headers: redactJson(redactCredentialHeaders(resolved.headers), redactLog),
+    ...(resolved.body !== undefined && { body: redactLog(resolved.body) }),
   });
 
   let response: HttpResponse;
@@ -94,11 +76,14 @@ export async function executeRequest(
   }
 
   const { status, headers } = response;
-  const body = parseResponseBody(response, onWarning);
-  const logged = redactFields(
-    { headers: redactCredentialHeaders(headers), body },
-    redactLog,
+  const body = redactJson(
+    parseResponseBody(response, onWarning),
+    redactSecrets,
   );
+  const logged = {
+    headers: redactJson(redactCredentialHeaders(headers), redactLog),
+    body: redactJson(body, redactSupplied),
+  };
   if (status >= MIN_ERROR_STATUS) {
     const parameters = {
       status: formatStatus(status),
@@ -115,7 +100,7 @@ export async function executeRequest(
     onWarning(t('web.errors.errorStatus', parameters));
   }
   return {
-    output: { status, ...redactFields({ headers, body }, redactSecrets) },
+    output: { status, headers: redactJson(headers, redactSecrets), body },
     loggedOutput: { status, ...logged },
   };
 }

@@ -7,11 +7,8 @@ import { encodePercent, parseHttpUrl } from '../../model/url';
 const MIN_SUBSTRING_LENGTH = 4;
 /** A shorter part or encoding of a value does not disclose it. */
 const MIN_DERIVED_LENGTH = 8;
-const CONTROL_ESCAPES: Record<string, string> = {
-  '\n': 'n',
-  '\r': 'r',
-  '\t': 't',
-};
+/** A longer form is matched in pieces, because a long pattern overflows the regex compiler's stack. */
+const PIECE_PATTERN = /[^]{1,1000}/gu;
 const HTML_ENTITIES: Record<string, string> = {
   '&': 'amp',
   '<': 'lt',
@@ -21,6 +18,10 @@ const HTML_ENTITIES: Record<string, string> = {
 };
 
 export type TextRedactor = (text: string) => string;
+
+function keepText(text: string): string {
+  return text;
+}
 
 /** Returns the base64 characters that depend on `text` alone, at each offset in a longer text. */
 function listBase64Fragments(text: string): string[] {
@@ -48,6 +49,12 @@ function listParts(value: string): string[] {
         .map(cookie => cookie.slice(cookie.indexOf('=') + 1).trim());
 }
 
+function splitIntoPieces(form: string): string[] {
+  return (form.match(PIECE_PATTERN) ?? []).filter(
+    (piece, index) => index === 0 || piece.length >= MIN_DERIVED_LENGTH,
+  );
+}
+
 function listForms(value: string): string[] {
   const credential = removeAuthorizationScheme(value);
   const bytes = Buffer.from(credential);
@@ -59,11 +66,12 @@ function listForms(value: string): string[] {
   ];
   return [
     credential,
+    JSON.stringify(credential).slice(1, -1),
     ...derivedForms.filter(form => form.length >= MIN_DERIVED_LENGTH),
-  ];
+  ].flatMap(splitIntoPieces);
 }
 
-/** Matches `character` itself, or its percent, JSON or HTML escape. */
+/** Matches `character` itself, or its percent, Unicode or HTML escape. */
 function getCharacterPattern(character: string): string {
   if (/^[a-z\d]$/i.test(character)) {
     return character;
@@ -82,9 +90,9 @@ function getCharacterPattern(character: string): string {
     `&#0*${codePoint};`,
     `&#x0*${codePoint.toString(16)};`,
     HTML_ENTITIES[character] && `&${HTML_ENTITIES[character]};`,
-    CONTROL_ESCAPES[character] && `\\\\${CONTROL_ESCAPES[character]}`,
     character === ' ' && '\\+',
-    `\\\\?${unitEscapes.join('')}`,
+    character === '/' && '\\\\/',
+    unitEscapes.join(''),
   ];
   return `(?:${alternatives.filter(Boolean).join('|')})`;
 }
@@ -100,7 +108,7 @@ function getFormPattern(form: string): string {
 export function createTextRedactor(values: readonly string[]): TextRedactor {
   const forms = [...new Set(values.filter(Boolean).flatMap(listForms))];
   if (forms.length === 0) {
-    return text => text;
+    return keepText;
   }
   // The longest form wins where one is a prefix of another.
   forms.sort((first, second) => second.length - first.length);
@@ -113,6 +121,9 @@ export function redactJson(
   value: JsonValue,
   redactText: TextRedactor,
 ): JsonValue {
+  if (redactText === keepText) {
+    return value;
+  }
   if (Array.isArray(value)) {
     return value.map(item => redactJson(item, redactText));
   }

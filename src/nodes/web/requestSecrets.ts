@@ -1,6 +1,10 @@
 import { AppError } from '../../model/appError';
-import { isCredentialName } from '../../model/credentials';
+import {
+  isCredentialName,
+  removeAuthorizationScheme,
+} from '../../model/credentials';
 import { canSendSecret, type SecretWithValue } from '../../model/secret';
+import { getTextPrefix } from '../../model/text';
 import { decodePercent } from '../../model/url';
 import type { SecretRepository } from '../../storage/secretRepository';
 import type { ResolvedRequest } from './buildRequest';
@@ -8,6 +12,9 @@ import { encodeHeaderValue, listHeaderTemplates } from './headers';
 import type { HttpConfig } from './httpConfig';
 import { getSentTemplates, listSecretNames } from './secretTokens';
 import { listTypedCredentials } from './typedCredentials';
+
+/** Bounds the cost of redaction. A credential that lacks this much of its start is unusable. */
+const MAX_SUPPLIED_LENGTH = 2000;
 
 /** Reads the secrets that the request names. A missing or unreadable one rejects. */
 export function readNamedSecrets(
@@ -66,20 +73,22 @@ export async function listSecretValues(
     ),
     ...otherValues.filter(value => value !== null),
     ...encodedValues,
-    ...(url?.password ? [headers.Authorization ?? ''] : []),
+    ...(url?.username || url?.password ? [headers.Authorization ?? ''] : []),
   ];
 }
 
-/** Lists the request's credentials, including those that earlier steps supplied. */
-export function listCredentialValues({
-  url,
-  headers,
-}: ResolvedRequest): string[] {
+/** Lists the credentials that earlier steps supplied: those that are not among `secretValues`. */
+export function listSuppliedCredentials(
+  { url, headers }: ResolvedRequest,
+  secretValues: readonly string[],
+): string[] {
   const fields = [...Object.entries(headers), ...(url?.searchParams ?? [])];
   return [
     decodePercent(url?.password ?? ''),
     ...fields
       .filter(([name]) => isCredentialName(name))
       .map(([, value]) => value),
-  ];
+  ]
+    .filter(value => !secretValues.includes(removeAuthorizationScheme(value)))
+    .map(value => getTextPrefix(value, MAX_SUPPLIED_LENGTH));
 }

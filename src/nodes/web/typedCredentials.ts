@@ -18,8 +18,9 @@ import { getFixedHost, getLeadingToken } from './urlTemplate';
 
 const MAX_NAME_PART_LENGTH = 24;
 const TOKEN_MASK = '\0';
-// Group 1 is the text before the credential, and group 2 the credential.
-const USER_INFO_PATTERN = /^(\s*[a-z]+:\/\/(?:[^/?#:]*:)?)([^/?#]*)@/i;
+// Group 2 is the password, or the user name where there is none; group 1 precedes it.
+const USER_INFO_PATTERN =
+  /^(\s*[a-z]+:\/\/(?:[^/?#:]*:(?!@))?)([^/?#]*[^/?#:]):?@/i;
 const QUERY_PARAMETER_PATTERN = /[?&]([^?&#=]+)=([^&#]*)/g;
 
 /** A credential that was typed into a request, as opposed to inserted by a token. */

@@ -175,6 +175,8 @@ export function createWebhookService({
       unsubscribe?.();
       unsubscribe = null;
       backgroundExecution.setListening(false);
+      // Refuses the requests that are still waiting behind another on their connection.
+      state.setState({ token: null });
       return runExclusively(applySettings);
     },
     setEnabled: webhookEnabled => updateSettings({ webhookEnabled }),

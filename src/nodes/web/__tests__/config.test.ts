@@ -129,6 +129,19 @@ describe('preparing a config', () => {
     });
   });
 
+  it.each(['', ':'])(
+    'moves a user name that is followed by "%s@"',
+    async separator => {
+      const { url } = await prepareConfig({
+        url: `https://abc${separator}@api.example.com/`,
+      });
+      expect(url).toBe(
+        `https://{{secrets.example_password}}${separator}@api.example.com/`,
+      );
+      expect(await readSecrets()).toEqual({ example_password: 'abc' });
+    },
+  );
+
   it("binds the secret to the URL's host", async () => {
     await prepareConfig({ url: 'https://API.example.com:8443/?token=abc' });
     expect(app.secrets.state.getState()).toEqual([

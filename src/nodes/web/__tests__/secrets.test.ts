@@ -286,6 +286,22 @@ describe('redaction', () => {
     expect(step.output.body).toEqual({ pin: '[redacted]', total: 7 });
   });
 
+  it.each([
+    ['8,000 characters', '{"é'.repeat(2666)],
+    ['many backslashes', `${'\\'.repeat(60)}x`],
+  ])('covers a secret of %s', async (_name, value) => {
+    const nearMiss = '\\'.repeat(100);
+    const server = await startSecretServer(
+      value,
+      respondWith(200, `${value} ${nearMiss}`),
+    );
+    const { output } = await runNode(
+      app,
+      createRequestNode({ url: server.origin }),
+    );
+    expect(output.body).toMatch(/^(\[redacted\])+ \\{100}$/);
+  });
+
   it('covers a very short secret only as a whole word', async () => {
     const server = await startSecretServer(
       'on',
