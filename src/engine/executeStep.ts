@@ -1,4 +1,3 @@
-import { t } from '../i18n';
 import { toAppError } from '../model/appError';
 import type { Step } from '../model/run';
 import type { NodeResult, NodeServices, RunIdentity } from '../nodes/execution';
@@ -38,9 +37,6 @@ function applyResult(
       resumeAtMs: startedAtMs + suspendMs,
     });
     return;
-  }
-  if (suspendMs !== undefined) {
-    step.warnings = [...step.warnings, t('engine.delaySkipped')];
   }
   step.status = 'ok';
   if (deadlineMs === undefined) {

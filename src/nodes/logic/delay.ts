@@ -30,10 +30,15 @@ export const delayNode = defineNode({
   getOutputFields: () => [],
   getSummary: ({ durationMs }) =>
     t('logic.delay.summary', { duration: formatDuration(durationMs) }),
-  getStepSummary: ({ input }) =>
-    t('logic.delay.summary', {
-      duration: formatDuration(Number(input.durationMs)),
-    }),
+  getStepSummary: ({ input, ms }) =>
+    t(
+      ms < Number(input.durationMs)
+        ? 'logic.delay.skipped'
+        : 'logic.delay.waited',
+      {
+        duration: formatDuration(Number(input.durationMs)),
+      },
+    ),
   executeNode({ durationMs }, context) {
     context.recordInput({ durationMs });
     return { output: {}, suspendMs: durationMs };
