@@ -6,7 +6,7 @@ const REDACTED_KEY = '••••';
 const MIN_FRAGMENT_LENGTH = 8;
 const KEY_SUFFIX_LENGTH = 4;
 /** A run of key and mask characters, without the period that ends its sentence. */
-const WORD_PATTERN = /[\w*…%+/=-]+(?:\.+[\w*…%+/=-]+)*/g;
+const WORD_PATTERN = /[\w*…%+/=-]+(?:\.+[\w*…%+/=-]+)*(?:\.{2,})?/g;
 
 /** Returns a pasted key without its outer whitespace, or throws if no header can carry it. */
 export function parseApiKey(text: string): string {
@@ -33,22 +33,27 @@ export function redactWholeKey(text: string, key: string): string {
     : text.replaceAll(key, REDACTED_KEY);
 }
 
-function hasKeyFragment(word: string, key: string): boolean {
-  if (word.includes('***') || word === key.slice(-KEY_SUFFIX_LENGTH)) {
-    return true;
-  }
+function isMaskedKey(word: string, key: string): boolean {
   const pieces = word.split(/\.{2,}|…|\*+/);
-  if (pieces.length > 1) {
-    return pieces.some(
+  return (
+    pieces.length > 1 &&
+    pieces.some(
       piece => piece !== '' && (key.startsWith(piece) || key.endsWith(piece)),
-    );
-  }
+    )
+  );
+}
+
+function hasKeyFragment(word: string, key: string): boolean {
   for (let start = 0; start + MIN_FRAGMENT_LENGTH <= word.length; start++) {
     if (key.includes(word.slice(start, start + MIN_FRAGMENT_LENGTH))) {
       return true;
     }
   }
-  return word === key;
+  return (
+    word === key ||
+    word === key.slice(-KEY_SUFFIX_LENGTH) ||
+    isMaskedKey(word, key)
+  );
 }
 
 /** Removes `key` from a provider's message, also where it is masked or cut short. */

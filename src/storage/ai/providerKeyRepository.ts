@@ -116,7 +116,8 @@ export function createProviderKeyRepository(
   async function refreshProvider(provider: AiProvider): Promise<string | null> {
     const [record, key] = await Promise.all([
       readRecord(provider),
-      secretStore.getSecret(getStorageKey(provider)),
+      // A failing Keystore must not keep the app from starting.
+      secretStore.getSecret(getStorageKey(provider)).catch(() => null),
     ]);
     state.setState({ [provider]: createProviderState(provider, record, key) });
     return key;
