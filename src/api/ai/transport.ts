@@ -1,7 +1,11 @@
 import axios, { isAxiosError } from 'axios';
 import { AppError } from '../../model/appError';
 import type { Platform } from '../../platform/platform';
-import type { Clock } from '../../platform/scheduling';
+import {
+  assertNotAborted,
+  startAbortableTimer,
+  waitForDelay,
+} from '../abortableTimer';
 import type { ProviderRequest, ProviderResponse } from './providerProtocol';
 
 const TIMEOUT_SECONDS = 60;
@@ -13,33 +17,6 @@ export interface TransportOptions {
   providerName: string;
   headers: Record<string, string>;
   signal: AbortSignal | undefined;
-}
-
-export function assertNotAborted(signal: AbortSignal | undefined): void {
-  if (signal?.aborted) {
-    throw new AppError('engine.cancelled');
-  }
-}
-
-/** Calls `onSettle` after `delayMs` or on abort. Returns a function that prevents both. */
-function startAbortableTimer(
-  clock: Clock,
-  delayMs: number,
-  signal: AbortSignal | undefined,
-  onSettle: () => void,
-): () => void {
-  const cancelTimer = clock.startTimer(delayMs, settle);
-  signal?.addEventListener('abort', settle);
-
-  function stopTimer(): void {
-    cancelTimer();
-    signal?.removeEventListener('abort', settle);
-  }
-  function settle(): void {
-    stopTimer();
-    onSettle();
-  }
-  return stopTimer;
 }
 
 /** Ignores the content type, because OpenAI labels some JSON errors `text/plain`. */
@@ -69,8 +46,12 @@ async function sendOnce(
       method,
       url,
       params: query,
-      data: body,
-      headers,
+      // axios would copy an object without its properties named `constructor` or `prototype`.
+      data: body && JSON.stringify(body),
+      headers: {
+        ...headers,
+        ...(body && { 'Content-Type': 'application/json' }),
+      },
       responseType: 'text',
       withCredentials: false,
       validateStatus: null,
@@ -107,14 +88,6 @@ export async function sendWithRetry(
   if (response.status !== 429 && response.status < 500) {
     return response;
   }
-  assertNotAborted(options.signal);
-  await new Promise<void>(resolve => {
-    startAbortableTimer(
-      options.platform.clock,
-      RETRY_DELAY_MS,
-      options.signal,
-      resolve,
-    );
-  });
+  await waitForDelay(options.platform.clock, RETRY_DELAY_MS, options.signal);
   return sendOnce(request, options);
 }

@@ -1,5 +1,6 @@
 import { format } from 'date-fns/format';
 import type { StoreApi } from 'zustand/vanilla';
+import { assertNotAborted } from '../../api/abortableTimer';
 import type { AiClient, AiRequest, AiResult } from '../../api/ai/aiClient';
 import { parseApiKey } from '../../api/ai/apiKey';
 import {
@@ -8,7 +9,6 @@ import {
 } from '../../api/ai/providerClient';
 import type { ModelOption } from '../../api/ai/providerProtocol';
 import { createTask } from '../../api/ai/task';
-import { assertNotAborted } from '../../api/ai/transport';
 import {
   AI_PROVIDERS,
   getProviderName,
