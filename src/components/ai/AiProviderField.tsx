@@ -10,7 +10,7 @@ import {
 import { promptConfigSchema } from '../../nodes/ai/promptConfig';
 import { hasUsableKey } from '../../storage/ai/providerKeyRepository';
 import type { FieldProps } from '../fields/fieldProps';
-import { Banner, Field, SegmentedControl } from '../shared';
+import { Field, ListRow, SegmentedControl } from '../shared';
 import { useProviderState } from './useProviderState';
 
 const PROVIDER_OPTIONS = AI_PROVIDERS.map(provider => ({
@@ -28,7 +28,9 @@ export function AiProviderField({
   const navigation = useAppNavigation();
   const provider = promptConfigSchema.shape.provider.parse(value);
   const state = useProviderState(provider);
-  const parameters = { provider: getProviderName(provider) };
+  const addKeyLabel = t('ai.form.addKey', {
+    provider: getProviderName(provider),
+  });
 
   function changeProvider(newProvider: AiProvider): void {
     if (newProvider !== provider) {
@@ -47,19 +49,20 @@ export function AiProviderField({
         onValueChange={changeProvider}
       />
       {!hasUsableKey(state) && (
-        <Banner
-          tone="warning"
+        <ListRow
+          position="only"
           icon={KeyRound}
-          text={
+          tone="warning"
+          titleTone="warning"
+          title={addKeyLabel}
+          aria-label={addKeyLabel}
+          subtitle={
             state.keyStatus === 'unreadable'
-              ? t('ai.errors.keyUnreadable', parameters)
-              : t('ai.form.noKey', parameters)
+              ? t('ai.settings.keyUnreadable')
+              : t('ai.form.noKey')
           }
-          action={{
-            label: t('ai.form.addKey', parameters),
-            onPress: () =>
-              navigation.navigate('ProviderSettings', { provider }),
-          }}
+          hasChevron
+          onPress={() => navigation.navigate('ProviderSettings', { provider })}
         />
       )}
     </Field>

@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import Trash from 'lucide-react-native/icons/trash';
+import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EXTRACTION_TYPES, type ExtractionField } from '../../api/ai/aiClient';
@@ -12,6 +12,7 @@ import {
 import { spacing } from '../../theme';
 import type { FieldProps } from '../fields/fieldProps';
 import {
+  AppText,
   Card,
   Chip,
   ChipRow,
@@ -31,6 +32,7 @@ export function ExtractionFieldsField({
 }: FieldProps): ReactElement {
   const fields = promptConfigSchema.shape.fields.parse(value);
   const [addedIndex, setAddedIndex] = useState<number | null>(null);
+  const canAddField = fields.length < MAX_EXTRACTION_FIELD_COUNT;
   const problems = fields.map((_, index) =>
     error ? getExtractionFieldProblem(fields, index) : null,
   );
@@ -65,7 +67,7 @@ export function ExtractionFieldsField({
           onRemove={() => onChange(fields.filter(other => other !== entry))}
         />
       ))}
-      {fields.length < MAX_EXTRACTION_FIELD_COUNT && (
+      {canAddField && (
         <ChipRow>
           <Chip
             icon={Plus}
@@ -75,6 +77,13 @@ export function ExtractionFieldsField({
               addField({ name: '', type: 'text', description: '' })
             }
           />
+        </ChipRow>
+      )}
+      {canAddField && suggestions.length > 0 && (
+        <ChipRow>
+          <AppText variant="caption" tone="muted">
+            {t('forms.list.suggested')}
+          </AppText>
           {suggestions.map(suggestion => (
             <Chip
               key={suggestion.name}
@@ -123,7 +132,7 @@ function ExtractionFieldCard({
             placeholder={t('ai.extraction.namePlaceholder')}
             value={entry.name}
             onChangeText={name => onChange({ ...entry, name })}
-            style={styles.input}
+            style={styles.nameInput}
           />
           <Chip
             variant="dropdown"
@@ -134,24 +143,21 @@ function ExtractionFieldCard({
             })}
             onPress={() => setIsChoosingType(true)}
           />
+          <IconButton
+            variant="plain"
+            tone="muted"
+            icon={X}
+            label={t('ai.extraction.remove', { number })}
+            onPress={onRemove}
+          />
         </View>
       </Field>
-      <View style={styles.row}>
-        <TextField
-          aria-label={t('ai.extraction.description', { number })}
-          placeholder={t('ai.extraction.descriptionPlaceholder')}
-          value={entry.description}
-          onChangeText={description => onChange({ ...entry, description })}
-          style={styles.input}
-        />
-        <IconButton
-          variant="plain"
-          tone="muted"
-          icon={Trash}
-          label={t('ai.extraction.remove', { number })}
-          onPress={onRemove}
-        />
-      </View>
+      <TextField
+        aria-label={t('ai.extraction.description', { number })}
+        placeholder={t('ai.extraction.descriptionPlaceholder')}
+        value={entry.description}
+        onChangeText={description => onChange({ ...entry, description })}
+      />
       <OptionSheet
         isOpen={isChoosingType}
         title={t('ai.extraction.typeTitle')}
@@ -169,6 +175,6 @@ function ExtractionFieldCard({
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, padding: spacing.sm },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  input: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  nameInput: { flex: 1, marginRight: spacing.sm },
 });

@@ -6,25 +6,19 @@ import {
   startAppWithKeys,
   TEST_KEYS,
 } from '../../../../dev/testing/aiTesting';
+import { pressControl } from '../../../../dev/testing/nodeForm';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import type { TestApp } from '../../../../dev/testing/testApp';
 
-async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
-
 async function openSettings(app?: TestApp) {
   const services = await renderApp(app);
-  await act(async () =>
-    fireEvent.press(screen.getByRole('tab', { name: 'Settings' })),
-  );
+  await pressControl('Settings', 'tab');
   return services;
 }
 
 async function openGeminiSettings(app?: TestApp) {
   const services = await openSettings(app);
-  await pressButton(/^Gemini/);
+  await pressControl(/^Gemini/);
   return services;
 }
 
@@ -40,7 +34,7 @@ describe('the key', () => {
   it("is created on the provider's own page", async () => {
     const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(undefined);
     await openGeminiSettings();
-    await pressButton('Open Google AI Studio');
+    await pressControl('Open Google AI Studio');
 
     expect(openUrl).toHaveBeenCalledWith('https://aistudio.google.com/apikey');
   });
@@ -51,13 +45,13 @@ describe('the key', () => {
     platform.aiProviders.enqueueResponses(
       createGeminiError(503, 'UNAVAILABLE', ''),
     );
-    await pressButton('Paste');
+    await pressControl('Paste');
     expect(screen.getByLabelText('API key')).toHaveProp(
       'secureTextEntry',
       true,
     );
 
-    await pressButton('Test key');
+    await pressControl('Test key');
     expect(screen.getByText('Testing')).toBeOnTheScreen();
     await act(() => platform.clock.advance(2000));
     expect(screen.getByText('Verified')).toBeOnTheScreen();
@@ -68,7 +62,7 @@ describe('the key', () => {
     const { platform } = await openGeminiSettings();
     platform.aiProviders.setMode('401');
     enterKey(TEST_KEYS.gemini);
-    await pressButton('Test key');
+    await pressControl('Test key');
 
     expect(screen.getByText('Refused')).toBeOnTheScreen();
     expect(screen.getByRole('alert')).toHaveTextContent(/API key not valid/);
@@ -80,7 +74,7 @@ describe('the key', () => {
   it('is refused with an explanation when it holds a line break', async () => {
     await openGeminiSettings();
     enterKey('first\nsecond');
-    await pressButton('Save');
+    await pressControl('Save');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/space or line break/);
   });
@@ -89,7 +83,7 @@ describe('the key', () => {
     const { platform } = await openGeminiSettings();
     platform.phone.setState({ isConnected: false });
     enterKey(TEST_KEYS.gemini);
-    await pressButton('Save');
+    await pressControl('Save');
 
     expect(screen.getByText('Not tested')).toBeOnTheScreen();
   });
@@ -97,10 +91,10 @@ describe('the key', () => {
   it('is not discarded by Back without a question', async () => {
     await openGeminiSettings();
     enterKey(TEST_KEYS.gemini);
-    await pressButton('Back');
+    await pressControl('Back');
 
     expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
-    await pressButton('Keep editing');
+    await pressControl('Keep editing');
     expect(screen.getByLabelText('API key')).toHaveDisplayValue(
       TEST_KEYS.gemini,
     );
@@ -108,8 +102,8 @@ describe('the key', () => {
 
   it('is removed after a confirmation', async () => {
     const app = await openGeminiSettings(await startAppWithKeys());
-    await pressButton('Remove key');
-    await pressButton('Remove');
+    await pressControl('Remove key');
+    await pressControl('Remove');
 
     expect(getGeminiState(app).keyStatus).toBe('missing');
     expect(screen.getByLabelText('API key')).toHaveDisplayValue('');
@@ -130,7 +124,7 @@ describe('the key', () => {
 
 describe('the model picker', () => {
   async function searchModels(query: string) {
-    await pressButton(/^Model: /);
+    await pressControl(/^Model: /);
     fireEvent.changeText(
       screen.getByLabelText('Search, or type a model name'),
       query,
@@ -140,7 +134,7 @@ describe('the model picker', () => {
   it("finds a model of the provider's list by several words", async () => {
     const app = await openGeminiSettings(await startAppWithKeys());
     await searchModels('Lite Latest');
-    await act(async () => fireEvent.press(screen.getByRole('radio')));
+    await pressControl(/latest/, 'radio');
 
     expect(getGeminiState(app).model).toBe('gemini-flash-lite-latest');
   });
@@ -150,7 +144,7 @@ describe('the model picker', () => {
     app.platform.phone.setState({ isConnected: false });
     await searchModels('gemini-9');
     expect(screen.getByText('No connection')).toBeOnTheScreen();
-    await act(async () => fireEvent.press(screen.getByText('Use “gemini-9”')));
+    await pressControl(/^Use “gemini-9”/, 'radio');
 
     expect(getGeminiState(app).model).toBe('gemini-9');
   });
@@ -170,12 +164,12 @@ it("shows the provider's calls of today", async () => {
 
 it('changes the daily call limit to a whole number only', async () => {
   await openSettings();
-  await pressButton(/^Daily call limit/);
+  await pressControl(/^Daily call limit/);
   fireEvent.changeText(screen.getByLabelText('Calls per day'), '-1');
-  await pressButton('Save');
+  await pressControl('Save');
   expect(screen.getByRole('alert')).toBeOnTheScreen();
 
   fireEvent.changeText(screen.getByLabelText('Calls per day'), '2000');
-  await pressButton('Save');
+  await pressControl('Save');
   expect(screen.getByText('0 of 2,000 used today')).toBeOnTheScreen();
 });
