@@ -58,16 +58,15 @@ for (const providerName of AI_PROVIDERS.map(getProviderName)) {
     await addListItems(page, 'Labels', ['Food', 'Travel', 'Other']);
     await saveForm(page);
 
+    // The Switch takes the label as its value, and the labels as its cases.
     await editor.addNodeAfter('Category', 'Switch');
-    await tapFormButton(page, 'Add all');
-    await saveForm(page);
-
     await editor.addNodeAfter('Switch', 'Notify', 'case:1');
     await insertToken(page, 'Title', 'Category', 'label');
     await saveForm(page);
 
     await editor.startTestRun();
     await acknowledgeCost(page, providerName);
+    await page.getByRole('button', { name: 'Allow', exact: true }).tap();
     await waitForRunStatus(page, 'Succeeded');
     await expect(getStep(page, 'Switch')).toContainText('Matched “Travel”');
     expect((await app.getPhoneState()).postedNotifications).toMatchObject([
@@ -86,6 +85,7 @@ test(
     await editor.addNode('Manual');
     await editor.addNodeAfter('Manual', 'Flashlight');
     await editor.addNodeAfter('Flashlight', 'Custom prompt');
+    await editor.openNode('Answer');
     await fillField(page, 'Your prompt', 'Suggest a quick dinner');
     await saveForm(page);
 

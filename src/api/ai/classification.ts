@@ -5,6 +5,7 @@ import { createObjectSchema, type StructuredOutput } from './structuredOutput';
 
 export const MIN_LABEL_COUNT = 2;
 const MAX_QUOTED_ANSWER_LENGTH = 60;
+const SPACE_OR_CONTROL_PATTERN = /[^!-\uffff]+/g;
 
 /** Drops empty labels, and those that repeat an earlier one apart from case. */
 export function listDistinctLabels(labels: string[]): string[] {
@@ -22,7 +23,7 @@ function toEnumValue(label: string): string {
   return label
     .replace(/"/g, "'")
     .replace(/\\/g, '/')
-    .replace(/[\s\p{Cc}]+/gu, ' ');
+    .replace(SPACE_OR_CONTROL_PATTERN, ' ');
 }
 
 function getComparisonKey(text: string): string {

@@ -16,7 +16,7 @@ import {
   normalizeModelId,
   type AiProvider,
 } from '../../model/aiProvider';
-import { AppError } from '../../model/appError';
+import { AppError, type ErrorCode } from '../../model/appError';
 import type { JsonObject } from '../../model/json';
 import type { Platform } from '../../platform/platform';
 import {
@@ -47,7 +47,7 @@ export interface AiService {
   removeKey(provider: AiProvider): Promise<void>;
   /**
    * Sends a one-token request, outside the daily limit, and sets `verifiedAt` on success.
-   * @param newKey Tested in place of the saved key, which it replaces only on success.
+   * @param newKey Tested in place of the saved key, which it replaces only once the provider has accepted it.
    */
   testKey(provider: AiProvider, newKey?: string): Promise<void>;
   setModel(provider: AiProvider, model: string): Promise<void>;
@@ -64,6 +64,10 @@ interface Connection {
   provider: AiProvider;
   key: string;
   client: ProviderClient;
+}
+
+function hasErrorCode(error: unknown, code: ErrorCode): boolean {
+  return error instanceof AppError && error.code === code;
 }
 
 /** For bookkeeping that must not replace a call's outcome. `storageHealth` reports the failure. */
@@ -116,7 +120,7 @@ export function createAiService({
     try {
       return await call;
     } catch (error) {
-      if (error instanceof AppError && error.code === 'ai.keyRefused') {
+      if (hasErrorCode(error, 'ai.keyRefused')) {
         await keys.setVerifiedAt(provider, key, null).catch(ignoreWriteFailure);
       }
       throw error;
@@ -141,9 +145,7 @@ export function createAiService({
       connection.client.generateCompletion({ ...task.request, model }),
     ).catch(error => {
       // Settings cannot replace a model that the node itself names.
-      throw nodeModel &&
-        error instanceof AppError &&
-        error.code === 'ai.unknownModel'
+      throw nodeModel && hasErrorCode(error, 'ai.unknownModel')
         ? new AppError('ai.unknownNodeModel', error.parameters)
         : error;
     });
@@ -155,6 +157,30 @@ export function createAiService({
     return task.parseResult(completion, getProviderName(provider));
   }
 
+  async function testKey(
+    provider: AiProvider,
+    newKeyText?: string,
+  ): Promise<void> {
+    const newKey =
+      newKeyText === undefined ? undefined : parseApiKey(newKeyText);
+    const connection = await openConnection(provider, { newKey });
+    const { model } = keys.state.getState()[provider];
+    try {
+      await trackKeyRefusal(connection, connection.client.verifyKey(model));
+    } catch (error) {
+      // The key itself was accepted, and picking another model requires a saved key.
+      if (newKey !== undefined && hasErrorCode(error, 'ai.unknownModel')) {
+        await keys.saveKey(provider, newKey);
+      }
+      throw error;
+    }
+    if (newKey !== undefined) {
+      await keys.saveKey(provider, newKey);
+    }
+    const verifiedAt = new Date(clock.now()).toISOString();
+    await keys.setVerifiedAt(provider, connection.key, verifiedAt);
+  }
+
   return {
     client: { complete },
     state: keys.state,
@@ -164,18 +190,7 @@ export function createAiService({
     },
     saveKey: async (provider, key) => keys.saveKey(provider, parseApiKey(key)),
     removeKey: keys.removeKey,
-    async testKey(provider, newKeyText) {
-      const newKey =
-        newKeyText === undefined ? undefined : parseApiKey(newKeyText);
-      const connection = await openConnection(provider, { newKey });
-      const { model } = keys.state.getState()[provider];
-      await trackKeyRefusal(connection, connection.client.verifyKey(model));
-      if (newKey !== undefined) {
-        await keys.saveKey(provider, newKey);
-      }
-      const verifiedAt = new Date(clock.now()).toISOString();
-      await keys.setVerifiedAt(provider, connection.key, verifiedAt);
-    },
+    testKey,
     async setModel(provider, model) {
       const modelId = normalizeModelId(model);
       if (!isValidModelId(modelId)) {

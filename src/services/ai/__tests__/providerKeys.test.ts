@@ -192,6 +192,18 @@ describe('Test key', () => {
     });
   });
 
+  it('saves a new key untested when only the model is unknown', async () => {
+    const app = await startApp();
+    app.platform.aiProviders.enqueueResponses(
+      createGeminiError(404, 'NOT_FOUND', ''),
+    );
+
+    await expect(app.ai.testKey('gemini', TEST_KEYS.gemini)).rejects.toThrow(
+      'ai.unknownModel',
+    );
+    expect(getGeminiState(app).keyStatus).toBe('unverified');
+  });
+
   it('does not verify a key that was saved during the test', async () => {
     const app = await startAppWithKeys();
     app.platform.aiProviders.enqueueResponses(
