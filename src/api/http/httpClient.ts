@@ -28,7 +28,7 @@ export interface HttpClient {
   ): Promise<HttpResponse>;
 }
 
-export interface HttpClientDependencies {
+interface HttpClientDependencies {
   platform: Platform;
   /** Returns `null` while the webhook listener is off. */
   getListenerPort(): number | null;

@@ -18,7 +18,7 @@ export function parseSource(source: JsonValue): JsonValue {
 }
 
 /** Throws an error that names the shortest prefix of `path` that is absent. */
-export function readRequiredPath(root: JsonValue, path: Path): JsonValue {
+function readRequiredPath(root: JsonValue, path: Path): JsonValue {
   const value = readPath(root, path);
   if (value !== undefined) {
     return value;

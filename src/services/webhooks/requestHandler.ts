@@ -18,7 +18,7 @@ import {
 } from './payload';
 import type { RequestHead } from './requestParser';
 
-export interface WebhookRoute {
+interface WebhookRoute {
   path: string;
   workflow: Workflow;
 }

@@ -20,13 +20,13 @@ export interface RequestHead {
   shouldKeepAlive: boolean;
 }
 
-export interface RequestCallbacks {
+interface RequestCallbacks {
   /** May throw to refuse the request before its body is read. */
   onHead(head: RequestHead): void;
   onRequest(head: RequestHead, body: Buffer): void;
 }
 
-export interface RequestParser {
+interface RequestParser {
   /** Throws an `AppError` for a malformed or oversized request; the parser is then unusable. */
   parseBytes(bytes: Uint8Array): void;
   hasPartialRequest(): boolean;

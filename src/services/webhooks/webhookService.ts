@@ -45,7 +45,7 @@ export interface WebhookService {
   regenerateToken(): Promise<void>;
 }
 
-export interface WebhookServiceDependencies {
+interface WebhookServiceDependencies {
   platform: Platform;
   settings: SettingsRepository;
   workflows: WorkflowService;
