@@ -27,6 +27,9 @@ export function describeIssue(issue: z.core.$ZodRawIssue): string {
       return t('validation.file.wrongChoice', {
         choices: issue.values.join(', '),
       });
+    // Timestamps are the only strings with a format.
+    case 'invalid_format':
+      return t('validation.file.invalidTime');
     case 'too_big':
       return t('validation.file.overLimit', { limit: Number(issue.maximum) });
     case 'too_small':
