@@ -1,16 +1,31 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import {
   formatRoute,
   getEdgeRoute,
   getSegmentBounds,
+  type Segment,
 } from './geometry/edgeRoute';
 import { getEdgeEnds, type SceneEdge } from './geometry/scene';
 
 export const EDGE_WIDTH = 2;
 
-/** Draws straight parts as plain views, and each curved part in an `Svg` of its own size. */
+/** Draws an elbow as two borders of a view, and the rounded corner between them. */
+function getElbowStyle(
+  { from, to, corner, radius }: Extract<Segment, { kind: 'elbow' }>,
+  strokeWidth: number,
+): ViewStyle {
+  const row = corner.y > Math.min(from.y, to.y) ? 'Bottom' : 'Top';
+  const column = corner.x > Math.min(from.x, to.x) ? 'Right' : 'Left';
+  return {
+    [`border${row}Width`]: strokeWidth,
+    [`border${column}Width`]: strokeWidth,
+    [`border${row}${column}Radius`]: radius,
+  };
+}
+
+/** Only a curve needs an `Svg`, which has the curve's size; lines and elbows are plain views. */
 export const EdgeCurve = memo(function EdgeCurveContent({
   color,
   strokeWidth,
@@ -18,10 +33,16 @@ export const EdgeCurve = memo(function EdgeCurveContent({
 }: SceneEdge & { color: string; strokeWidth: number }): ReactElement[] {
   const { from, to } = getEdgeEnds(sceneEdge);
   return getEdgeRoute(from, to, sceneEdge.laneX).map((segment, index) => {
-    const margin = segment.controls ? strokeWidth : strokeWidth / 2;
-    const { x, y, width, height } = getSegmentBounds(segment, margin);
+    const { x, y, width, height } = getSegmentBounds(segment, strokeWidth / 2);
     const frame = { left: x, top: y, width, height };
-    return segment.controls ? (
+    if (segment.kind !== 'curve') {
+      const strokeStyle =
+        segment.kind === 'line'
+          ? { backgroundColor: color }
+          : { ...getElbowStyle(segment, strokeWidth), borderColor: color };
+      return <View key={index} style={[styles.part, frame, strokeStyle]} />;
+    }
+    return (
       <Svg
         key={index}
         width={width}
@@ -35,11 +56,6 @@ export const EdgeCurve = memo(function EdgeCurveContent({
           strokeWidth={strokeWidth}
         />
       </Svg>
-    ) : (
-      <View
-        key={index}
-        style={[styles.part, frame, { backgroundColor: color }]}
-      />
     );
   });
 });

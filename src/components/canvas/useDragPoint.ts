@@ -1,9 +1,11 @@
 import {
+  useAnimatedReaction,
   useDerivedValue,
   useFrameCallback,
   type DerivedValue,
   type SharedValue,
 } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import type { Point, Size } from '../../workflow/layout/cardLayout';
 import {
   getAutoScrollSpeed,
@@ -29,16 +31,26 @@ export function useDragPoint({
   viewport,
   visibleSize: { width, height },
 }: DragProps): DerivedValue<Point> {
-  useFrameCallback(({ timeSincePreviousFrame }) => {
+  const { setActive } = useFrameCallback(({ timeSincePreviousFrame }) => {
     const frameMs = Math.min(timeSincePreviousFrame ?? 0, MAX_FRAME_MS);
     const { x, y } = pointer.get();
-    const speedX = getAutoScrollSpeed(x, width);
-    const speedY = getAutoScrollSpeed(y, height);
-    if (speedX !== 0 || speedY !== 0) {
-      viewport.x.set(viewport.x.get() + speedX * frameMs);
-      viewport.y.set(viewport.y.get() + speedY * frameMs);
-    }
-  });
+    viewport.x.set(viewport.x.get() + getAutoScrollSpeed(x, width) * frameMs);
+    viewport.y.set(viewport.y.get() + getAutoScrollSpeed(y, height) * frameMs);
+  }, false);
+  useAnimatedReaction(
+    () => {
+      const { x, y } = pointer.get();
+      return (
+        getAutoScrollSpeed(x, width) !== 0 ||
+        getAutoScrollSpeed(y, height) !== 0
+      );
+    },
+    (isNearBorder, wasNearBorder) => {
+      if (isNearBorder !== wasNearBorder) {
+        scheduleOnRN(setActive, isNearBorder);
+      }
+    },
+  );
   return useDerivedValue(() =>
     toCanvasPoint(pointer.get(), getTransform(viewport)),
   );

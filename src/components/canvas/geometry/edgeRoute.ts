@@ -4,19 +4,19 @@ import {
   type Rect,
 } from '../../../workflow/layout/cardLayout';
 
-/** A straight line, or a cubic Bézier curve when it has `controls`. */
-export interface Segment {
-  from: Point;
-  to: Point;
-  controls?: [Point, Point];
-}
+/** A line, a cubic Bézier curve, or two lines that meet in a rounded right angle. */
+export type Segment = { from: Point; to: Point } & (
+  | { kind: 'line' }
+  | { kind: 'curve'; controls: [Point, Point] }
+  | { kind: 'elbow'; corner: Point; radius: number }
+);
 
 /** Android draws each curve into a bitmap, so an edge of any length has only small ones. */
 export const MAX_CURVE_WIDTH = 240;
 export const MAX_CURVE_HEIGHT = 100;
 const MIN_CURVE_HEIGHT = 16;
 const DETOUR_MARGIN = 28;
-const CORNER_RADIUS = 28;
+const CORNER_RADIUS = 20;
 const SAMPLE_COUNT = 12;
 
 export function getDistance(first: Point, second: Point): number {
@@ -37,6 +37,7 @@ export function createCurve(from: Point, to: Point): Segment {
   'worklet';
   const reach = Math.min(Math.abs(to.y - from.y) * 0.75, MAX_CURVE_HEIGHT);
   return {
+    kind: 'curve',
     from,
     to,
     controls: [
@@ -46,39 +47,25 @@ export function createCurve(from: Point, to: Point): Segment {
   };
 }
 
-/** Joins `from`, `corners` and `to`, which form right angles, with rounded corners. */
+/** Joins `from` and `to` through `corners`, with one elbow for each. */
 function createRoundedRoute(
   from: Point,
   corners: Point[],
   to: Point,
 ): Segment[] {
   'worklet';
-  const segments: Segment[] = [];
-  let position = from;
-  for (let index = 0; index < corners.length; index++) {
-    const corner = corners[index] as Point;
-    const previous = corners[index - 1] ?? from;
-    const next = corners[index + 1] ?? to;
-    const entryLength = Math.max(getDistance(previous, corner), 1);
-    const exitLength = Math.max(getDistance(corner, next), 1);
-    const radius = Math.min(CORNER_RADIUS, entryLength / 2, exitLength / 2);
-    const start = interpolatePoint(corner, previous, radius / entryLength);
-    const end = interpolatePoint(corner, next, radius / exitLength);
-    segments.push(
-      { from: position, to: start },
-      {
-        from: start,
-        to: end,
-        controls: [
-          interpolatePoint(start, corner, 0.55),
-          interpolatePoint(end, corner, 0.55),
-        ],
-      },
+  return corners.map((corner, index) => {
+    const previous = corners[index - 1];
+    const next = corners[index + 1];
+    const start = previous ? interpolatePoint(previous, corner, 0.5) : from;
+    const end = next ? interpolatePoint(corner, next, 0.5) : to;
+    const radius = Math.min(
+      CORNER_RADIUS,
+      getDistance(start, corner),
+      getDistance(corner, end),
     );
-    position = end;
-  }
-  segments.push({ from: position, to });
-  return segments;
+    return { kind: 'elbow', from: start, to: end, corner, radius };
+  });
 }
 
 /** Tells whether `to` is too high for the edge to simply flow down to it. */
@@ -125,7 +112,7 @@ export function getEdgeRoute(
     );
   }
   if (width < 1) {
-    return [{ from, to }];
+    return [{ kind: 'line', from, to }];
   }
   if (width > MAX_CURVE_WIDTH) {
     const laneY = to.y - Math.min(height / 2, DETOUR_MARGIN);
@@ -139,7 +126,7 @@ export function getEdgeRoute(
     return [createCurve(from, to)];
   }
   const curveStart = { x: from.x, y: to.y - MAX_CURVE_HEIGHT };
-  return [{ from, to: curveStart }, createCurve(curveStart, to)];
+  return [{ kind: 'line', from, to: curveStart }, createCurve(curveStart, to)];
 }
 
 /** Formats `segments` as SVG path data, with each point scaled and then translated. */
@@ -150,11 +137,24 @@ export function formatRoute(
   'worklet';
   const formatPoint = ({ x, y }: Point): string =>
     `${x * transform.scale + transform.x} ${y * transform.scale + transform.y}`;
+  const formatSegment = (segment: Segment): string => {
+    if (segment.kind === 'line') {
+      return 'L';
+    }
+    if (segment.kind === 'curve') {
+      return `C${segment.controls.map(formatPoint).join(' ')} `;
+    }
+    const { from, to, corner, radius } = segment;
+    const formatArcEnd = (end: Point): string =>
+      formatPoint(
+        interpolatePoint(corner, end, radius / (getDistance(corner, end) || 1)),
+      );
+    return `L${formatArcEnd(from)}Q${formatPoint(corner)} ${formatArcEnd(to)}L`;
+  };
   return segments
-    .map(({ from, to, controls }) =>
-      controls
-        ? `M${formatPoint(from)}C${formatPoint(controls[0])} ${formatPoint(controls[1])} ${formatPoint(to)}`
-        : `M${formatPoint(from)}L${formatPoint(to)}`,
+    .map(
+      segment =>
+        `M${formatPoint(segment.from)}${formatSegment(segment)}${formatPoint(segment.to)}`,
     )
     .join('');
 }
@@ -178,29 +178,40 @@ function getDistanceToLine(point: Point, from: Point, to: Point): number {
   return getDistance(point, interpolatePoint(from, to, progress));
 }
 
-function getSegmentPoint(segment: Segment, progress: number): Point {
-  let points = [segment.from, ...(segment.controls ?? []), segment.to];
-  while (points.length > 1) {
-    const outerPoints = points;
-    points = outerPoints
-      .slice(1)
-      .map((point, index) =>
-        interpolatePoint(outerPoints[index] as Point, point, progress),
+/** Evaluates the Bézier curve through `points` by repeated interpolation. */
+function getCurvePoint(points: Point[], progress: number): Point {
+  const innerPoints = points
+    .slice(1)
+    .map((point, index) =>
+      interpolatePoint(points[index] as Point, point, progress),
+    );
+  return innerPoints.length > 0
+    ? getCurvePoint(innerPoints, progress)
+    : (points[0] as Point);
+}
+
+/** Approximates `segment` with a polyline. */
+function listSegmentPoints(segment: Segment): Point[] {
+  const { from, to } = segment;
+  switch (segment.kind) {
+    case 'line':
+      return [from, to];
+    case 'elbow':
+      return [from, segment.corner, to];
+    case 'curve':
+      return Array.from({ length: SAMPLE_COUNT + 1 }, (_, index) =>
+        getCurvePoint([from, ...segment.controls, to], index / SAMPLE_COUNT),
       );
   }
-  return points[0] as Point;
 }
 
 export function getDistanceToRoute(point: Point, segments: Segment[]): number {
-  let distance = Infinity;
-  for (const segment of segments) {
-    const sampleCount = segment.controls ? SAMPLE_COUNT : 1;
-    let start = segment.from;
-    for (let index = 1; index <= sampleCount; index++) {
-      const end = getSegmentPoint(segment, index / sampleCount);
-      distance = Math.min(distance, getDistanceToLine(point, start, end));
-      start = end;
-    }
-  }
-  return distance;
+  const points = segments.flatMap(listSegmentPoints);
+  return Math.min(
+    ...points
+      .slice(1)
+      .map((end, index) =>
+        getDistanceToLine(point, points[index] as Point, end),
+      ),
+  );
 }

@@ -47,16 +47,17 @@ describe('getEdgeRoute', () => {
     );
   });
 
-  it('has only small curves and axis-aligned lines, however long it is', () => {
+  it('has only small curves and vertical lines besides its elbows, however long it is', () => {
     fc.assert(
       fc.property(point, point, (from, to) => {
         for (const segment of getEdgeRoute(from, to)) {
           const { width, height } = getSegmentBounds(segment, 0);
-          expect(
-            segment.controls
-              ? width <= MAX_CURVE_WIDTH && height <= MAX_CURVE_HEIGHT
-              : Math.min(width, height) < 1,
-          ).toBe(true);
+          const isBounded = {
+            curve: width <= MAX_CURVE_WIDTH && height <= MAX_CURVE_HEIGHT,
+            line: width < 1,
+            elbow: true,
+          };
+          expect(isBounded[segment.kind]).toBe(true);
         }
       }),
       { seed: 1, numRuns: 500 },
