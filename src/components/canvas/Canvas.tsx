@@ -6,7 +6,7 @@ import {
   type Ref,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { WorkflowNode } from '../../model/workflow';
+import type { Workflow, WorkflowNode } from '../../model/workflow';
 import { isTriggerNode } from '../../nodes/registry';
 import {
   CARD_WIDTH,
@@ -15,10 +15,10 @@ import {
   type Size,
 } from '../../workflow/layout/cardLayout';
 import { CanvasSurface, type CanvasContent } from './CanvasSurface';
+import { getWorkflowBounds } from './geometry/scene';
 import {
   centerRect,
   fitRect,
-  getBounds,
   getVisibleRect,
   READABLE_SCALE,
   revealRect,
@@ -30,7 +30,7 @@ import { animateTransform, getTransform, useViewport } from './viewport';
 export interface CanvasControls {
   /** Returns the canvas point in the middle of the viewport. */
   getCenter(): Point;
-  fitNodes(nodes: WorkflowNode[]): void;
+  fitWorkflow(workflow: Workflow): void;
   centerNode(node: WorkflowNode): void;
   /** Pans only if the card is not fully visible. */
   revealNode(node: WorkflowNode): void;
@@ -44,14 +44,15 @@ interface CanvasProps extends CanvasContent {
 
 /** Shows the whole workflow if it stays readable, or else the selected node or the trigger. */
 function getInitialTransform(
-  { workflow: { nodes }, selectedNodeId }: CanvasContent,
+  { workflow, selectedNodeId }: CanvasContent,
   size: Size,
 ): ViewportTransform {
+  const { nodes } = workflow;
   const startNode = nodes.find(isTriggerNode) ?? nodes[0];
   if (!startNode) {
     return { x: size.width / 2 - CARD_WIDTH / 2, y: 0, scale: 1 };
   }
-  const fitted = fitRect(getBounds(nodes.map(getCardRect)), size);
+  const fitted = fitRect(getWorkflowBounds(workflow), size);
   if (fitted.scale >= READABLE_SCALE) {
     return fitted;
   }
@@ -79,10 +80,10 @@ function MeasuredCanvas({
         { x: visibleSize.width / 2, y: visibleSize.height / 2 },
         getTransform(viewport),
       ),
-    fitNodes: nodes =>
+    fitWorkflow: workflow =>
       animateTransform(
         viewport,
-        fitRect(getBounds(nodes.map(getCardRect)), visibleSize),
+        fitRect(getWorkflowBounds(workflow), visibleSize),
       ),
     centerNode(node) {
       const scale = viewport.scale.get();

@@ -5,7 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Redo2 from 'lucide-react-native/icons/redo-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { t } from '../../i18n';
 import type { EditorStore } from '../../store/editorStore';
@@ -79,6 +79,7 @@ export function EditorToolbar({
   onSave,
 }: EditorToolbarProps): ReactElement {
   const { colors, shadows } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const { undoStack, redoStack, undo, redo } = useStore(store);
   return (
     <View
@@ -115,8 +116,9 @@ export function EditorToolbar({
         label={t('canvas.testRun')}
         onPress={onTestRun}
       />
+      {/* Enlarged text takes the icon's room. */}
       <Button
-        icon={Check}
+        icon={fontScale > 1 ? undefined : Check}
         label={t('common.save')}
         isLoading={isSaving}
         onPress={onSave}

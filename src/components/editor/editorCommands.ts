@@ -117,7 +117,7 @@ export function createEditorCommands(
   }
 
   function fitToScreen(): void {
-    canvasRef.current?.fitNodes(getDraft().nodes);
+    canvasRef.current?.fitWorkflow(getDraft());
   }
 
   function placeNode(

@@ -63,7 +63,6 @@ export function useGuidedSetup(
         : { nodeId: nextNodeId, stepNumber, stepCount },
     continueAfter(nodeId) {
       if (nodeId === nextNodeId && !listPendingNodeIds().includes(nodeId)) {
-        commands.fitToScreen();
         openNextForm();
       }
     },

@@ -56,7 +56,7 @@ describe('history', () => {
 });
 
 describe('hasUnsavedChanges', () => {
-  it('is false again once an edit is reversed by hand', () => {
+  it('is false again after an opposite edit', () => {
     const store = createEditorStore(SAVED);
     moveNodeA(store, 20);
     expect(hasUnsavedChanges(store.getState(), SAVED)).toBe(true);

@@ -14,6 +14,7 @@ import {
   type Rect,
 } from '../../../workflow/layout/cardLayout';
 import { findLaneX } from './edgeLane';
+import { getBounds } from './viewportTransform';
 
 export interface VisiblePort extends PortLayout {
   /** True while a port other than `error` has no edge. */
@@ -107,4 +108,13 @@ export function createScene(
       return { edge, source, target, laneX: findLaneX(from, to, cards) };
     }),
   };
+}
+
+/** Returns the box around the cards and the edges' detours. The workflow must have a node. */
+export function getWorkflowBounds(workflow: Workflow): Rect {
+  const { cards, edges } = createScene(workflow, null);
+  const lanes = edges.flatMap(({ laneX, source }) =>
+    laneX === undefined ? [] : { x: laneX, y: source.y, width: 0, height: 0 },
+  );
+  return getBounds([...cards, ...lanes]);
 }

@@ -78,7 +78,7 @@ it('adds nodes below the ports of an If, in port order', () => {
 describe('insertNode', () => {
   const edited = insertNode(CHAIN, createValueNode('New'), CHAIN.edges[1]!);
 
-  it('routes the edge through the node, keeping its place in the order', () => {
+  it('routes the edge through the node, keeping its index', () => {
     expect(
       edited.edges.map(edge => `${edge.fromNodeId} ${edge.toNodeId}`),
     ).toEqual(['T A', 'A New', 'B C', 'New B']);

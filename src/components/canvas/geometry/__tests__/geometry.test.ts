@@ -14,7 +14,7 @@ import {
   MAX_CURVE_WIDTH,
 } from '../edgeRoute';
 import { findEdgeAt, findHit } from '../hitTest';
-import { createScene, getOutputPoint } from '../scene';
+import { createScene, getOutputPoint, getWorkflowBounds } from '../scene';
 import {
   fitRect,
   getAutoScrollSpeed,
@@ -174,6 +174,16 @@ describe('the viewport', () => {
     expect(visible.x + visible.width).toBeGreaterThan(500);
     expect(visible.y).toBeLessThan(100);
     expect(visible.y + visible.height).toBeGreaterThan(1000);
+  });
+
+  it("counts an edge's detour as part of the workflow", () => {
+    const workflow = createManualWorkflow(
+      createValueNode('A'),
+      createValueNode('B'),
+    );
+    expect(
+      getWorkflowBounds({ ...workflow, edges: [createEdge('T', 'B')] }),
+    ).toEqual({ x: 0, y: 0, width: 204, height: 300 });
   });
 
   it('does not enlarge a small workflow', () => {
