@@ -12,7 +12,7 @@ export type NodePlacement =
   | { kind: 'afterPort'; source: EdgeSource; center?: Point }
   | { kind: 'onEdge'; edge: Edge };
 
-export type EditorSheet =
+type EditorSheet =
   | { kind: 'palette'; placement: NodePlacement }
   | { kind: 'form'; nodeId: string; shouldShowErrors: boolean }
   | { kind: 'nodeMenu' | 'connect' | 'disconnect'; nodeId: string }

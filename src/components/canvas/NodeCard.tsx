@@ -19,7 +19,7 @@ import type { CardStatus } from './cardStatus';
 import type { VisiblePort } from './geometry/scene';
 import { CARD_BORDER_WIDTH, PortMarker } from './PortMarker';
 
-export interface NodeCardProps {
+interface NodeCardProps {
   node: WorkflowNode;
   ports: VisiblePort[];
   status: CardStatus | undefined;

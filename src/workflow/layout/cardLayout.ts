@@ -20,7 +20,7 @@ export interface PortLayout extends OutputPort {
   offsetX: number;
 }
 
-export interface CardLayout {
+interface CardLayout {
   width: number;
   /** True when the node has several ports besides `error`. */
   isBranching: boolean;

@@ -5,8 +5,8 @@ export interface ViewportTransform extends Point {
   scale: number;
 }
 
-export const MIN_SCALE = 0.25;
-export const MAX_SCALE = 2;
+const MIN_SCALE = 0.25;
+const MAX_SCALE = 2;
 /** Below this scale, the text of a card is hard to read. */
 export const READABLE_SCALE = 0.6;
 
