@@ -23,6 +23,8 @@ async function runBackgroundTask() {
     console.error('runInBackground failed', error);
   }
   await platform.backgroundExecution.waitUntilReleased();
+  // A run that ended after a short delay may have left a failure notification to post.
+  await services.triggers.drainEvents();
 }
 
 AppRegistry.registerComponent(appName, () => Root);

@@ -14,7 +14,7 @@ const ELEMENTS_BY_SUPERCLASS: Record<string, string> = {
 /** Maps a text in the sources or the manifest to the permissions that it requires. */
 const PERMISSIONS_BY_USAGE: Record<string, string[]> = {
   OkHttpClient: ['INTERNET'],
-  'NetInfo.fetch': ['ACCESS_NETWORK_STATE'],
+  'NetInfo.refresh': ['ACCESS_NETWORK_STATE'],
   isWifiEnabled: ['ACCESS_WIFI_STATE'],
   setWifiEnabled: ['CHANGE_WIFI_STATE'],
   BluetoothAdapter: ['BLUETOOTH', 'BLUETOOTH_ADMIN', 'BLUETOOTH_CONNECT'],

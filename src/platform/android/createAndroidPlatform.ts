@@ -2,6 +2,7 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { getAdapter } from 'axios';
 import type { Platform } from '../platform';
 import { NativeBackgroundExecution } from '../specs/NativeBackgroundExecution';
+import { NativeEventQueue } from '../specs/NativeEventQueue';
 import { NativeInstalledApps } from '../specs/NativeInstalledApps';
 import { NativeNotificationListener } from '../specs/NativeNotificationListener';
 import { NativeSecretStore } from '../specs/NativeSecretStore';
@@ -16,11 +17,12 @@ import { deviceInfo } from './deviceInfo';
 import { documentStorage } from './documentStorage';
 import { createHttpAdapter } from './httpAdapter';
 import { createKeyValueStore } from './keyValueStore';
-import { nativeEventQueue } from './nativeEventQueue';
+import { createNativeEventQueue } from './nativeEventQueue';
 import { createNetworkStatus } from './networkStatus';
 import { createNotificationPoster } from './notificationPoster';
 import { permissions } from './permissions';
 import { tcpServer } from './tcpServer';
+import { refreshTimeZone } from './timeZone';
 
 interface AndroidPlatform extends Platform {
   backgroundExecution: AndroidBackgroundExecution;
@@ -45,7 +47,7 @@ export function createAndroidPlatform(): AndroidPlatform {
     clipboard,
     deviceInfo,
     secureRandom: NativeSecureRandom,
-    nativeEventQueue,
+    nativeEventQueue: createNativeEventQueue(NativeEventQueue, refreshTimeZone),
     backgroundExecution: createBackgroundExecution(NativeBackgroundExecution),
   };
 }

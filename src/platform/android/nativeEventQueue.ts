@@ -1,12 +1,24 @@
 import type { NativeEventQueue } from '../scheduling';
-import { NativeEventQueue as EventQueueModule } from '../specs/NativeEventQueue';
+import type { Spec as EventQueueModule } from '../specs/NativeEventQueue';
 import { parseStoredEvent } from './storedEvents';
 
-export const nativeEventQueue: NativeEventQueue = {
-  readEvents: async () => (await EventQueueModule.readEvents()).map(parseStoredEvent),
-  acknowledgeEvents: eventIds => EventQueueModule.deleteEvents(eventIds),
-  subscribe(listener) {
-    const subscription = EventQueueModule.onAppend(listener);
-    return () => subscription.remove();
-  },
-};
+/** @param onSystemChange Called before a `systemChange` event is returned to its handler. */
+export function createNativeEventQueue(
+  queueModule: EventQueueModule,
+  onSystemChange: () => void,
+): NativeEventQueue {
+  return {
+    async readEvents() {
+      const events = (await queueModule.readEvents()).map(parseStoredEvent);
+      if (events.some(({ type }) => type === 'systemChange')) {
+        onSystemChange();
+      }
+      return events;
+    },
+    acknowledgeEvents: eventIds => queueModule.deleteEvents(eventIds),
+    subscribe(listener) {
+      const subscription = queueModule.onAppend(listener);
+      return () => subscription.remove();
+    },
+  };
+}

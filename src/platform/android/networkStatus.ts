@@ -6,8 +6,9 @@ export function createNetworkStatus(): NetworkStatus {
   NetInfo.configure({ reachabilityShouldRun: () => false });
   return {
     async isConnected() {
+      // `fetch` would answer from a cache that lags behind the native state.
+      const { type } = await NetInfo.refresh();
       // NetInfo's isConnected is also false for `unknown`, its state after a cold start.
-      const { type } = await NetInfo.fetch();
       return type !== NetInfoStateType.none;
     },
   };
