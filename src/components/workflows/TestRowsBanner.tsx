@@ -35,7 +35,11 @@ export function TestRowsBanner({ run, style }: TestRowsBannerProps): ReactNode {
 
   async function deleteRows(): Promise<void> {
     for (const { tableName, rowId } of rows) {
-      await tables.deleteRow(tableName, rowId);
+      // The table may have been renamed since the run.
+      const table = tables.findTable(tableName, run.startedAt);
+      if (table) {
+        await tables.deleteRow(table.id, rowId);
+      }
     }
     setCleanedRunId(run.id);
     showToast({ message: t('workflows.testRows.deleted', { count }) });
