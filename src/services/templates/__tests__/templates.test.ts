@@ -237,6 +237,29 @@ describe('Morning briefing', () => {
   });
 });
 
+describe('Webhook to notification', () => {
+  it.each([
+    ['application/json', '{"message": "Backup done"}', 'Backup done'],
+    ['application/json', '{"disk": 91}', '{"disk":91}'],
+    ['text/plain', 'Door open', 'Door open'],
+  ])('shows the %s body %s as "%s"', async (contentType, body, text) => {
+    const app = await enableTemplate('webhookToNotification');
+    await app.webhooks.setEnabled(true);
+    const { token } = app.webhooks.state.getState();
+    const request = [
+      `POST /notify?token=${token} HTTP/1.1`,
+      'Host: phone',
+      `Content-Type: ${contentType}`,
+      `Content-Length: ${body.length}`,
+      '',
+      body,
+    ].join('\r\n');
+    app.platform.tcpServer.connect(8787).send(request);
+    await app.platform.clock.advance(0);
+    expect(listPosted(app)).toEqual([{ title: 'Webhook received', text }]);
+  });
+});
+
 describe('Flashlight switch', () => {
   it('toggles the flashlight on each run', async () => {
     const app = await startApp();
