@@ -43,7 +43,10 @@ export function createAndroidPlatform(): AndroidPlatform {
     installedApps: NativeInstalledApps,
     permissions,
     tcpServer,
-    documentStorage,
+    // A getter, so that its libraries and their native modules are not loaded at launch.
+    get documentStorage() {
+      return documentStorage;
+    },
     clipboard,
     deviceInfo,
     secureRandom: NativeSecureRandom,
