@@ -4,7 +4,7 @@ import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import type { SecretUsage } from '../../nodes/web/secretUsage';
 import { showErrorToast } from '../../store/showErrorToast';
-import { ListRow, StatusChip } from '../shared';
+import { ListRow } from '../shared';
 
 export function describeUses({ uses }: SecretUsage): string {
   const [firstUse, ...otherUses] = uses;
@@ -39,14 +39,16 @@ export function SecretRow({ usage, onPress }: SecretRowProps): ReactElement {
       icon={LockKeyhole}
       tone={needsValue ? 'warning' : 'web'}
       title={usage.name}
-      subtitle={`${usage.host}\n${describeUses(usage)}`.trim()}
-      maxLineCount={3}
-      trailing={
-        needsValue && (
-          <StatusChip tone="warning" label={t('web.secrets.needsValue')} />
-        )
-      }
-      hasChevron={!needsValue}
+      subtitle={[
+        needsValue && t('web.secrets.needsValue'),
+        usage.host,
+        describeUses(usage),
+      ]
+        .filter(Boolean)
+        .join('\n')}
+      subtitleTone={needsValue ? 'warning' : 'muted'}
+      maxLineCount={4}
+      hasChevron
       onPress={onPress}
     />
   );

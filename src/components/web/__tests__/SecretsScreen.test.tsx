@@ -70,9 +70,9 @@ it('keeps the typed value when the save fails', async () => {
 it('asks for a secret that a workflow names, with its host filled in', async () => {
   await saveUsingWorkflow();
   await renderInApp(<SecretsScreen />, app);
-  await pressButton(/Needs value/);
+  await pressButton(/Needs a value/);
   await submitForm({ Value: 'abc' });
-  await waitFor(() => expect(screen.queryByText('Needs value')).toBeNull());
+  await waitFor(() => expect(screen.queryByText(/Needs a value/)).toBeNull());
   expect(await app.secrets.readValue(SECRET)).toBe('abc');
 });
 
@@ -80,10 +80,10 @@ it('marks a secret that cannot be decrypted, until it is replaced', async () => 
   await app.secrets.saveSecret({ ...SECRET, value: 'abc' });
   app.platform.secretStore.makeUndecryptable();
   await renderInApp(<SecretsScreen />, app);
-  await pressButton(/Needs value/);
+  await pressButton(/Needs a value/);
   await pressButton('Replace value');
   await submitForm({ Value: 'def' });
-  await waitFor(() => expect(screen.queryByText('Needs value')).toBeNull());
+  await waitFor(() => expect(screen.queryByText(/Needs a value/)).toBeNull());
   expect(await app.secrets.readValue(SECRET)).toBe('def');
 });
 
@@ -95,6 +95,6 @@ it('names the affected workflow before deleting a secret', async () => {
   await pressButton('Delete');
   await screen.findByText(/^Used by Test workflow\. /);
   fireEvent.press(screen.getAllByRole('button', { name: 'Delete' }).at(-1)!);
-  await screen.findByText('Needs value');
+  await screen.findByText(/Needs a value/);
   expect(app.secrets.state.getState()).toEqual([]);
 });
