@@ -44,8 +44,8 @@ export function DailyChart({
       <Pressable
         key={index}
         role="button"
-        aria-label={t('data.summary.bar', {
-          day: labels[index],
+        aria-label={t('data.summary.periodSum', {
+          period: labels[index],
           sum: formatSum(sum),
         })}
         onPress={() => onPressDay(index)}

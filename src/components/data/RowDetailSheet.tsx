@@ -77,7 +77,7 @@ export function RowDetailSheet({
           <Button
             variant="outline"
             icon={Copy}
-            label={t('data.row.copy')}
+            label={t('common.copy')}
             onPress={copyRow}
           />
           <Button

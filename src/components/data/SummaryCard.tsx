@@ -21,7 +21,7 @@ interface SummaryCardProps {
   onSelectColumn(name: string): void;
 }
 
-/** A column's sum over all rows, beside that of the charted days or of a tapped day. */
+/** A column's sum over all rows, above that of the charted days or of a tapped day. */
 export function SummaryCard({
   column,
   numericColumns,
@@ -39,7 +39,7 @@ export function SummaryCard({
 
   return (
     <Card style={styles.card}>
-      <View style={styles.figures}>
+      <View>
         <Pressable
           role={hasChoice ? 'button' : undefined}
           disabled={!hasChoice}
@@ -64,18 +64,14 @@ export function SummaryCard({
             {formatSum(new Big(column.sum))}
           </AppText>
         </Pressable>
-        <View accessible aria-live="polite" style={styles.period}>
-          <AppText variant="caption" tone="muted">
-            {day
+        <AppText variant="caption" tone="muted" aria-live="polite">
+          {t('data.summary.periodSum', {
+            period: day
               ? formatDayHeading(day.timeMs, nowMs)
-              : t('data.summary.lastDays', { count: CHART_DAY_COUNT })}
-          </AppText>
-          {(day || !periodSum.eq(column.sum)) && (
-            <AppText variant="bodyStrong" numberOfLines={1}>
-              {formatSum(periodSum)}
-            </AppText>
-          )}
-        </View>
+              : t('data.summary.lastDays', { count: CHART_DAY_COUNT }),
+            sum: formatSum(periodSum),
+          })}
+        </AppText>
       </View>
       <DailyChart
         days={days}
@@ -101,19 +97,11 @@ export function SummaryCard({
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md, padding: 14 },
-  figures: {
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-  },
   total: {
-    flexShrink: 1,
     minHeight: TOUCH_TARGET_SIZE,
     gap: spacing.xs,
-    paddingTop: 2,
     borderRadius: radii.control,
   },
   columnName: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   shrinking: { flexShrink: 1 },
-  period: { maxWidth: '40%', alignItems: 'flex-end' },
 });
