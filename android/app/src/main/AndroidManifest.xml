@@ -38,6 +38,7 @@
         </intent>
     </queries>
 
+    <!-- A right-to-left layout swaps left and right, which the canvas's coordinates depend on. -->
     <application
         android:name=".MainApplication"
         android:allowBackup="false"
@@ -46,12 +47,13 @@
         android:icon="@mipmap/ic_launcher"
         android:label="@string/app_name"
         android:networkSecurityConfig="@xml/network_security_config"
-        android:supportsRtl="true"
+        android:supportsRtl="false"
         android:theme="@style/Theme.Cuewire">
 
+        <!-- Recreating the activity would discard an unsaved workflow. -->
         <activity
             android:name=".MainActivity"
-            android:configChanges="keyboard|keyboardHidden|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
+            android:configChanges="fontScale|keyboard|keyboardHidden|layoutDirection|locale|navigation|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
             android:exported="true"
             android:launchMode="singleTask"
             android:theme="@style/Theme.Cuewire.Splash"
