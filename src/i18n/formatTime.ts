@@ -78,7 +78,9 @@ export function formatDuration(durationMs: number): string {
     return t('common.time.milliseconds', { value: roundedMs });
   }
   if (roundToTenthOfSecond(durationMs) < secondsInMinute) {
-    return formatSeconds(durationMs);
+    return t('common.time.seconds', {
+      value: roundToTenthOfSecond(durationMs),
+    });
   }
   const totalSeconds = Math.round(durationMs / millisecondsInSecond);
   const totalMinutes = Math.floor(totalSeconds / secondsInMinute);
@@ -91,11 +93,6 @@ export function formatDuration(durationMs: number): string {
     .filter(([, value]) => value > 0)
     .map(([unit, value]) => t(`common.time.${unit}`, { value }))
     .join(' ');
-}
-
-/** "0.7 s": always in seconds, for totals that are compared down a list. */
-export function formatSeconds(durationMs: number): string {
-  return t('common.time.seconds', { value: roundToTenthOfSecond(durationMs) });
 }
 
 function roundToTenthOfSecond(durationMs: number): number {

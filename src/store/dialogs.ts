@@ -66,6 +66,12 @@ function openDialog(content: DialogContent): Promise<string | null> {
   });
 }
 
+export function dismissAllDialogs(): void {
+  for (const { close } of useDialogStore.getState().requests) {
+    close(null);
+  }
+}
+
 /** Resolves to the chosen action's id, or to null when dismissed. */
 export async function showDialog<ActionId extends string>(
   options: DialogOptions<ActionId>,

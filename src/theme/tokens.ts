@@ -28,6 +28,8 @@ export const fonts = {
   medium: 'Inter_500Medium',
   semibold: 'Inter_600SemiBold',
   caps: 'SpaceGrotesk_700Bold',
+  // The file omits the `calt` ligatures, which would draw `!=` in users' data as
+  // one glyph. React Native ignores the `no-contextual` font variant.
   mono: 'JetBrainsMono_500Medium',
 } as const;
 
@@ -48,18 +50,15 @@ export const typography = {
     letterSpacing: 0.3,
     textTransform: 'uppercase',
   },
-  // Ligatures would draw `!=` or `->` in users' data as one glyph.
   mono: {
     fontFamily: fonts.mono,
     fontSize: 12,
     lineHeight: 18,
-    fontVariant: ['no-contextual'],
   },
   monoSmall: {
     fontFamily: fonts.mono,
     fontSize: 11,
     lineHeight: 16,
-    fontVariant: ['no-contextual'],
   },
 } satisfies Record<string, TextStyle>;
 

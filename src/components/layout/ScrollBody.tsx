@@ -3,6 +3,9 @@ import { StyleSheet, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { spacing } from '../../theme';
 
+/** Room below the caret for the field's error and a `BottomActionBar`, which rises with the keyboard. */
+const KEYBOARD_CLEARANCE = 128;
+
 /** A screen's padded, scrolling content. It keeps the focused field and its error above the keyboard. */
 export function ScrollBody({
   contentContainerStyle,
@@ -10,7 +13,7 @@ export function ScrollBody({
 }: ScrollViewProps): ReactElement {
   return (
     <KeyboardAwareScrollView
-      bottomOffset={2 * spacing.xxl}
+      bottomOffset={KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       {...scrollProps}
       contentContainerStyle={[styles.content, contentContainerStyle]}

@@ -3,6 +3,8 @@ import { Text, type TextProps } from 'react-native';
 import { typography, useTheme, type TextVariant, type Tone } from '../../theme';
 
 export interface AppTextProps extends TextProps {
+  /** React Native's `Text` ignores this prop, unlike its `View`. */
+  'aria-live'?: 'polite';
   variant?: TextVariant;
   tone?: Tone | 'text' | 'onPrimary';
 }
@@ -11,12 +13,14 @@ export function AppText({
   variant = 'body',
   tone = 'text',
   style,
+  'aria-live': liveRegion,
   ...textProps
 }: AppTextProps): ReactElement {
   const { colors } = useTheme();
   return (
     <Text
       {...textProps}
+      accessibilityLiveRegion={liveRegion}
       style={[typography[variant], { color: colors[tone] }, style]}
     />
   );

@@ -13,21 +13,18 @@ interface CodeBlockProps {
   onCopy?: (code: string) => void;
   /** The copy button's accessible name. */
   copyLabel?: string;
-  maxLineCount?: number;
 }
 
 export function CodeBlock({
   code,
   onCopy,
   copyLabel = t('common.copy'),
-  maxLineCount,
 }: CodeBlockProps): ReactElement {
   return (
     <Card variant="inset" style={styles.block}>
       <AppText
         variant="mono"
         selectable
-        numberOfLines={maxLineCount}
         style={[styles.code, onCopy && styles.codeBesideButton]}
       >
         {code}
@@ -47,6 +44,6 @@ export function CodeBlock({
 
 const styles = StyleSheet.create({
   block: { flexDirection: 'row', padding: 0, borderRadius: radii.control },
-  code: { flex: 1, alignSelf: 'center', padding: spacing.md },
+  code: { flex: 1, minWidth: 0, alignSelf: 'center', padding: spacing.md },
   codeBesideButton: { paddingRight: 0 },
 });

@@ -14,6 +14,7 @@ import {
 } from '../../theme';
 import { BaseTextInput, type BaseTextInputProps } from './BaseTextInput';
 import { Field, type FieldProps } from './Field';
+import { IsInputTextVisibleContext } from './Highlight';
 import { IconButton } from './IconButton';
 
 export interface TextFieldProps
@@ -28,8 +29,7 @@ export interface TextFieldProps
   /** Shown inside the border after the text, such as a plain `IconButton`. */
   trailing?: ReactNode;
   /**
-   * The text of `value` split into strings and `Text` spans, drawn in its place.
-   * Spans may set only colors, since they must wrap exactly as `value` does.
+   * The text of `value` split into strings and `Highlight`s, drawn behind the input.
    * Pass them from the first render: they make the input wrap instead of scroll.
    */
   children?: ReactNode;
@@ -57,6 +57,9 @@ export function TextField({
   const isVerbatim = isMono || isSecure;
   const focusColor = isFocused ? colors.primary : colors.border;
   const invisibleStyle = { color: applyOpacity(colors.text, 0) };
+  // The focused input draws its own text. Spans would lag behind each keystroke,
+  // hide the keyboard's composing underline, and could drift from the caret.
+  const isInputTextVisible = isFocused || !hasSpans;
   const textStyle = [
     styles.text,
     isMono && styles.mono,
@@ -82,12 +85,18 @@ export function TextField({
         )}
         <View style={styles.inputContainer}>
           {hasSpans && (
-            <Text aria-hidden textBreakStrategy="simple" style={textStyle}>
+            <Text
+              aria-hidden
+              textBreakStrategy="simple"
+              style={[textStyle, isInputTextVisible && invisibleStyle]}
+            >
               {/* An invisible copy reserves the height of a placeholder that wraps. */}
               {inputProps.value === '' ? (
                 <Text style={invisibleStyle}>{inputProps.placeholder}</Text>
               ) : (
-                children
+                <IsInputTextVisibleContext value={isInputTextVisible}>
+                  {children}
+                </IsInputTextVisibleContext>
               )}
               {/* Gives an empty last line its height. */}
               {'\u200B'}
@@ -118,7 +127,8 @@ export function TextField({
               textStyle,
               styles.input,
               (multiline || hasSpans) && styles.topAligned,
-              hasSpans && [StyleSheet.absoluteFill, invisibleStyle],
+              hasSpans && StyleSheet.absoluteFill,
+              !isInputTextVisible && invisibleStyle,
             ]}
           />
         </View>

@@ -16,6 +16,7 @@ export {
   FLOATING_BUTTON_CLEARANCE,
   FloatingActionButton,
 } from './FloatingActionButton';
+export { Highlight } from './Highlight';
 export { IconBadge } from './IconBadge';
 export { IconButton } from './IconButton';
 export { ListGroup } from './ListGroup';

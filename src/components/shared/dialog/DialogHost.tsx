@@ -1,6 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useBackButton } from '../../../hooks/useBackButton';
-import { useDialogStore } from '../../../store/dialogs';
+import { dismissAllDialogs, useDialogStore } from '../../../store/dialogs';
 import { OverlayLayer } from '../OverlayLayer';
 import { ChoiceDialog } from './ChoiceDialog';
 import { PromptDialog } from './PromptDialog';
@@ -14,6 +14,8 @@ export function DialogHost({
   const requests = useDialogStore(state => state.requests);
   const topRequest = requests.at(-1);
   useBackButton(topRequest !== undefined, () => topRequest?.close(null));
+  // The store outlives a destroyed activity, but the screens that await its dialogs do not.
+  useEffect(() => dismissAllDialogs, []);
 
   return (
     <>

@@ -4,6 +4,7 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { memo, useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { Easing, useAnimatedStyle } from 'react-native-reanimated';
 import {
   useSafeAreaFrame,
@@ -49,6 +50,9 @@ export const SheetPanel = memo(function SheetPanelContent(
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
+  // The sheet rests on the open keyboard, which covers the navigation bar.
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
+  const bottomInset = isKeyboardVisible ? 0 : insets.bottom;
   const { sheetRef, backdropOpacity, handleAnimate, handleClose } =
     useSheetTransition(entry);
   const backdropStyle = useAnimatedStyle(() => ({
@@ -130,7 +134,7 @@ export const SheetPanel = memo(function SheetPanelContent(
           )}
           <View
             onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
-            style={{ paddingBottom: insets.bottom }}
+            style={{ paddingBottom: bottomInset }}
           >
             {footer ? (
               <View style={[styles.footer, { borderColor: colors.border }]}>
