@@ -1,6 +1,5 @@
 import type { Page } from '@playwright/test';
 import { AI_PROVIDERS, getProviderName } from '../src/model/aiProvider';
-import { EditorDriver } from './support/editor';
 import { expect, test } from './support/fixtures';
 import {
   addListItems,
@@ -42,10 +41,9 @@ for (const providerName of AI_PROVIDERS.map(getProviderName)) {
   test(`goes from no ${providerName} key to a notification routed by a classification`, async ({
     page,
     app,
-    touch,
+    editor,
   }) => {
     test.slow();
-    const editor = new EditorDriver(page, touch);
     await addKeyInSettings(page, providerName);
 
     await editor.createWorkflow();
@@ -78,8 +76,7 @@ for (const providerName of AI_PROVIDERS.map(getProviderName)) {
 test(
   'fails an AI step in airplane mode, after the local steps',
   { tag: '@acceptance' },
-  async ({ page, app, touch }) => {
-    const editor = new EditorDriver(page, touch);
+  async ({ page, app, editor }) => {
     await addKeyInSettings(page, 'Gemini');
     await editor.createWorkflow();
     await editor.addNode('Manual');
@@ -103,9 +100,8 @@ test(
 
 test("adds a key from a node's form, and tries the step with its edits intact", async ({
   page,
-  touch,
+  editor,
 }) => {
-  const editor = new EditorDriver(page, touch);
   await editor.createWorkflow();
   await editor.addNode('Manual');
   await editor.addNodeAfter('Manual', 'Extract fields');

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 import { createGrants } from '../dev/fakes/phoneState';
-import { EditorDriver } from './support/editor';
+import { openTab, tapButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 import {
   fillField,
@@ -12,17 +12,9 @@ import {
 } from './support/forms';
 import { submitSamplePayload, waitForRunStatus } from './support/runs';
 
-function tapButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).tap();
-}
-
-function openDataTab(page: Page): Promise<void> {
-  return page.getByRole('tab', { name: 'Data' }).tap();
-}
-
 /** Opens a table of the rows "Shop 1" to "Shop `rowCount`", with amounts to match. */
 async function openExpenses(page: Page, rowCount: number): Promise<void> {
-  await openDataTab(page);
+  await openTab(page, 'Data');
   await page.evaluate(async count => {
     const { tables } = window.cuewirePreview.services;
     for (let amount = 1; amount <= count; amount++) {
@@ -35,9 +27,8 @@ async function openExpenses(page: Page, rowCount: number): Promise<void> {
 test(
   'logs the amount of a test notification as a row of "expenses"',
   { tag: '@acceptance' },
-  async ({ page, app, touch }) => {
+  async ({ page, app, editor }) => {
     await app.setPhoneState({ grants: createGrants(true) });
-    const editor = new EditorDriver(page, touch);
     await editor.createWorkflow();
     await editor.addNode('Notification');
     await tapFormButton(page, 'Choose apps');
@@ -60,17 +51,14 @@ test(
     await waitForRunStatus(page, 'Succeeded');
 
     await app.launch();
-    await openDataTab(page);
+    await openTab(page, 'Data');
     await tapButton(page, /^expenses 1 row/);
     await expect(page.getByTestId('table-row')).toHaveText([/^amount.*42\.5$/]);
   },
 );
 
-test('creates a table, adds a row that survives a restart, and deletes the row', async ({
-  page,
-  app,
-}) => {
-  await openDataTab(page);
+test('adds a row to a new table', async ({ page }) => {
+  await openTab(page, 'Data');
   await tapButton(page, 'New table');
   await page.getByRole('textbox', { name: 'Table name' }).fill('Weights');
   await tapButton(page, 'Create');
@@ -79,21 +67,24 @@ test('creates a table, adds a row that survives a restart, and deletes the row',
   await fillField(page, 'Value', '71.4');
   await saveForm(page);
   await expect(page.getByTestId('table-sum')).toHaveText('71.40');
+});
 
-  await app.launch();
-  await openDataTab(page);
-  await tapButton(page, /^Weights/);
+test('deletes a row', async ({ page }) => {
+  await openExpenses(page, 1);
   await page.getByTestId('table-row').tap();
   await tapButton(page, 'Delete row');
   await tapButton(page, 'Delete');
   await expect(page.getByText('No rows yet')).toBeVisible();
 });
 
-test('scrolls to the oldest of many rows while mounting only a few', async ({
-  page,
-}) => {
+test('mounts only a few of many rows', async ({ page }) => {
   await openExpenses(page, 240);
-  const rows = page.getByTestId('table-row');
+  await expect(page.getByText('Shop 240')).toBeVisible();
+  expect(await page.getByTestId('table-row').count()).toBeLessThan(60);
+});
+
+test('scrolls to the oldest of many rows', async ({ page }) => {
+  await openExpenses(page, 240);
   await expect(page.getByText('Shop 240')).toBeVisible();
   await page.mouse.move(200, 700);
   await expect(async () => {
@@ -102,7 +93,6 @@ test('scrolls to the oldest of many rows while mounting only a few', async ({
       timeout: 500,
     });
   }).toPass();
-  expect(await rows.count()).toBeLessThan(60);
 });
 
 test('keeps the focus while a search narrows the rows', async ({ page }) => {

@@ -5,9 +5,9 @@ import {
   createNode,
   createWorkflow,
 } from '../dev/testing/factories';
-import type { Workflow } from '../src/model/workflow';
-import { EditorDriver } from './support/editor';
+import { openTab, saveWorkflow, tapButton } from './support/actions';
 import { expect, test } from './support/fixtures';
+import type { PreviewApp } from './support/previewApp';
 import {
   expandStep,
   expectStepStatus,
@@ -20,26 +20,9 @@ import {
 
 const LIGHT = createNode('device.flashlight', 'Light');
 
-async function saveWorkflow(page: Page, workflow: Workflow): Promise<void> {
-  await page.evaluate(
-    json =>
-      window.cuewirePreview.services.workflows
-        .saveWorkflow(JSON.parse(json))
-        .then(() => undefined),
-    JSON.stringify(workflow),
-  );
-}
-
-function tapButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).tap();
-}
-
 test.beforeEach(({ app }) => app.setPhoneState({ grants: createGrants(true) }));
 
-test('runs an edited sample, copies an output, and goes back to the list', async ({
-  page,
-  app,
-}) => {
+async function runEditedSample(page: Page): Promise<void> {
   await saveWorkflow(
     page,
     createWorkflow([
@@ -52,10 +35,25 @@ test('runs an edited sample, copies an output, and goes back to the list', async
   await tapButton(page, /^Run now/);
   await submitSamplePayload(page, { Text: 'Paid 12.75 at the bakery' });
   await waitForRunStatus(page, 'Succeeded');
+}
+
+test('runs an edited sample', async ({ page }) => {
+  await runEditedSample(page);
   await expect(await expandStep(page, 'Amount')).toContainText('value: 12.75');
+});
+
+test('copies the output of a step', async ({ page, app }) => {
+  await runEditedSample(page);
+  await expandStep(page, 'Amount');
   await tapButton(page, 'Copy output');
   expect((await app.getPhoneState()).clipboardText).toContain('"value": 12.75');
+});
 
+test('goes back from a run to the list, past the sample', async ({
+  page,
+  app,
+}) => {
+  await runEditedSample(page);
   await app.pressBackButton();
   await expect(page.getByTestId('workflow-card')).toBeVisible();
 });
@@ -63,10 +61,9 @@ test('runs an edited sample, copies an output, and goes back to the list', async
 test('repeats the test of an unsaved draft, and fixes its step in the same editor', async ({
   page,
   app,
-  touch,
+  editor,
 }) => {
   await app.setPhoneState({ flashlight: 'busy' });
-  const editor = new EditorDriver(page, touch);
   await editor.createWorkflow();
   await editor.addNode('Manual');
   await editor.addNodeAfter('Manual', 'Flashlight');
@@ -104,14 +101,12 @@ test('cancels a waiting run once on a double tap', async ({ page }) => {
   await expectStepStatus(page, 'Light', 'Skipped');
 
   await tapButton(page, 'Back');
-  await page.getByRole('tab', { name: 'Runs' }).tap();
+  await openTab(page, 'Runs');
   await expect(getRunRows(page)).toHaveText([/Cancelled/]);
 });
 
-test('mounts few of 500 steps, and scrolls to the failed one', async ({
-  page,
-  app,
-}) => {
+/** Runs 500 steps, of which the 152nd fails. */
+async function runLongWorkflow(page: Page, app: PreviewApp): Promise<void> {
   await app.setPhoneState({ flashlight: 'busy' });
   const nodes = Array.from({ length: 499 }, (_, index) =>
     index === 150
@@ -124,9 +119,16 @@ test('mounts few of 500 steps, and scrolls to the failed one', async ({
   await saveWorkflow(page, createManualWorkflow(...nodes));
   await tapButton(page, /^Run now/);
   await waitForRunStatus(page, 'Failed');
-  await tapButton(page, 'Show the failed step');
+}
 
+test('scrolls to the failed step of a long run', async ({ page, app }) => {
+  await runLongWorkflow(page, app);
+  await tapButton(page, 'Show the failed step');
   await expect(getStep(page, 'Light')).toBeInViewport();
+});
+
+test('mounts only a few of 500 steps', async ({ page, app }) => {
+  await runLongWorkflow(page, app);
   expect(await getSteps(page).count()).toBeLessThan(60);
 });
 
@@ -138,7 +140,7 @@ test('pages to the oldest run while scrolling', async ({ page }) => {
       await runs.startRun({ workflow, origin: 'manual', triggerPayload: {} });
     }
   }, JSON.stringify(createManualWorkflow()));
-  await page.getByRole('tab', { name: 'Runs' }).tap();
+  await openTab(page, 'Runs');
   await expect(getRunRows(page).filter({ hasText: 'Run 119' })).toBeVisible();
 
   await page.mouse.move(200, 400);

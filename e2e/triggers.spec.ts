@@ -1,7 +1,6 @@
 import { createGrants } from '../dev/fakes/phoneState';
 import { createNode, createWorkflow } from '../dev/testing/factories';
 import { saveWorkflow, tapButton } from './support/actions';
-import { EditorDriver } from './support/editor';
 import { expect, test } from './support/fixtures';
 import { fillField, saveForm } from './support/forms';
 import { expectStepStatus } from './support/runs';
@@ -13,12 +12,11 @@ const BANK_ALERT = createNode('trigger.notification', 'Alert', {
 test(
   'posts the summary of a notification from the chosen app',
   { tag: '@acceptance' },
-  async ({ page, app, touch }) => {
+  async ({ page, app, editor }) => {
     await app.setPhoneState({ grants: createGrants(true) });
     await page.evaluate(() =>
       window.cuewirePreview.services.ai.saveKey('gemini', 'test-key'),
     );
-    const editor = new EditorDriver(page, touch);
     await editor.createWorkflow();
     await editor.addNode('Notification');
     await tapButton(page, 'Choose apps');

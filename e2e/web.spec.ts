@@ -8,7 +8,7 @@ import {
   startHttpServer,
   type LoopbackServer,
 } from '../dev/node/startHttpServer';
-import { EditorDriver } from './support/editor';
+import type { EditorDriver } from './support/editor';
 import { expect, test } from './support/fixtures';
 import {
   chooseOption,
@@ -23,7 +23,6 @@ import {
   tapFormButton,
 } from './support/forms';
 import { expectStepStatus, getStep, waitForRunStatus } from './support/runs';
-import type { Touch } from './support/touch';
 
 const INSECURE_LABEL = 'Allow http:// without encryption';
 let server: LoopbackServer | undefined;
@@ -33,24 +32,22 @@ test.afterEach(() => server?.close());
 /** Builds a manual trigger and a request to a new server, and leaves the request's form open. */
 async function addRequest(
   page: Page,
-  touch: Touch,
+  editor: EditorDriver,
   handleRequest: RequestListener,
 ) {
   server = await startHttpServer(handleRequest);
-  const editor = new EditorDriver(page, touch);
   await editor.createWorkflow();
   await editor.addNode('Manual');
   await editor.addNodeAfter('Manual', 'HTTP request');
   await fillField(page, 'URL', server.origin);
   await getForm(page).getByRole('checkbox', { name: INSECURE_LABEL }).tap();
-  return editor;
 }
 
 test(
   'takes the true branch after a GET whose status equals 200',
   { tag: '@acceptance' },
-  async ({ page, touch, app }) => {
-    const editor = await addRequest(page, touch, (_request, response) =>
+  async ({ page, editor, app }) => {
+    await addRequest(page, editor, (_request, response) =>
       response.end('Hello'),
     );
     await saveForm(page);
@@ -81,8 +78,8 @@ test(
 test(
   'fails the run with "Timed out" when the endpoint is slower than the time limit',
   { tag: '@acceptance' },
-  async ({ page, touch }) => {
-    const editor = await addRequest(page, touch, () => undefined);
+  async ({ page, editor }) => {
+    await addRequest(page, editor, () => undefined);
     await openMoreOptions(page);
     await fillField(page, 'Time limit', '1');
     await saveForm(page);
@@ -94,11 +91,8 @@ test(
   },
 );
 
-test('tries a request with a typed key, and picks a path from its response', async ({
-  page,
-  touch,
-}) => {
-  const editor = await addRequest(page, touch, ({ headers }, response) =>
+async function tryRequestWithKey(page: Page, editor: EditorDriver) {
+  await addRequest(page, editor, ({ headers }, response) =>
     response.end(
       JSON.stringify({
         total: 7,
@@ -114,11 +108,21 @@ test('tries a request with a typed key, and picks a path from its response', asy
   });
   await tapFormButton(page, 'Try it');
   await expect(getTryResult(page)).toContainText('200 OK');
+}
+
+test('moves a typed key into a secret', async ({ page, editor }) => {
+  await tryRequestWithKey(page, editor);
   await expect(getField(page, 'Headers, value 1')).toHaveValue(
     '{{secrets.api_key}}',
   );
-  await saveForm(page);
+});
 
+test('picks a path from the response of a tried request', async ({
+  page,
+  editor,
+}) => {
+  await tryRequestWithKey(page, editor);
+  await saveForm(page);
   await editor.addNodeAfter('Request', 'Parse JSON');
   await editor.openNode('JSON');
   await tapFormButton(page, 'Pick from the sample');
@@ -132,7 +136,7 @@ test('tries a request with a typed key, and picks a path from its response', asy
 
 test("starts a workflow with the curl command from the trigger's form", async ({
   page,
-  touch,
+  editor,
   app,
 }) => {
   await page.evaluate(
@@ -140,7 +144,6 @@ test("starts a workflow with the curl command from the trigger's form", async ({
     await findFreePort(),
   );
   await app.setPhoneState({ grants: createGrants(true) });
-  const editor = new EditorDriver(page, touch);
   await editor.createWorkflow();
   await editor.addNode('Webhook');
   await editor.openNode('Webhook');

@@ -57,10 +57,10 @@ export async function killAtEachWrite({ prepare, act }: FaultScenario) {
   return outcomes;
 }
 
-/** Resolves to one app per write of the scenario, with `interfere` called during that write. */
-export async function interfereAtEachWrite(
+/** Resolves to one app per write of the scenario, with `injectFault` called during that write. */
+export async function injectAtEachWrite(
   { prepare, act }: FaultScenario,
-  interfere: (app: TestApp) => Promise<unknown> | void,
+  injectFault: (app: TestApp) => Promise<unknown> | void,
 ) {
   const apps: TestApp[] = [];
   while (true) {
@@ -68,15 +68,15 @@ export async function interfereAtEachWrite(
     await prepare?.(app);
     await app.platform.clock.advance(0);
     let remainingWriteCount = apps.length + 1;
-    let interference: Promise<unknown> | void;
+    let faultResult: unknown;
     app.platform.keyValueStore.beforeWrite = () => {
       if (--remainingWriteCount === 0) {
-        interference = interfere(app);
+        faultResult = injectFault(app);
       }
     };
     await act(app);
     await app.platform.clock.advance(60_000);
-    await interference!;
+    await faultResult;
     if (remainingWriteCount > 0) {
       return apps;
     }

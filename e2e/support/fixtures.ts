@@ -1,4 +1,5 @@
 import { test as baseTest, expect, type CDPSession } from '@playwright/test';
+import { EditorDriver } from './editor';
 import { PreviewApp } from './previewApp';
 import { Touch } from './touch';
 
@@ -16,6 +17,7 @@ interface Fixtures {
   cdpSession: CDPSession;
   app: PreviewApp;
   touch: Touch;
+  editor: EditorDriver;
 }
 
 /** Each test starts on a fresh install, and fails on a console error or warning or a page error. */
@@ -25,6 +27,7 @@ export const test = baseTest.extend<Fixtures>({
     provide(await context.newCDPSession(page)),
   touch: ({ page, cdpSession }, provide) =>
     provide(new Touch(page, cdpSession)),
+  editor: ({ page, touch }, provide) => provide(new EditorDriver(page, touch)),
   app: [
     async ({ page, cdpSession, launchPath }, provide) => {
       const problems: string[] = [];

@@ -12,7 +12,7 @@ const MOVE_STEP_COUNT = 10;
 /** Above the 500 ms that React Native and Gesture Handler require. */
 const LONG_PRESS_DURATION_MS = 800;
 /** A moving release is a fling, after which Chromium suppresses the next tap. */
-const REST_DURATION_MS = 200;
+const RELEASE_DELAY_MS = 200;
 
 /** Waits until an element has stopped moving. */
 export async function getCenter(target: TouchTarget): Promise<Point> {
@@ -99,7 +99,7 @@ export class Touch {
     for (let step = 2; step <= MOVE_STEP_COUNT; step += 1) {
       await this.dispatchTouch('touchMove', getPoints(step / MOVE_STEP_COUNT));
     }
-    await this.page.waitForTimeout(REST_DURATION_MS);
+    await this.page.waitForTimeout(RELEASE_DELAY_MS);
   }
 
   private async dispatchTouch(

@@ -108,7 +108,7 @@ function PermissionsSection({
   );
 }
 
-/** Plays the phone. It renders nothing at phone width, where the app fills the window. */
+/** Controls the fake phone. It renders nothing at phone width, where the app fills the window. */
 export function PhonePanel({ platform }: PanelProps): ReactElement | null {
   const isWide = useSyncExternalStore(
     subscribeToWindowWidth,

@@ -2,7 +2,7 @@ import { createValueNode } from '../../../../dev/testing/sampleNodes';
 import { restartApp, startApp } from '../../../../dev/testing/testApp';
 import {
   createLoggingWorkflow,
-  interfereAtEachWrite,
+  injectAtEachWrite,
   listInsertedLabels,
   TABLE_NAME,
 } from '../../../../dev/testing/faults';
@@ -29,7 +29,7 @@ describe('at each write of a run', () => {
       ...createNotificationWorkflow({}, createValueNode('Other')),
       id: workflow.id,
     };
-    for (const app of await interfereAtEachWrite(scenario, ({ workflows }) =>
+    for (const app of await injectAtEachWrite(scenario, ({ workflows }) =>
       workflows.saveWorkflow(edited),
     )) {
       expect(await listInsertedLabels(app)).toEqual(['A', 'B']);
@@ -41,8 +41,8 @@ describe('at each write of a run', () => {
     ['deleting', ({ workflows }) => workflows.deleteWorkflow(workflow.id)],
   ])(
     '%s the workflow lets the run do all of its steps or none',
-    async (_name, interfere) => {
-      for (const app of await interfereAtEachWrite(scenario, interfere)) {
+    async (_name, injectFault) => {
+      for (const app of await injectAtEachWrite(scenario, injectFault)) {
         const [{ status }] = await listRuns(app);
         expect([
           ['succeeded', ['A', 'B']],
@@ -53,7 +53,7 @@ describe('at each write of a run', () => {
   );
 
   it('deleting the table leaves a row count that matches the rows', async () => {
-    for (const app of await interfereAtEachWrite(scenario, current =>
+    for (const app of await injectAtEachWrite(scenario, current =>
       current.tables.deleteTable(getTable(current, TABLE_NAME).id),
     )) {
       const restartedApp = await restartApp(app);
@@ -65,7 +65,7 @@ describe('at each write of a run', () => {
 
   it('Clear all data leaves the storage of a fresh install', async () => {
     const { entries } = (await startApp()).platform.keyValueStore;
-    for (const app of await interfereAtEachWrite(scenario, ({ clearAllData }) =>
+    for (const app of await injectAtEachWrite(scenario, ({ clearAllData }) =>
       clearAllData(),
     )) {
       expect(app.platform.keyValueStore.entries).toEqual(entries);

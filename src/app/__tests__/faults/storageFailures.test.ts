@@ -8,7 +8,7 @@ import {
 import {
   createInsertNode,
   createLoggingWorkflow,
-  interfereAtEachWrite,
+  injectAtEachWrite,
   listInsertedLabels,
 } from '../../../../dev/testing/faults';
 import {
@@ -30,13 +30,13 @@ describe('a disk that fills up at each write of a run', () => {
   }
 
   it('is reported', async () => {
-    for (const app of await interfereAtEachWrite(scenario, fillDisk)) {
+    for (const app of await injectAtEachWrite(scenario, fillDisk)) {
       expect(app.storageHealth.getState().hasWriteFailed).toBe(true);
     }
   });
 
   it('loses no event and repeats no effect once there is space again', async () => {
-    for (const app of await interfereAtEachWrite(scenario, fillDisk)) {
+    for (const app of await injectAtEachWrite(scenario, fillDisk)) {
       app.platform.keyValueStore.setDiskFull(false);
       const restartedApp = await restartApp(app);
       await app.platform.clock.advance(0);
