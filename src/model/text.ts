@@ -1,9 +1,13 @@
-import { Buffer } from 'buffer';
-
 const MAX_BYTES_PER_CODE_UNIT = 3;
+const ONE_BYTE_PATTERN = /[^\u0080-\uFFFF]+/g;
+// Up to 2 bytes per code unit: a surrogate pair takes 4.
+const SHORT_SEQUENCE_PATTERN = /[^\u0800-\uFFFF]+|[\uD800-\uDBFF][\uDC00-\uDFFF]/g;
 
+/** Measures `text` as UTF-8. The `buffer` package would build an array of every byte. */
 export function getByteCount(text: string): number {
-  return Buffer.byteLength(text);
+  const multiByteUnits = text.replace(ONE_BYTE_PATTERN, '');
+  const threeByteUnits = text.replace(SHORT_SEQUENCE_PATTERN, '');
+  return text.length + multiByteUnits.length + threeByteUnits.length;
 }
 
 /** Tells whether `text` takes more than `maxByteCount` bytes as UTF-8. */

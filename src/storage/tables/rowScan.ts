@@ -1,6 +1,7 @@
 import { AppError } from '../../model/appError';
 import type { Clock } from '../../platform/scheduling';
 import type { RecordStore } from '../recordStore';
+import { createYielder } from '../yielder';
 import {
   getPageKey,
   pageSchema,
@@ -11,7 +12,6 @@ import {
 // The first batch is small, since most scans need only the newest rows.
 const FIRST_BATCH_PAGE_COUNT = 2;
 const BATCH_PAGE_COUNT = 10;
-const MAX_BLOCKING_MS = 12;
 
 export interface ScanRequest {
   /** The result of an earlier scan, to continue it. */
@@ -24,17 +24,6 @@ export interface ScanRequest {
   onProgress?(fraction: number): void;
   /** Receives each page's rows, newest first. Returns whether to continue. */
   visitRows(rows: DataRow[]): boolean;
-}
-
-/** Returns a function that lets the UI run, if it has been blocked for a frame. */
-function createYielder(clock: Clock): () => Promise<void> {
-  let lastYieldMs = clock.now();
-  return async () => {
-    if (clock.now() - lastYieldMs >= MAX_BLOCKING_MS) {
-      await new Promise<void>(resolve => clock.startTimer(0, resolve));
-      lastYieldMs = clock.now();
-    }
-  };
 }
 
 /**
