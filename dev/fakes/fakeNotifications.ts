@@ -134,8 +134,11 @@ export function createFakeNotificationPoster(
         throw new Error(`No posted notification has the id "${id}".`);
       }
       removeNotification(id);
-      launchRunId = listeners.size === 0 ? notification.runId : null;
-      listeners.forEach(listener => listener(notification.runId));
+      const { runId } = notification;
+      if (runId !== undefined) {
+        launchRunId = listeners.size === 0 ? runId : null;
+        listeners.forEach(listener => listener(runId));
+      }
     },
     removeSubscribers: () => listeners.clear(),
   };

@@ -40,8 +40,8 @@ export interface OutgoingNotification {
   title: string;
   /** Plain text, never markup. */
   text: string;
-  /** The run that a press opens. */
-  runId: string;
+  /** The run that a press opens. Without one, a press only opens the app. */
+  runId?: string;
 }
 
 export interface NotificationPoster {

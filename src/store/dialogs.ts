@@ -80,6 +80,18 @@ export async function showDialog<ActionId extends string>(
   return options.actions.find(action => action.id === result)?.id ?? null;
 }
 
+/** Resolves when the user has closed the dialog. */
+export async function showNotice(
+  title: string,
+  message: string,
+): Promise<void> {
+  await showDialog({
+    title,
+    message,
+    actions: [{ id: 'ok', label: t('common.ok'), variant: 'primary' }],
+  });
+}
+
 /** Resolves to true only when the user confirms. */
 export async function showConfirmation({
   title,

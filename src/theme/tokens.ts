@@ -20,6 +20,8 @@ export const radii = {
 /** Minimum width and height of a touch target, in dp. */
 export const TOUCH_TARGET_SIZE = 48;
 export const DISABLED_OPACITY = 0.4;
+
+export const PRESSED_OPACITY = 0.6;
 export const MOTION_DURATION_MS = 220;
 
 /** Base names of the files in assets/fonts. Setting `fontWeight` makes Android fall back to the system font. */

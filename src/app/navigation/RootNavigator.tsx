@@ -20,7 +20,12 @@ export function RootNavigator(): ReactNode {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
-      <Stack.Screen name="Editor" component={EditorScreen} />
+      <Stack.Screen
+        name="Editor"
+        component={EditorScreen}
+        // Two editors of one workflow would overwrite each other's saves.
+        getId={({ params }) => params.workflowId}
+      />
       <Stack.Screen name="Run" component={RunScreen} />
       <Stack.Screen name="SamplePayload" component={SamplePayloadScreen} />
       <Stack.Screen name="Table" component={TableScreen} />

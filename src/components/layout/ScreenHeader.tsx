@@ -1,9 +1,15 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../../i18n';
-import { spacing, TOUCH_TARGET_SIZE, useTheme } from '../../theme';
+import {
+  PRESSED_OPACITY,
+  spacing,
+  TOUCH_TARGET_SIZE,
+  useTheme,
+} from '../../theme';
 import { AppText } from '../shared/AppText';
 import { IconButton } from '../shared/IconButton';
 
@@ -12,7 +18,7 @@ interface ScreenHeaderProps {
   subtitle?: string;
   /** Adds the back button. */
   onBack?: () => void;
-  /** Makes the title a button, such as for renaming; `label` is its accessible name. */
+  /** Makes the title a button that edits it; `label` is its accessible name. */
   titleAction?: { label: string; onPress: () => void };
   /** `IconButton`s or a `StatusChip`. */
   trailing?: ReactNode;
@@ -29,9 +35,21 @@ export function ScreenHeader({
   const insets = useSafeAreaInsets();
   const titleText = (
     <>
-      <AppText role="heading" variant="title" numberOfLines={1}>
-        {title}
-      </AppText>
+      <View style={styles.titleRow}>
+        <AppText
+          role="heading"
+          variant="title"
+          numberOfLines={1}
+          style={styles.titleText}
+        >
+          {title}
+        </AppText>
+        {titleAction && (
+          <View>
+            <Pencil size={14} color={colors.muted} />
+          </View>
+        )}
+      </View>
       {subtitle ? (
         <AppText variant="caps" tone="muted" numberOfLines={1}>
           {subtitle}
@@ -90,5 +108,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.xs,
     paddingRight: spacing.sm,
   },
-  pressed: { opacity: 0.6 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  titleText: { flexShrink: 1 },
+  pressed: { opacity: PRESSED_OPACITY },
 });

@@ -3,7 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
-import { spacing, useTheme } from '../../theme';
+import { PRESSED_OPACITY, spacing, useTheme } from '../../theme';
 import { AppText } from '../shared/AppText';
 import { CURVE_HEIGHT, TabIndicator } from './TabIndicator';
 
@@ -118,5 +118,5 @@ const styles = StyleSheet.create({
   tab: { flex: 1, alignItems: 'center', gap: spacing.sm, paddingVertical: 10 },
   icon: { height: ICON_SIZE },
   label: { fontSize: 10 },
-  pressed: { opacity: 0.6 },
+  pressed: { opacity: PRESSED_OPACITY },
 });

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import {
   DISABLED_OPACITY,
+  PRESSED_OPACITY,
   spacing,
   TOUCH_TARGET_SIZE,
   useTheme,
@@ -79,6 +80,6 @@ const styles = StyleSheet.create({
     borderWidth: 2,
   },
   label: { flex: 1 },
-  pressed: { opacity: 0.7 },
+  pressed: { opacity: PRESSED_OPACITY },
   disabled: { opacity: DISABLED_OPACITY },
 });

@@ -3,7 +3,12 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { t } from '../../i18n';
-import { spacing, TOUCH_TARGET_SIZE, useTheme } from '../../theme';
+import {
+  PRESSED_OPACITY,
+  spacing,
+  TOUCH_TARGET_SIZE,
+  useTheme,
+} from '../../theme';
 import { AppText } from './AppText';
 
 interface CollapsibleSectionProps {
@@ -71,5 +76,5 @@ const styles = StyleSheet.create({
   title: { flexShrink: 1 },
   summary: { flex: 1, textAlign: 'right' },
   content: { gap: spacing.lg },
-  pressed: { opacity: 0.6 },
+  pressed: { opacity: PRESSED_OPACITY },
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import {
   getTint,
+  PRESSED_OPACITY,
   radii,
   spacing,
   TOUCH_TARGET_SIZE,
@@ -52,7 +53,7 @@ export function StatusChip({
 
 const styles = StyleSheet.create({
   target: { minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center' },
-  pressed: { opacity: 0.6 },
+  pressed: { opacity: PRESSED_OPACITY },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -7,6 +7,7 @@ import Animated, {
 import {
   DISABLED_OPACITY,
   MOTION_DURATION_MS,
+  PRESSED_OPACITY,
   radii,
   TOUCH_TARGET_SIZE,
   useTheme,
@@ -86,6 +87,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
   },
   thumb: { width: THUMB_SIZE, height: THUMB_SIZE, borderRadius: radii.pill },
-  pressed: { opacity: 0.7 },
+  pressed: { opacity: PRESSED_OPACITY },
   disabled: { opacity: DISABLED_OPACITY },
 });

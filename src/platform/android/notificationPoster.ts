@@ -40,7 +40,7 @@ async function postNotification({
     id,
     title: toNotificationHtml(title),
     body,
-    data: { runId },
+    data: runId === undefined ? {} : { runId },
     android: {
       channelId: channel,
       smallIcon: 'ic_notification',
@@ -83,7 +83,8 @@ export function createNotificationPoster(): NotificationPoster {
   return {
     postNotification,
     subscribeToPresses(listener) {
-      void reportLaunchPress();
+      // After a failure, the app stays on its first screen.
+      reportLaunchPress().catch(() => undefined);
       return pressRelay.subscribe(listener);
     },
   };
