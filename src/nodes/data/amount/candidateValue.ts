@@ -86,5 +86,6 @@ export function getCandidateValue(
       : decimalSeparator,
   );
   const sign = isNegative(candidate, previous) ? -1 : 1;
+  // `scanLiterals` keeps only literals that parse.
   return fromBig(new Big(decimal as string).times(sign * getFactor(candidate)));
 }

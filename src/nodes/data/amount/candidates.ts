@@ -28,7 +28,7 @@ function getEnd({ start, text }: Literal): number {
   return start + text.length;
 }
 
-/** Decides who owns the currency in `24 $41` or `20 € 12`. */
+/** Returns whether the currency between two numbers, as in `24 $41` or `20 € 12`, belongs to `left`. */
 function isOwnedByLeft(left: Candidate, right: Candidate): boolean {
   const isLeftAttached = !/^\s/.test(left.suffix);
   const isRightAttached = !/\s$/.test(right.prefix);

@@ -28,6 +28,9 @@ const REPLACEMENTS = new Map([
 ]);
 const INVISIBLE_PATTERN =
   /[\u00ad\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+// Chat apps mark bold text as *500*, which is no masked card number.
+const BOLD_MARKUP_PATTERN =
+  /(?<![\w*])\*([^\s*][^\n*]{0,30}(?<! ))\*(?![\w*])/g;
 const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
 const SUPERSCRIPT_CENTS_PATTERN = /(\d)[.,]? ?([⁰¹²³⁴-⁹]{2})/g;
 
@@ -37,13 +40,14 @@ function replaceCharacter(character: string): string {
     : (REPLACEMENTS.get(character) ?? character);
 }
 
-/** Rewrites digits, separators, signs and spaces in ASCII, and drops invisible marks. */
+/** Rewrites digits, separators, signs and spaces in ASCII, and drops invisible marks and bold markup. */
 export function normalizeCharacters(text: string): string {
   return text
     .replace(INVISIBLE_PATTERN, '')
     .replace(/&nbsp;|&#160;/g, ' ')
     .replace(/\s+/g, spaces => (spaces.includes('\n') ? '\n' : ' '))
     .replace(/[^\n -~]/g, replaceCharacter)
+    .replace(BOLD_MARKUP_PATTERN, '$1')
     .replace(SUPERSCRIPT_CENTS_PATTERN, (_, digit: string, cents: string) => {
       const digits = [...cents].map(cent => SUPERSCRIPT_DIGITS.indexOf(cent));
       return `${digit}.${digits.join('')}`;

@@ -7,7 +7,9 @@ const AMBIGUOUS_PATTERN = /^[1-9]\d{0,2}([.,])\d{3}$/;
 
 /** Returns the separator of a literal such as `1.234`, which has two readings. */
 export function getAmbiguousSeparator(literal: string): '.' | ',' | null {
-  return (AMBIGUOUS_PATTERN.exec(literal)?.[1] as '.' | ',') ?? null;
+  return (
+    (AMBIGUOUS_PATTERN.exec(literal)?.[1] as '.' | ',' | undefined) ?? null
+  );
 }
 
 function findDecimalIndex(literal: string): number {

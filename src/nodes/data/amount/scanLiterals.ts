@@ -16,6 +16,8 @@ const MONTH = createWordSource(`
   jan january feb february mar march apr april may jun june jul july aug august
   sep sept september oct october nov november dec december`);
 const END = '(?![.,]?\\d)';
+// In "$20 Jan 9" and "$12.30 AM PM Market", the number is an amount.
+const NO_CURRENCY_BEFORE = '(?<![$£¥\\u20a0-\\u20c0\\d])';
 const IDENTIFIER_SOURCES = [
   '(?:https?://|www\\.)\\S+',
   // 2027-01-09, 09/01/27, 09.01.2027, 01/09
@@ -24,12 +26,12 @@ const IDENTIFIER_SOURCES = [
   `[0-3]\\d/[0-3]\\d${END}`,
   '[0-3]\\d\\.(?:0[1-9]|1[0-2])\\.(?= \\d\\d?:| um )',
   // 9 Jan 2027, 09-Jan-27, Jan 9, 2027
-  `[0-3]?\\d(?:st|nd|rd|th)?[- ]?${MONTH}(?:(?:[- ]?20\\d\\d|-?\\d\\d)${END})?`,
+  `${NO_CURRENCY_BEFORE}[0-3]?\\d(?:st|nd|rd|th)?[- ]?${MONTH}(?:(?:[- ]?20\\d\\d|-?\\d\\d)${END})?`,
   `${MONTH} [0-3]?\\d${END}(?:,? 20\\d\\d${END})?`,
   '\\d{1,4}[年月日时時分秒년월일]',
   // 18:05:30, 19h32, 18.05 Uhr, 9.30am
   '[0-2]?\\d[:h][0-5]\\d(?::[0-5]\\d)?(?!\\d)',
-  '[0-2]?\\d(?:\\.[0-5]\\d)? ?(?:uhr|am|pm)(?![a-z]| \\d)',
+  `${NO_CURRENCY_BEFORE}[0-2]?\\d(?:\\.[0-5]\\d)? ?(?:uhr|am|pm)(?![a-z]| \\d)`,
   // XX1234, *1234, •••• 1234, 5***2291, #1234
   `\\d{0,6}(?:[*•x]{2,16} ?|[*•#№]|\\.{2,4})\\d{2,20}${END}`,
   '\\d{1,6} ?[*•x]{3}',

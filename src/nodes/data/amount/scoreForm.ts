@@ -29,12 +29,12 @@ const TIME_PREPOSITION_PATTERN = createLastWordPattern(
 );
 
 /** In "Gel 500 ml" and "TK 0123456789", a word only looks like a currency. */
-function hasTrueCurrency(candidate: Candidate): boolean {
+function hasConfirmedCurrency(candidate: Candidate): boolean {
   const { prefix, text, after } = candidate;
-  const isLookalike =
+  const isFalsePositive =
     /^[a-z]+ $/.test(prefix) &&
     (UNIT_PATTERN.test(after) || /^0\d{5}/.test(text));
-  return hasCurrency(candidate) && !isLookalike;
+  return hasCurrency(candidate) && !isFalsePositive;
 }
 
 function isDiscountRate({ before, after }: Candidate): boolean {
@@ -83,7 +83,7 @@ export function scoreForm(candidate: Candidate, next?: Candidate): number {
   if (candidate.isIdentifier || isDiscountRate(candidate)) {
     return EXCLUDED;
   }
-  if (hasTrueCurrency(candidate) || isRangeStart(candidate, next)) {
+  if (hasConfirmedCurrency(candidate) || isRangeStart(candidate, next)) {
     return SCORES.currency;
   }
   if (UNIT_PATTERN.test(candidate.after)) {

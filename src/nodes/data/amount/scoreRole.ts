@@ -20,7 +20,7 @@ import {
 const SCORES = {
   payment: 2,
   unknown: 0,
-  doubtful: -4,
+  lowConfidence: -4,
   secondary: -7,
   balance: -9,
 };
@@ -29,7 +29,7 @@ const MAX_LABEL_WORD_COUNT = 4;
 const BALANCE_PATTERN = createWordPattern(BALANCE_WORDS);
 const SECONDARY_PATTERN = createWordPattern(SECONDARY_WORDS);
 const PAYMENT_PATTERN = createWordPattern(PAYMENT_WORDS);
-const DOUBTFUL_PATTERN = createLastWordPattern(
+const LOW_CONFIDENCE_PATTERN = createLastWordPattern(
   FORMER_PRICE_WORDS + POSSESSION_WORDS,
 );
 const CURRENT_PRICE_PATTERN = createLastWordPattern(CURRENT_PRICE_WORDS);
@@ -89,8 +89,8 @@ export function scoreRole(candidate: Candidate, previous?: Candidate): number {
   if (trailingLabel !== '' || SECONDARY_PATTERN.test(label)) {
     return SCORES.secondary;
   }
-  if (DOUBTFUL_PATTERN.test(label)) {
-    return SCORES.doubtful;
+  if (LOW_CONFIDENCE_PATTERN.test(label)) {
+    return SCORES.lowConfidence;
   }
   const isPayment =
     PAYMENT_PATTERN.test(label) ||

@@ -49,6 +49,9 @@ it.each([
   ['an abbreviated balance', 'Avl. Bal. Rs 900, debit Rs 40', 40],
   ['a time with a point', 'At 10.30 you paid 900', 900],
   ['a masked card', 'Visa •••• 4242 22.10 Corner Shop', 22.1],
+  ['a date directly after the amount', 'You paid $20 Jan 9 at Cafe', 20],
+  ['a shop named like a time', 'Paid $12.30 AM PM Market. Bal $80.00', 12.3],
+  ['bold markup', 'Paid Rs *500* to Ravi. Bal Rs 9,000', 500],
   ['an IBAN', 'DE89 3704 0044 0532 0130 00: 75', 75],
   ['a shop number beside the currency', 'Pantry 24 EUR 41', 41],
 ])('passes over %s', (_, text, expected) => {
