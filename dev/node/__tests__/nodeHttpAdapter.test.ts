@@ -21,6 +21,22 @@ describe('nodeHttpAdapter', () => {
     });
   });
 
+  it.each([
+    ['ISO-8859-1', [0x43, 0xe9], 'Cé'],
+    ['Shift_JIS', [0x89, 0x7e], '円'],
+    ['unknown', [0xc3, 0xa9], 'é'],
+  ])('decodes text in the charset %s', async (charset, bytes, expectedText) => {
+    const textServer = await startHttpServer((_request, response) =>
+      response
+        .writeHead(200, { 'content-type': `text/plain; charset=${charset}` })
+        .end(Buffer.from(bytes)),
+    );
+    const { data } = await client
+      .get(textServer.origin, { responseType: 'text' })
+      .finally(textServer.close);
+    expect(data).toBe(expectedText);
+  });
+
   it('reports a closed port as ECONNREFUSED', async () => {
     await expect(
       client.get(`http://127.0.0.1:${await findFreePort()}`),

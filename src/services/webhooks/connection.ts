@@ -4,7 +4,8 @@ import { MAX_WEBHOOK_IDLE_MS } from '../../model/limits';
 import type { TcpConnection } from '../../platform/network';
 import type { Clock } from '../../platform/scheduling';
 import { createMutex } from '../../storage/mutex';
-import { createRequestParser, type RequestHead } from './requestParser';
+import type { RequestHead } from './requestHead';
+import { createRequestParser } from './requestParser';
 import {
   CONTINUE_RESPONSE,
   createErrorResponse,

@@ -1,31 +1,12 @@
 import type { Buffer } from 'buffer';
 import { URLSearchParams } from 'whatwg-url-minimum';
-import { AppError } from '../../model/appError';
 import { REDACTED, redactCredentialHeaders } from '../../model/credentials';
 import { parseJson, type JsonObject, type JsonValue } from '../../model/json';
-import { decodePercent } from '../../model/url';
-import { normalizeWebhookPath } from '../../nodes/trigger/webhook';
 import { isJsonContentType } from '../../nodes/web/response';
-import type { RequestHead } from './requestParser';
+import { decodeBody } from './decodeBody';
+import { getBearerToken, parseTarget, type RequestHead } from './requestHead';
 
 export const TOKEN_PARAMETER = 'token';
-
-/** Splits a request target, which a proxy's client sends as an absolute URL. */
-export function parseTarget(target: string): {
-  path: string;
-  query: URLSearchParams;
-} {
-  const [, path = '', query = ''] =
-    /^(?:https?:\/\/[^/?]*)?([^?]*)\??(.*)$/is.exec(target) ?? [];
-  return {
-    path: normalizeWebhookPath(decodePercent(path)),
-    query: new URLSearchParams(query),
-  };
-}
-
-export function getBearerToken({ headers }: RequestHead): string | undefined {
-  return /^bearer +(.+)$/i.exec(headers.get('authorization') ?? '')?.[1];
-}
 
 /** A repeated name holds the list of its values. */
 function groupFields(fields: Iterable<[string, string]>): JsonObject {
@@ -65,17 +46,6 @@ function parseBody(text: string, contentType: string): JsonValue {
   return /^application\/x-www-form-urlencoded/i.test(contentType)
     ? parseForm(text)
     : text;
-}
-
-function decodeBody({ headers }: RequestHead, body: Buffer): string {
-  const encoding = headers.get('content-encoding') ?? 'identity';
-  if (body.length > 0 && encoding.toLowerCase() !== 'identity') {
-    throw new AppError('webhooks.unsupportedEncoding');
-  }
-  const isLatin1 = /charset="?(?:iso-8859-1|latin1)\b/i.test(
-    headers.get('content-type') ?? '',
-  );
-  return body.toString(isLatin1 ? 'latin1' : 'utf8');
 }
 
 /** The payload is stored with its run, so it holds neither `token` nor a credential header. */

@@ -2,6 +2,7 @@ import { PROCESS_HEADER } from '../../api/http/loopback';
 import { AppError } from '../../model/appError';
 import { memoizeByIdentity } from '../../model/memoize';
 import type { Workflow } from '../../model/workflow';
+import { getConfig } from '../../nodes/registry';
 import {
   normalizeWebhookPath,
   WEBHOOK_TRIGGER_TYPE,
@@ -10,13 +11,8 @@ import {
 import type { RunService } from '../runs/runService';
 import type { WorkflowService } from '../workflowService';
 import type { RequestHandler } from './connection';
-import {
-  createWebhookPayload,
-  getBearerToken,
-  parseTarget,
-  TOKEN_PARAMETER,
-} from './payload';
-import type { RequestHead } from './requestParser';
+import { createWebhookPayload, TOKEN_PARAMETER } from './payload';
+import { getBearerToken, parseTarget, type RequestHead } from './requestHead';
 
 interface WebhookRoute {
   path: string;
@@ -34,7 +30,7 @@ export const listWebhookRoutes = memoizeByIdentity(
         ? [
             {
               path: normalizeWebhookPath(
-                webhookConfigSchema.parse(trigger.config).path,
+                webhookConfigSchema.parse(getConfig(trigger)).path,
               ),
               workflow,
             },

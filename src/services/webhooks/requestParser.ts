@@ -5,20 +5,12 @@ import {
   MAX_WEBHOOK_BODY_BYTES,
   MAX_WEBHOOK_HEADER_BYTES,
 } from '../../model/limits';
+import type { RequestHead } from './requestHead';
 
 const LINE_FEED = 0x0a;
 const BLANK_BYTES = [0x09, 0x20];
 // Stays well below the header limit, so that a body slice alone cannot exceed it.
 const MAX_BODY_SLICE_BYTES = MAX_WEBHOOK_HEADER_BYTES / 2;
-
-export interface RequestHead {
-  method: string;
-  /** The path and query, as sent. */
-  target: string;
-  /** The names are in lower case; the values of a repeated header are joined. */
-  headers: Map<string, string>;
-  shouldKeepAlive: boolean;
-}
 
 interface RequestCallbacks {
   /** May throw to refuse the request before its body is read. */

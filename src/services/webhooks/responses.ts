@@ -20,6 +20,7 @@ type Status = keyof typeof REASON_PHRASES;
 const ERROR_STATUSES: Partial<Record<ErrorCode, Status>> = {
   'webhooks.malformedRequest': 400,
   'webhooks.unsupportedEncoding': 400,
+  'webhooks.unsupportedCharset': 400,
   'engine.invalidJson': 400,
   'engine.jsonTooDeep': 400,
   'web.ownListener': 400,

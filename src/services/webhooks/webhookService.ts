@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { t } from '../../i18n';
 import { AppError } from '../../model/appError';
+import { isJsonObject } from '../../model/json';
 import type { TcpListener } from '../../platform/network';
 import type { Platform } from '../../platform/platform';
 import { createMutex } from '../../storage/mutex';
@@ -66,7 +67,7 @@ export function getPortProblem(port: number): string | null {
 }
 
 function isPortInUseError(error: unknown): boolean {
-  return (error as { code?: string }).code === 'EADDRINUSE';
+  return isJsonObject(error) && error.code === 'EADDRINUSE';
 }
 
 export function createWebhookService({
