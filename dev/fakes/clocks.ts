@@ -28,7 +28,7 @@ interface Timer {
   onExpire(): void;
 }
 
-export const DEFAULT_START_TIME = '2027-01-11T09:00:00.000Z';
+const DEFAULT_START_TIME = '2027-01-11T09:00:00.000Z';
 
 /** Resolves once the microtask queue is empty. Unavailable in a browser. */
 export function settlePromises(): Promise<void> {

@@ -53,7 +53,7 @@ async function runFirstWorkflow(args: string[]): Promise<void> {
   }
 }
 
-function reportRefusal(error: Error): void {
+function reportError(error: Error): void {
   console.error(
     error instanceof AppError ? getErrorMessage(error) : error.message,
   );
@@ -66,4 +66,4 @@ async function stopApp(): Promise<void> {
   await platform.alarmScheduler.setAlarm(null);
 }
 
-runFirstWorkflow(process.argv.slice(2)).catch(reportRefusal).finally(stopApp);
+runFirstWorkflow(process.argv.slice(2)).catch(reportError).finally(stopApp);

@@ -8,7 +8,7 @@ export function assertNotAborted(signal: AbortSignal | undefined): void {
 }
 
 /** Calls `onSettle` after `delayMs` or on abort. Returns a function that prevents both. */
-export function startAbortableTimer(
+function startAbortableTimer(
   clock: Clock,
   delayMs: number,
   signal: AbortSignal | undefined,
@@ -39,4 +39,23 @@ export async function waitForDelay(
     startAbortableTimer(clock, delayMs, signal, resolve);
   });
   assertNotAborted(signal);
+}
+
+/** Runs `task` with a controller that aborts after `timeoutMs`, or when `signal` does. */
+export async function runWithTimeout<Result>(
+  clock: Clock,
+  timeoutMs: number,
+  signal: AbortSignal | undefined,
+  task: (controller: AbortController) => Promise<Result>,
+): Promise<Result> {
+  assertNotAborted(signal);
+  const controller = new AbortController();
+  const stopTimer = startAbortableTimer(clock, timeoutMs, signal, () =>
+    controller.abort(),
+  );
+  try {
+    return await task(controller);
+  } finally {
+    stopTimer();
+  }
 }

@@ -77,6 +77,8 @@ export interface TriggerDefinition<Config> {
   getPayloadFields?(): FieldDescriptor[];
   /** The workflow card's subtitle, such as "When Northbank notifies". */
   getDescription(config: Config, context: SummaryContext): string;
+  /** True when the trigger fires only while the webhook listener is on. */
+  requiresListener?: boolean;
   /** A path that two enabled workflows cannot share. */
   getExclusivePath?(config: Config): string;
 }

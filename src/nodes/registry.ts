@@ -3,6 +3,7 @@ import type { JsonObject } from '../model/json';
 import { memoizeByIdentity } from '../model/memoize';
 import type { WorkflowNode } from '../model/workflow';
 import { AI_NODES } from './ai';
+import { omitNullProperties } from './configSchemas';
 import { DATA_NODES } from './data';
 import type { NodeDefinition, NodeVariant, OutputPort } from './definition';
 import { DEVICE_NODES } from './device';
@@ -39,7 +40,7 @@ export function getDefinition(type: string): NodeDefinition {
 
 /** Returns the node's config with its defaults filled in. */
 export const getConfig = memoizeByIdentity((node: WorkflowNode): JsonObject =>
-  getDefinition(node.type).configSchema.parse(node.config),
+  getDefinition(node.type).configSchema.parse(omitNullProperties(node.config)),
 );
 
 export function isTriggerNode(node: WorkflowNode): boolean {

@@ -7,22 +7,13 @@ import type {
   ValidationContext,
 } from '../nodes/definition';
 import type { FieldDescriptor } from '../nodes/fields';
-
-function isEmptyValue(value: JsonValue | undefined): boolean {
-  if (typeof value === 'string') {
-    return value.trim() === '';
-  }
-  if (value === undefined || value === null || value === false) {
-    return true;
-  }
-  return typeof value === 'object' && Object.keys(value).length === 0;
-}
+import { isEmptyValue } from '../nodes/logic/comparison';
 
 function getFieldProblem(
   field: FieldDescriptor,
   value: JsonValue | undefined,
 ): string | null {
-  if (field.requiredMessage && isEmptyValue(value)) {
+  if (field.requiredMessage && (value === false || isEmptyValue(value))) {
     return field.requiredMessage;
   }
   if (field.kind === 'number' || field.kind === 'duration') {

@@ -3,6 +3,7 @@ import { t } from '../i18n';
 import { hasCycle } from '../model/graph';
 import { normalizeText } from '../model/text';
 import { workflowShapeSchema, type Workflow } from '../model/workflow';
+import { omitNullProperties } from '../nodes/configSchemas';
 import {
   findDefinition,
   getOutputPorts,
@@ -15,7 +16,7 @@ interface Defect {
   message: string;
 }
 
-/** Words a zod issue for the user; pass it as the `error` option of a parse. */
+/** Formats a zod issue for the user; pass it as the `error` option of a parse. */
 export function describeIssue(issue: z.core.$ZodRawIssue): string {
   if (issue.input === undefined) {
     return t('validation.file.missingValue');
@@ -44,7 +45,13 @@ export function describeIssue(issue: z.core.$ZodRawIssue): string {
 /** Returns the index of the first repeated key, or -1. */
 export function findDuplicateIndex(keys: string[]): number {
   const seenKeys = new Set<string>();
-  return keys.findIndex(key => seenKeys.size === seenKeys.add(key).size);
+  for (const [index, key] of keys.entries()) {
+    if (seenKeys.has(key)) {
+      return index;
+    }
+    seenKeys.add(key);
+  }
+  return -1;
 }
 
 function findNodeDefect({ nodes }: Workflow): Defect | null {
@@ -56,9 +63,12 @@ function findNodeDefect({ nodes }: Workflow): Defect | null {
         message: t('validation.file.unknownType', { type }),
       };
     }
-    const issue = definition.configSchema.safeParse(config, {
-      error: describeIssue,
-    }).error?.issues[0];
+    const issue = definition.configSchema.safeParse(
+      omitNullProperties(config),
+      {
+        error: describeIssue,
+      },
+    ).error?.issues[0];
     if (issue) {
       return {
         path: ['nodes', index, 'config', ...issue.path],

@@ -29,7 +29,7 @@ const VALUE_FORMATS: Record<ExtractionType, ValueFormat> = {
   },
 };
 
-/** Other names travel in the description, under a property name that no user's name can take. */
+/** A name that is not an identifier gets the property `_<index + 1>`, and is passed in the description. */
 function getPropertyName(name: string, index: number): string {
   return /^[a-z]\w*$/i.test(name) ? name : `_${index + 1}`;
 }

@@ -139,7 +139,7 @@ function getFailureKind(
     return 'reasoningRejected';
   }
   if (status === 400 && message.includes('model output limit was reached')) {
-    return 'tokenLimitSpent';
+    return 'tokenLimitReached';
   }
   return getFailureKindByStatus(status);
 }

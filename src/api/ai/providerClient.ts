@@ -28,7 +28,7 @@ const FAILURES_RESOLVED_IN_SETTINGS: FailureKind[] = [
   'unknownModel',
 ];
 const MAX_DETAIL_LENGTH = 400;
-/** Ends the paging of a list whose cursor never runs out. */
+/** Bounds pagination when `nextCursor` never becomes null. */
 const MAX_MODEL_PAGE_COUNT = 20;
 
 export type GenerationRequest = Omit<
@@ -165,7 +165,7 @@ export function createProviderClient({
         reasoningLevel: getReasoningSetting(model).level,
       });
       // OpenAI reports a spent limit as a 400, after it has accepted the key.
-      if (!hasFailureKind(response, 'tokenLimitSpent')) {
+      if (!hasFailureKind(response, 'tokenLimitReached')) {
         parseResponse(response, protocol.parseCompletion, model);
       }
     },

@@ -48,7 +48,7 @@ export type FailureKind =
   | 'unknownModel'
   | 'unsupportedRegion'
   | 'unavailable'
-  | 'tokenLimitSpent'
+  | 'tokenLimitReached'
   | 'reasoningRejected'
   | 'requestRejected';
 

@@ -42,9 +42,12 @@ function assertAnswered(completion: Completion, provider: string): void {
     });
   }
   if (text.trim() === '') {
-    throw new AppError(isTruncated ? 'ai.tokenLimitSpent' : 'ai.emptyAnswer', {
-      provider,
-    });
+    throw new AppError(
+      isTruncated ? 'ai.tokenLimitReached' : 'ai.emptyAnswer',
+      {
+        provider,
+      },
+    );
   }
 }
 

@@ -3,7 +3,7 @@ import { AppError } from '../../model/appError';
 import type { Platform } from '../../platform/platform';
 import {
   assertNotAborted,
-  startAbortableTimer,
+  runWithTimeout,
   waitForDelay,
 } from '../abortableTimer';
 import type { ProviderRequest, ProviderResponse } from './providerProtocol';
@@ -28,55 +28,52 @@ function parseBody(text: string): unknown {
   }
 }
 
-async function sendOnce(
+function sendOnce(
   { method, url, query, body }: ProviderRequest,
   { platform, providerName, headers, signal }: TransportOptions,
 ): Promise<ProviderResponse> {
-  assertNotAborted(signal);
-  const controller = new AbortController();
-  const stopTimer = startAbortableTimer(
+  return runWithTimeout(
     platform.clock,
     TIMEOUT_SECONDS * 1000,
     signal,
-    () => controller.abort(),
+    async controller => {
+      try {
+        const response = await axios.request<string>({
+          adapter: platform.httpAdapter,
+          method,
+          url,
+          params: query,
+          // axios would copy an object without its properties named `constructor` or `prototype`.
+          data: body && JSON.stringify(body),
+          headers: {
+            ...headers,
+            ...(body && { 'Content-Type': 'application/json' }),
+          },
+          responseType: 'text',
+          withCredentials: false,
+          validateStatus: null,
+          signal: controller.signal,
+        });
+        return {
+          status: response.status,
+          body: parseBody(response.data),
+          retryAfterHeader: response.headers['retry-after'],
+        };
+      } catch (error) {
+        // An AxiosError holds the request's headers, so it never leaves this function.
+        assertNotAborted(signal);
+        const parameters = { provider: providerName, seconds: TIMEOUT_SECONDS };
+        if (controller.signal.aborted) {
+          throw new AppError('ai.timedOut', parameters);
+        }
+        const isTlsFailure = isAxiosError(error) && error.code === 'ERR_TLS';
+        throw new AppError(
+          isTlsFailure ? 'ai.insecureConnection' : 'ai.unreachable',
+          parameters,
+        );
+      }
+    },
   );
-  try {
-    const response = await axios.request<string>({
-      adapter: platform.httpAdapter,
-      method,
-      url,
-      params: query,
-      // axios would copy an object without its properties named `constructor` or `prototype`.
-      data: body && JSON.stringify(body),
-      headers: {
-        ...headers,
-        ...(body && { 'Content-Type': 'application/json' }),
-      },
-      responseType: 'text',
-      withCredentials: false,
-      validateStatus: null,
-      signal: controller.signal,
-    });
-    return {
-      status: response.status,
-      body: parseBody(response.data),
-      retryAfterHeader: response.headers['retry-after'],
-    };
-  } catch (error) {
-    // An AxiosError holds the request's headers, so it never leaves this function.
-    assertNotAborted(signal);
-    const parameters = { provider: providerName, seconds: TIMEOUT_SECONDS };
-    if (controller.signal.aborted) {
-      throw new AppError('ai.timedOut', parameters);
-    }
-    const isTlsFailure = isAxiosError(error) && error.code === 'ERR_TLS';
-    throw new AppError(
-      isTlsFailure ? 'ai.insecureConnection' : 'ai.unreachable',
-      parameters,
-    );
-  } finally {
-    stopTimer();
-  }
 }
 
 /** Sends `request`, and once more after 2 s if the status is 429 or 5xx. */

@@ -3,7 +3,7 @@ import { AppError, type ErrorCode } from '../../model/appError';
 import { MAX_VALUE_BYTES } from '../../model/limits';
 import { exceedsByteCount } from '../../model/text';
 import type { Platform } from '../../platform/platform';
-import { assertNotAborted, startAbortableTimer } from '../abortableTimer';
+import { assertNotAborted, runWithTimeout } from '../abortableTimer';
 import type { HttpRequest, HttpResponse } from './message';
 
 const ERROR_CODES = new Map<string | undefined, ErrorCode>([
@@ -25,60 +25,55 @@ function getResponseHeaders({
 }
 
 /** Sends one request and reads its response, whatever the status. */
-export async function exchangeMessages(
+export function exchangeMessages(
   { httpAdapter, clock }: Platform,
   { method, url, headers, body }: HttpRequest,
   timeoutMs: number,
   signal: AbortSignal,
 ): Promise<HttpResponse> {
-  assertNotAborted(signal);
-  const controller = new AbortController();
-  const stopTimer = startAbortableTimer(clock, timeoutMs, signal, () =>
-    controller.abort(),
-  );
-  let isTooLarge = false;
-  try {
-    const response = await axios.request<string>({
-      adapter: httpAdapter,
-      method,
-      url: url.href,
-      // `false` stops axios from adding a content type to a request that has none.
-      headers: new AxiosHeaders(headers).set('Content-Type', false, false),
-      data: body,
-      transformRequest: [],
-      transformResponse: [],
-      responseType: 'text',
-      withCredentials: false,
-      validateStatus: null,
-      signal: controller.signal,
-      onDownloadProgress({ loaded, total = 0 }) {
-        if (method !== 'HEAD' && Math.max(loaded, total) > MAX_VALUE_BYTES) {
-          isTooLarge = true;
-          controller.abort();
-        }
-      },
-    });
-    // Progress events are throttled, and count characters on Android.
-    if (!exceedsByteCount(response.data, MAX_VALUE_BYTES)) {
-      return {
-        status: response.status,
-        headers: getResponseHeaders(response),
-        text: response.data,
-      };
+  return runWithTimeout(clock, timeoutMs, signal, async controller => {
+    let isTooLarge = false;
+    try {
+      const response = await axios.request<string>({
+        adapter: httpAdapter,
+        method,
+        url: url.href,
+        // `false` stops axios from adding a content type to a request that has none.
+        headers: new AxiosHeaders(headers).set('Content-Type', false, false),
+        data: body,
+        transformRequest: [],
+        transformResponse: [],
+        responseType: 'text',
+        withCredentials: false,
+        validateStatus: null,
+        signal: controller.signal,
+        onDownloadProgress({ loaded, total = 0 }) {
+          if (method !== 'HEAD' && Math.max(loaded, total) > MAX_VALUE_BYTES) {
+            isTooLarge = true;
+            controller.abort();
+          }
+        },
+      });
+      // Progress events are throttled, and count characters on Android.
+      if (!exceedsByteCount(response.data, MAX_VALUE_BYTES)) {
+        return {
+          status: response.status,
+          headers: getResponseHeaders(response),
+          text: response.data,
+        };
+      }
+    } catch (error) {
+      // An AxiosError holds the request's credentials, so it never leaves this function.
+      assertNotAborted(signal);
+      if (!isTooLarge) {
+        const code = ERROR_CODES.get(
+          isAxiosError(error) ? error.code : undefined,
+        );
+        throw controller.signal.aborted
+          ? new AppError('engine.timedOut')
+          : new AppError(code ?? 'web.connectionLost', { host: url.host });
+      }
     }
-  } catch (error) {
-    // An AxiosError holds the request's credentials, so it never leaves this function.
-    assertNotAborted(signal);
-    if (!isTooLarge) {
-      const code = ERROR_CODES.get(
-        isAxiosError(error) ? error.code : undefined,
-      );
-      throw controller.signal.aborted
-        ? new AppError('engine.timedOut')
-        : new AppError(code ?? 'web.connectionLost', { host: url.host });
-    }
-  } finally {
-    stopTimer();
-  }
-  throw new AppError('web.responseTooLarge');
+    throw new AppError('web.responseTooLarge');
+  });
 }

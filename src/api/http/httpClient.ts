@@ -92,11 +92,11 @@ export function createHttpClient({
     retryIndex: number,
     { retryCount, signal, onWarning }: RequestOptions,
   ): Promise<boolean> {
-    const verdict = classifyOutcome(method, outcome);
-    if (verdict === 'final' || retryIndex >= retryCount) {
+    const classification = classifyOutcome(method, outcome);
+    if (classification === 'final' || retryIndex >= retryCount) {
       return false;
     }
-    if (verdict === 'unsafe') {
+    if (classification === 'unsafe') {
       onWarning(t('web.warnings.unsafeRetry', { method }));
       return false;
     }

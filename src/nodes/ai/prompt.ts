@@ -86,7 +86,13 @@ async function executePrompt(
     mode === 'classify'
       ? config.labels.map(label => context.resolveText(label))
       : [];
-  const fields = mode === 'extract' ? config.fields : [];
+  const fields =
+    mode === 'extract'
+      ? config.fields.map(field => ({
+          ...field,
+          description: context.resolveText(field.description),
+        }))
+      : [];
   const input = {
     provider,
     mode,

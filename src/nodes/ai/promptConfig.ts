@@ -15,9 +15,10 @@ import {
   normalizeModelId,
 } from '../../model/aiProvider';
 import { MAX_NAME_LENGTH } from '../../model/limits';
+import { listConfigProblems } from '../configProblems';
 import type { ConfigProblem } from '../definition';
 import type { FieldDescriptor } from '../fields';
-import { operandSchema } from '../operandSchema';
+import { textSchema } from '../configSchemas';
 
 export const MAX_EXTRACTION_FIELD_COUNT = 20;
 const MAX_LABEL_COUNT = 50;
@@ -26,8 +27,8 @@ const MAX_TOKEN_LIMIT = 4000;
 export const promptConfigSchema = z.object({
   provider: z.enum(AI_PROVIDERS).default('gemini'),
   mode: z.enum(AI_MODES).default('summarize'),
-  prompt: z.string().default(''),
-  labels: z.array(operandSchema).default([]),
+  prompt: textSchema.default(''),
+  labels: z.array(textSchema).default([]),
   maxTokens: z.number().default(500),
   instructions: z.string().default(''),
   fields: z
@@ -96,7 +97,8 @@ export function listPromptFields(config: PromptConfig): FieldDescriptor[] {
       kind: 'template',
       name: 'prompt',
       isMultiline: true,
-      prefillType: 'text',
+      // A custom prompt is the whole request, so a lone token would only look complete.
+      prefillType: config.mode === 'custom' ? undefined : 'text',
       ...t(`ai.modes.${config.mode}.prompt`, { returnObjects: true }),
     },
     ...listModeFields(config),
@@ -164,11 +166,9 @@ function getModelProblem({ model }: PromptConfig): string | null {
 }
 
 export function validatePromptConfig(config: PromptConfig): ConfigProblem[] {
-  return Object.entries({
+  return listConfigProblems({
     labels: getLabelsProblem(config),
     fields: getFieldsProblem(config),
     model: getModelProblem(config),
-  }).flatMap(([fieldName, message]) =>
-    message === null ? [] : [{ fieldName, message }],
-  );
+  });
 }

@@ -17,14 +17,16 @@ export function createExactSum(): ExactSum {
   let total = new Big(0);
   let pendingUnitCount = 0;
 
-  function getTotal(): Big {
+  function flushPendingUnits(): void {
     total = total.plus(new Big(pendingUnitCount).div(UNITS_PER_ONE));
     pendingUnitCount = 0;
-    return total;
   }
 
   return {
-    getTotal,
+    getTotal() {
+      flushPendingUnits();
+      return total;
+    },
     addValue(value) {
       const number = toNumber(value);
       if (number === null) {
@@ -41,7 +43,7 @@ export function createExactSum(): ExactSum {
       }
       pendingUnitCount += unitCount;
       if (Math.abs(pendingUnitCount) >= MAX_UNIT_COUNT) {
-        getTotal();
+        flushPendingUnits();
       }
       return true;
     },

@@ -3,7 +3,7 @@ import { t } from '../../i18n';
 import { AppError } from '../../model/appError';
 import { formatValue, type JsonValue } from '../../model/json';
 import { defineNode } from '../definition';
-import { operandSchema } from '../operandSchema';
+import { textSchema } from '../configSchemas';
 import { formatLine, formatTemplateSummary } from '../summaryText';
 import { findNumber, SELECTION_MODES } from './amount/findNumber';
 import { DECIMAL_SEPARATORS } from './amount/numberFormats';
@@ -11,7 +11,7 @@ import { DECIMAL_SEPARATORS } from './amount/numberFormats';
 const SEPARATOR_NAMES = { auto: 'auto', '.': 'point', ',': 'comma' } as const;
 
 export const extractNumberConfigSchema = z.object({
-  source: operandSchema.default(''),
+  source: textSchema.default(''),
   selectionMode: z.enum(SELECTION_MODES).default('amount'),
   decimalSeparator: z.enum(DECIMAL_SEPARATORS).default('auto'),
 });

@@ -10,7 +10,9 @@ import { getTableField, validateTableName } from './tableConfig';
 const valuesSchema = z.custom<JsonObject>(
   values =>
     isJsonObject(values) &&
-    Object.values(values).every(value => typeof value !== 'object'),
+    Object.values(values).every(
+      value => value === null || typeof value !== 'object',
+    ),
 );
 
 function validateColumnNames(values: JsonObject): ConfigProblem[] {

@@ -51,7 +51,10 @@ async function queryAllRows(
   const rows: DataRow[] = [];
   await tables.scanRows(table.id, {
     signal,
-    visitRows: pageRows => rows.push(...pageRows) < limit,
+    visitRows(pageRows) {
+      rows.push(...pageRows);
+      return rows.length < limit;
+    },
   });
   const column = table.columns.find(({ name }) => name === sumField);
   return {
@@ -83,9 +86,10 @@ export async function queryRows(
     visitRows(pageRows) {
       const matches = pageRows.filter(isMatch);
       rowCount += matches.length;
-      summedRowCount += matches.filter(row =>
-        sum.addValue(readSummand(row)),
-      ).length;
+      for (const row of matches) {
+        const isAdded = sum.addValue(readSummand(row));
+        summedRowCount += isAdded ? 1 : 0;
+      }
       rows.push(...matches.slice(0, limit - rows.length));
       return true;
     },

@@ -4,14 +4,12 @@ import { formatValue } from '../../model/json';
 import { listFieldNames } from '../../storage/tables/flatRows';
 import { isSameName } from '../../storage/tables/tableNames';
 import type { DataTable } from '../../storage/tables/tableRecords';
-import { defineNode, type ConfigProblem } from '../definition';
+import { listConfigProblems } from '../configProblems';
+import { defineNode } from '../definition';
 import type { ExecutionContext } from '../execution';
-import {
-  isValidRegexTemplate,
-  OPERATORS,
-  resolveOperand,
-} from '../logic/comparison';
-import { operandSchema } from '../operandSchema';
+import { OPERATORS, resolveOperand } from '../logic/comparison';
+import { isValidRegexTemplate } from '../logic/regex';
+import { textSchema } from '../configSchemas';
 import { formatTemplateSummary } from '../summaryText';
 import { getPeriodStart, PERIODS } from './periods';
 import {
@@ -27,7 +25,7 @@ const MAX_LIMIT = 10_000;
 const conditionSchema = z.object({
   field: z.string().default(''),
   operator: z.enum(OPERATORS).default('equals'),
-  value: operandSchema.default(''),
+  value: textSchema.default(''),
 });
 
 export type FilterCondition = z.infer<typeof conditionSchema>;
@@ -49,11 +47,6 @@ export function getConditionProblem({
   return operator === 'matchesRegex' && !isValidRegexTemplate(value)
     ? t('logic.invalidPattern')
     : null;
-}
-
-function validateFilter(filter: FilterCondition[]): ConfigProblem[] {
-  const message = filter.map(getConditionProblem).find(Boolean);
-  return message ? [{ fieldName: 'filter', message }] : [];
 }
 
 /** Returns the table's spelling of `name`, and warns if no row has that column. */
@@ -120,7 +113,9 @@ export const queryTableNode = defineNode({
   ],
   validateConfig: ({ table, filter }) => [
     ...validateTableName(table),
-    ...validateFilter(filter),
+    ...listConfigProblems({
+      filter: filter.map(getConditionProblem).find(Boolean),
+    }),
   ],
   getOutputFields: ({ sumField }) => listQueryOutputFields(sumField),
   getSummary: ({ table, period }) =>

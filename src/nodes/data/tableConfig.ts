@@ -1,6 +1,7 @@
 import { t } from '../../i18n';
 import { replaceTokens } from '../../model/template';
 import { getTableNameProblem } from '../../storage/tables/tableNames';
+import { listConfigProblems } from '../configProblems';
 import type { ConfigProblem } from '../definition';
 import type { FieldDescriptor } from '../fields';
 
@@ -15,6 +16,7 @@ export function getTableField(): FieldDescriptor {
 
 /** Checks the `table` property, in which a token stands for a valid name. */
 export function validateTableName(template: string): ConfigProblem[] {
-  const message = getTableNameProblem(replaceTokens(template, () => 'x'));
-  return message ? [{ fieldName: 'table', message }] : [];
+  return listConfigProblems({
+    table: getTableNameProblem(replaceTokens(template, () => 'x')),
+  });
 }

@@ -14,7 +14,7 @@ import {
 
 const ACTIONS = ['on', 'off', 'toggle'] as const;
 
-// A toggle reads and then writes, so concurrent runs take turns.
+// A toggle is a read-modify-write, so a mutex serializes it.
 const getMutex = memoizeByIdentity<DeviceControls, Mutex>(createMutex);
 
 async function switchFlashlight(

@@ -3,6 +3,7 @@ import { t } from '../../i18n';
 import { AppError } from '../../model/appError';
 import { formatValue } from '../../model/json';
 import { truncateText } from '../../model/text';
+import { textSchema } from '../configSchemas';
 import { defineNode } from '../definition';
 import { formatLine, formatTemplateSummary } from '../summaryText';
 
@@ -13,8 +14,8 @@ export const notifyNode = defineNode({
   type: 'device.notify',
   category: 'device',
   configSchema: z.object({
-    title: z.string().default(''),
-    text: z.string().default(''),
+    title: textSchema.default(''),
+    text: textSchema.default(''),
   }),
   hasEffect: true,
   getVariants: () => [

@@ -6,6 +6,7 @@ import { AppError } from '../../model/appError';
 import { formatValue } from '../../model/json';
 import type { ReplyOutcome } from '../../platform/notifications';
 import { MAX_COOLDOWN_MS } from '../../storage/replyRepository';
+import { textSchema } from '../configSchemas';
 import { defineNode } from '../definition';
 import type { ExecutionContext } from '../execution';
 import { formatLine, formatTemplateSummary } from '../summaryText';
@@ -65,7 +66,7 @@ export const replyNode = defineNode({
   type: 'device.replyToNotification',
   category: 'device',
   configSchema: z.object({
-    text: z.string().default(''),
+    text: textSchema.default(''),
     cooldownMinutes: z.number().default(10),
   }),
   hasEffect: true,

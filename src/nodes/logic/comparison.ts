@@ -1,14 +1,14 @@
 import type Big from 'big.js';
 import { parseISO } from 'date-fns/parseISO';
-import { RE2JS } from 're2js';
 import { t } from '../../i18n';
 import { AppError } from '../../model/appError';
 import { toBig, toNumber } from '../../model/decimal';
 import { formatValue, type JsonValue } from '../../model/json';
-import { replaceTokens } from '../../model/template';
 import type { ExecutionContext } from '../execution';
 import type { ChoiceOption } from '../fields';
 import { formatLine } from '../summaryText';
+import { foldCase, normalizeUnicode } from '../textFolding';
+import { compileRegex, escapeRegex } from './regex';
 
 export const OPERATORS = [
   'equals',
@@ -32,7 +32,7 @@ export function getOperatorOptions(): ChoiceOption[] {
   }));
 }
 
-/** Words a condition, such as "Amount > 100". */
+/** Formats a condition, such as "Amount > 100". */
 export function formatCondition(
   left: string,
   operator: Operator,
@@ -55,16 +55,16 @@ function compareNumbers(left: JsonValue, right: JsonValue): number | null {
   return (toBig(left) as Big).cmp(toBig(right) as Big);
 }
 
-function parseMoment(
+function parseDateOrTime(
   value: JsonValue,
-): { kind: 'date' | 'time'; rank: number } | null {
+): { kind: 'date' | 'time'; sortKey: number } | null {
   const text = formatValue(value).trim();
   const time = TIME_PATTERN.exec(text);
   if (time) {
-    return { kind: 'time', rank: Number(time[1]) * 60 + Number(time[2]) };
+    return { kind: 'time', sortKey: Number(time[1]) * 60 + Number(time[2]) };
   }
-  const rank = ISO_DATE_PATTERN.test(text) ? parseISO(text).getTime() : NaN;
-  return Number.isNaN(rank) ? null : { kind: 'date', rank };
+  const sortKey = ISO_DATE_PATTERN.test(text) ? parseISO(text).getTime() : NaN;
+  return Number.isNaN(sortKey) ? null : { kind: 'date', sortKey };
 }
 
 /** Returns the sign of `left - right`, or `null` when they cannot be ordered. */
@@ -73,10 +73,10 @@ function compareOrder(left: JsonValue, right: JsonValue): number | null {
   if (numberOrder !== null) {
     return numberOrder;
   }
-  const leftMoment = parseMoment(left);
-  const rightMoment = parseMoment(right);
-  return leftMoment && leftMoment.kind === rightMoment?.kind
-    ? Math.sign(leftMoment.rank - rightMoment.rank)
+  const leftTime = parseDateOrTime(left);
+  const rightTime = parseDateOrTime(right);
+  return leftTime && leftTime.kind === rightTime?.kind
+    ? Math.sign(leftTime.sortKey - rightTime.sortKey)
     : null;
 }
 
@@ -100,7 +100,7 @@ export function createOrderError(left: JsonValue, right: JsonValue): AppError {
 
 function toComparableText(value: JsonValue, isCaseSensitive: boolean): string {
   const text = formatValue(value).trim();
-  return isCaseSensitive ? text : text.toLowerCase();
+  return isCaseSensitive ? normalizeUnicode(text) : foldCase(text);
 }
 
 export function isEqual(
@@ -132,53 +132,10 @@ function isContained(
   );
 }
 
-function isEmpty(value: JsonValue): boolean {
+export function isEmptyValue(value: JsonValue | undefined): boolean {
   return typeof value === 'object' && value !== null
     ? Object.keys(value).length === 0
     : formatValue(value).trim() === '';
-}
-
-let lastRegex: {
-  pattern: string;
-  isCaseSensitive: boolean;
-  regex: RE2JS;
-} | null = null;
-
-/** RE2 matches in linear time. The last pattern is kept, since a filter repeats it per row. */
-function compileRegex(pattern: string, isCaseSensitive: boolean): RE2JS {
-  if (
-    lastRegex?.pattern !== pattern ||
-    lastRegex.isCaseSensitive !== isCaseSensitive
-  ) {
-    try {
-      lastRegex = {
-        pattern,
-        isCaseSensitive,
-        regex: RE2JS.compile(
-          pattern,
-          isCaseSensitive ? 0 : RE2JS.CASE_INSENSITIVE,
-        ),
-      };
-    } catch {
-      throw new AppError('logic.invalidRegex', {
-        pattern: formatLine(pattern),
-      });
-    }
-  }
-  return lastRegex.regex;
-}
-
-/** Tells whether `template` is a supported pattern once its tokens are resolved. */
-export function isValidRegexTemplate(template: string): boolean {
-  try {
-    compileRegex(
-      replaceTokens(template, () => '1'),
-      true,
-    );
-    return true;
-  } catch {
-    return false;
-  }
 }
 
 /** Resolves the right side of a condition. In a pattern, token values match literally. */
@@ -191,7 +148,7 @@ export function resolveOperand(
     return '';
   }
   return operator === 'matchesRegex'
-    ? context.resolveText(template, text => RE2JS.quote(text))
+    ? context.resolveText(template, escapeRegex)
     : context.resolveValue(template);
 }
 
@@ -210,7 +167,7 @@ export function evaluateCondition(
     case 'contains':
       return isContained(left, right, isCaseSensitive);
     case 'isEmpty':
-      return isEmpty(left);
+      return isEmptyValue(left);
     case 'matchesRegex':
       return compileRegex(formatValue(right), isCaseSensitive)
         .matcher(formatValue(left).trim())

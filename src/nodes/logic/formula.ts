@@ -58,7 +58,9 @@ const FUNCTIONS = new Map<
     {
       maxArgumentCount: Infinity,
       apply: (...values) =>
-        values.reduce((least, value) => (value.lt(least) ? value : least)),
+        values.reduce((minimum, value) =>
+          value.lt(minimum) ? value : minimum,
+        ),
     },
   ],
   [
@@ -66,7 +68,9 @@ const FUNCTIONS = new Map<
     {
       maxArgumentCount: Infinity,
       apply: (...values) =>
-        values.reduce((most, value) => (value.gt(most) ? value : most)),
+        values.reduce((maximum, value) =>
+          value.gt(maximum) ? value : maximum,
+        ),
     },
   ],
 ]);

@@ -3,18 +3,18 @@ import { t } from '../../i18n';
 import { formatValue } from '../../model/json';
 import { defineNode } from '../definition';
 import type { FieldDescriptor } from '../fields';
-import { operandSchema } from '../operandSchema';
+import { textSchema } from '../configSchemas';
 import { formatLine, formatTemplateSummary } from '../summaryText';
 import {
   createOrderError,
   evaluateCondition,
   formatCondition,
   getOperatorOptions,
-  isValidRegexTemplate,
   OPERATORS,
   resolveOperand,
   type Operator,
 } from './comparison';
+import { isValidRegexTemplate } from './regex';
 
 function getRightFields(operator: Operator): FieldDescriptor[] {
   if (operator === 'isEmpty') {
@@ -70,9 +70,9 @@ export const ifNode = defineNode({
   type: 'logic.if',
   category: 'logic',
   configSchema: z.object({
-    left: operandSchema.default(''),
+    left: textSchema.default(''),
     operator: z.enum(OPERATORS).default('equals'),
-    right: operandSchema.default(''),
+    right: textSchema.default(''),
     isCaseSensitive: z.boolean().default(false),
   }),
   getVariants: () => [

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { t } from '../../i18n';
 import { formatValue } from '../../model/json';
-import { defineNode, type ConfigProblem } from '../definition';
-import { operandSchema } from '../operandSchema';
+import { listConfigProblems } from '../configProblems';
+import { defineNode } from '../definition';
+import { textSchema } from '../configSchemas';
 import { formatLine, formatTemplateSummary } from '../summaryText';
 import { getTokenNameProblem } from '../tokenName';
 import { evaluateFormula, isValidFormula } from './formula';
@@ -14,7 +15,7 @@ export const setVariableNode = defineNode({
   category: 'logic',
   configSchema: z.object({
     name: z.string().default(''),
-    expression: operandSchema.default(''),
+    expression: textSchema.default(''),
     mode: z.enum(MODES).default('text'),
   }),
   getVariants: () => [
@@ -61,20 +62,14 @@ export const setVariableNode = defineNode({
           isCode: true,
         },
   ],
-  validateConfig({ name, expression, mode }) {
-    const problems: ConfigProblem[] = [];
-    const nameProblem = getTokenNameProblem(name);
-    if (nameProblem) {
-      problems.push({ fieldName: 'name', message: nameProblem });
-    }
-    if (mode === 'formula' && !isValidFormula(expression)) {
-      problems.push({
-        fieldName: 'expression',
-        message: t('logic.errors.invalidFormula'),
-      });
-    }
-    return problems;
-  },
+  validateConfig: ({ name, expression, mode }) =>
+    listConfigProblems({
+      name: getTokenNameProblem(name),
+      expression:
+        mode === 'formula' && !isValidFormula(expression)
+          ? t('logic.errors.invalidFormula')
+          : null,
+    }),
   getOutputFields: ({ mode }) => [
     mode === 'text'
       ? {

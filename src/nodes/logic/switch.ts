@@ -3,7 +3,7 @@ import { t } from '../../i18n';
 import { formatValue } from '../../model/json';
 import type { Port } from '../../model/workflow';
 import { defineNode } from '../definition';
-import { operandSchema } from '../operandSchema';
+import { textSchema } from '../configSchemas';
 import { formatLine, formatTemplateSummary } from '../summaryText';
 import { isEqual } from './comparison';
 
@@ -17,8 +17,8 @@ export const switchNode = defineNode({
   type: 'logic.switch',
   category: 'logic',
   configSchema: z.object({
-    value: operandSchema.default(''),
-    cases: z.array(operandSchema).default([]),
+    value: textSchema.default(''),
+    cases: z.array(textSchema).default([]),
   }),
   getVariants: () => [
     {

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { t } from '../../i18n';
 import { formatValue, type JsonObject } from '../../model/json';
 import type { IncomingNotification } from '../../platform/notifications';
+import { textSchema } from '../configSchemas';
 import { defineNode, type SummaryContext } from '../definition';
 import { formatLine } from '../summaryText';
 
@@ -10,10 +11,9 @@ const SAMPLE_PACKAGE_NAME = 'com.example.app';
 
 export const notificationConfigSchema = z.object({
   packages: z.array(z.string()).default([]),
-  titleContains: z.string().default(''),
-  textContains: z.string().default(''),
+  titleContains: textSchema.default(''),
+  textContains: textSchema.default(''),
 });
-export type NotificationConfig = z.infer<typeof notificationConfigSchema>;
 
 export function createNotificationPayload(
   notification: IncomingNotification,

@@ -31,6 +31,7 @@ export const webhookTriggerNode = defineNode({
   configSchema: webhookConfigSchema,
   trigger: {
     payloadEditor: 'json',
+    requiresListener: true,
     createSamplePayload: () => ({
       method: 'POST',
       headers: { 'content-type': 'application/json' },

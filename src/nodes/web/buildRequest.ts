@@ -105,13 +105,13 @@ export function buildRequest(
   if (url.protocol === 'http:' && !config.allowInsecureHttp) {
     throw new AppError('web.insecureUrl');
   }
-  const foreignSecret = secrets.find(secret => !canSendSecret(secret, url));
-  if (foreignSecret) {
+  const mismatchedSecret = secrets.find(secret => !canSendSecret(secret, url));
+  if (mismatchedSecret) {
     throw new AppError(
       'web.secretHostMismatch',
       {
-        name: foreignSecret.name,
-        secretHost: foreignSecret.host,
+        name: mismatchedSecret.name,
+        secretHost: mismatchedSecret.host,
         host: url.host,
       },
       { kind: 'secrets' },

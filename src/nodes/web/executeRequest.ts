@@ -45,9 +45,10 @@ export async function executeRequest(
     namedSecrets,
     secrets,
   );
-  const redactSecrets = createTextRedactor(secretValues);
+  const redactSecrets = createTextRedactor(secretValues, 'request');
   const redactSupplied = createTextRedactor(
     listSuppliedCredentials(resolved, secretValues),
+    'request',
   );
   const redactLog: TextRedactor = text => redactSupplied(redactSecrets(text));
   context.recordInput({
@@ -76,10 +77,12 @@ export async function executeRequest(
   }
 
   const { status, headers } = response;
-  const body = redactJson(
-    parseResponseBody(response, onWarning),
-    redactSecrets,
-  );
+  const redactResponse = createTextRedactor(secretValues, 'response');
+  const parsedBody = parseResponseBody(response, onWarning);
+  const body = redactJson(parsedBody, redactResponse);
+  if (body !== parsedBody && formatValue(body) !== formatValue(parsedBody)) {
+    onWarning(t('web.warnings.redactedResponse'));
+  }
   const logged = {
     headers: redactJson(redactCredentialHeaders(headers), redactLog),
     body: redactJson(body, redactSupplied),
@@ -100,7 +103,7 @@ export async function executeRequest(
     onWarning(t('web.errors.errorStatus', parameters));
   }
   return {
-    output: { status, headers: redactJson(headers, redactSecrets), body },
+    output: { status, headers: redactJson(headers, redactResponse), body },
     loggedOutput: { status, ...logged },
   };
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { t } from '../../i18n';
 import type { FieldDescriptor } from '../fields';
-import { operandSchema } from '../operandSchema';
+import { jsonTextSchema, textSchema } from '../configSchemas';
 
 export const HTTP_REQUEST_TYPE = 'http.request';
 const HTTP_METHODS = [
@@ -23,10 +23,10 @@ const BODY_EXAMPLES = {
 export type BodyType = (typeof BODY_TYPES)[number];
 
 export const httpConfigSchema = z.object({
-  method: z.enum(HTTP_METHODS).default('GET'),
+  method: z.string().toUpperCase().pipe(z.enum(HTTP_METHODS)).default('GET'),
   url: z.string().default(''),
-  headers: z.record(z.string(), operandSchema).default({}),
-  body: z.string().default(''),
+  headers: z.record(z.string(), textSchema).default({}),
+  body: jsonTextSchema.default(''),
   bodyType: z.enum(BODY_TYPES).default('json'),
   timeoutMs: z.number().default(15_000),
   allowInsecureHttp: z.boolean().default(false),

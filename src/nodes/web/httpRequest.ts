@@ -1,4 +1,5 @@
 import { t } from '../../i18n';
+import { listConfigProblems } from '../configProblems';
 import {
   defineNode,
   type ConfigProblem,
@@ -26,14 +27,11 @@ import { getDisplayUrl, getFixedHost, isValidUrlTemplate } from './urlTemplate';
 
 function listSyntaxProblems(config: HttpConfig): ConfigProblem[] {
   const bodyTemplate = getBodyTemplate(config);
-  const messages = {
+  return listConfigProblems({
     url: isValidUrlTemplate(config.url) ? null : t('web.request.urlInvalid'),
     headers: getHeadersProblem(config.headers),
     body: bodyTemplate && getBodyProblem(bodyTemplate, config.bodyType),
-  };
-  return Object.entries(messages).flatMap(([fieldName, message]) =>
-    message ? [{ fieldName, message }] : [],
-  );
+  });
 }
 
 function listSecretProblems(

@@ -3,6 +3,7 @@ import { t } from '../../i18n';
 import { AppError } from '../../model/appError';
 import { formatValue, parseJson, type JsonValue } from '../../model/json';
 import { formatPath, parsePath, readPath, type Path } from '../../model/path';
+import { jsonTextSchema, textSchema } from '../configSchemas';
 import { defineNode, type ConfigProblem } from '../definition';
 import { formatLine, formatTemplateSummary } from '../summaryText';
 
@@ -42,8 +43,8 @@ export const parseJsonNode = defineNode({
   type: 'json.parse',
   category: 'web',
   configSchema: z.object({
-    source: z.string().default(''),
-    path: z.string().default(''),
+    source: jsonTextSchema.default(''),
+    path: textSchema.default(''),
   }),
   canTry: true,
   getVariants: () => [

@@ -4,11 +4,11 @@ import { isJsonObject, type JsonValue } from '../../model/json';
 import { encodePercent, parseHttpUrl } from '../../model/url';
 
 /** A shorter value is redacted as a whole word only, because it occurs in unrelated text. */
-const MIN_SUBSTRING_LENGTH = 4;
+const MIN_SUBSTRING_LENGTHS = { request: 4, response: 8 };
 /** A shorter part or encoding of a value does not disclose it. */
 const MIN_DERIVED_LENGTH = 8;
-/** A longer form is matched in pieces, because a long pattern overflows the regex compiler's stack. */
-const PIECE_PATTERN = /[^]{1,1000}/gu;
+/** A longer encoding is matched in chunks, because a long pattern overflows the regex compiler's stack. */
+const CHUNK_PATTERN = /[^]{1,1000}/gu;
 const HTML_ENTITIES: Record<string, string> = {
   '&': 'amp',
   '<': 'lt',
@@ -19,7 +19,7 @@ const HTML_ENTITIES: Record<string, string> = {
 
 export type TextRedactor = (text: string) => string;
 
-function keepText(text: string): string {
+function identityRedactor(text: string): string {
   return text;
 }
 
@@ -49,16 +49,16 @@ function listParts(value: string): string[] {
         .map(cookie => cookie.slice(cookie.indexOf('=') + 1).trim());
 }
 
-function splitIntoPieces(form: string): string[] {
-  return (form.match(PIECE_PATTERN) ?? []).filter(
-    (piece, index) => index === 0 || piece.length >= MIN_DERIVED_LENGTH,
+function splitIntoChunks(encoding: string): string[] {
+  return (encoding.match(CHUNK_PATTERN) ?? []).filter(
+    (chunk, index) => index === 0 || chunk.length >= MIN_DERIVED_LENGTH,
   );
 }
 
-function listForms(value: string): string[] {
+function listEncodings(value: string): string[] {
   const credential = removeAuthorizationScheme(value);
   const bytes = Buffer.from(credential);
-  const derivedForms = [
+  const derivedEncodings = [
     ...listParts(credential),
     bytes.toString('base64'),
     bytes.toString('hex'),
@@ -67,8 +67,10 @@ function listForms(value: string): string[] {
   return [
     credential,
     JSON.stringify(credential).slice(1, -1),
-    ...derivedForms.filter(form => form.length >= MIN_DERIVED_LENGTH),
-  ].flatMap(splitIntoPieces);
+    ...derivedEncodings.filter(
+      encoding => encoding.length >= MIN_DERIVED_LENGTH,
+    ),
+  ].flatMap(splitIntoChunks);
 }
 
 /** Matches `character` itself, or its percent, Unicode or HTML escape. */
@@ -97,22 +99,35 @@ function getCharacterPattern(character: string): string {
   return `(?:${alternatives.filter(Boolean).join('|')})`;
 }
 
-function getFormPattern(form: string): string {
-  const pattern = [...form].map(getCharacterPattern).join('');
-  return form.length < MIN_SUBSTRING_LENGTH
+function getEncodingPattern(
+  encoding: string,
+  minSubstringLength: number,
+): string {
+  const pattern = [...encoding].map(getCharacterPattern).join('');
+  return encoding.length < minSubstringLength
     ? `(?<![a-z\\d])${pattern}(?![a-z\\d])`
     : pattern;
 }
 
 /** Returns a function that replaces each of `values`, also escaped, or as base64 or hex. */
-export function createTextRedactor(values: readonly string[]): TextRedactor {
-  const forms = [...new Set(values.filter(Boolean).flatMap(listForms))];
-  if (forms.length === 0) {
-    return keepText;
+export function createTextRedactor(
+  values: readonly string[],
+  subject: keyof typeof MIN_SUBSTRING_LENGTHS,
+): TextRedactor {
+  const encodings = [...new Set(values.filter(Boolean).flatMap(listEncodings))];
+  if (encodings.length === 0) {
+    return identityRedactor;
   }
-  // The longest form wins where one is a prefix of another.
-  forms.sort((first, second) => second.length - first.length);
-  const pattern = new RegExp(forms.map(getFormPattern).join('|'), 'gi');
+  // The longest encoding wins where one is a prefix of another.
+  encodings.sort((first, second) => second.length - first.length);
+  const pattern = new RegExp(
+    encodings
+      .map(encoding =>
+        getEncodingPattern(encoding, MIN_SUBSTRING_LENGTHS[subject]),
+      )
+      .join('|'),
+    'gi',
+  );
   return text => text.replace(pattern, REDACTED);
 }
 
@@ -121,7 +136,7 @@ export function redactJson(
   value: JsonValue,
   redactText: TextRedactor,
 ): JsonValue {
-  if (redactText === keepText) {
+  if (redactText === identityRedactor) {
     return value;
   }
   if (Array.isArray(value)) {
@@ -130,7 +145,8 @@ export function redactJson(
   if (isJsonObject(value)) {
     return Object.fromEntries(
       Object.entries(value).map(([key, item]) => [
-        redactText(key),
+        // A short key that equals a secret, such as "name", is part of the structure.
+        key.length < MIN_SUBSTRING_LENGTHS.response ? key : redactText(key),
         redactJson(item, redactText),
       ]),
     );

@@ -1,5 +1,6 @@
 import type { Secret } from '../../model/secret';
 import type { Workflow } from '../../model/workflow';
+import { omitNullProperties } from '../configSchemas';
 import { HTTP_REQUEST_TYPE, httpConfigSchema } from './httpConfig';
 import { getSentTemplates, listSecretNames } from './secretTokens';
 import { getFixedHost } from './urlTemplate';
@@ -26,7 +27,7 @@ export function listSecretUsages(
     for (const node of workflow.nodes.filter(
       ({ type }) => type === HTTP_REQUEST_TYPE,
     )) {
-      const config = httpConfigSchema.parse(node.config);
+      const config = httpConfigSchema.parse(omitNullProperties(node.config));
       for (const name of listSecretNames(getSentTemplates(config))) {
         const usage = usagesByName.get(name) ?? {
           name,

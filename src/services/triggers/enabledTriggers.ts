@@ -1,4 +1,4 @@
-import type { JsonObject } from '../../model/json';
+import type { z } from 'zod';
 import type { Workflow } from '../../model/workflow';
 import { getConfig, isTriggerNode } from '../../nodes/registry';
 
@@ -7,15 +7,16 @@ export interface EnabledTrigger<Config> {
   config: Config;
 }
 
-/** Lists the enabled workflows whose trigger has `triggerType`. `Config` is that type's config. */
-export function listEnabledTriggers<Config extends JsonObject>(
+/** Lists the enabled workflows whose trigger has `triggerType`. */
+export function listEnabledTriggers<Config>(
   workflows: readonly Workflow[],
   triggerType: string,
+  configSchema: z.ZodType<Config>,
 ): EnabledTrigger<Config>[] {
   return workflows.flatMap(({ id, enabled, nodes }) => {
     const trigger = enabled ? nodes.find(isTriggerNode) : undefined;
     return trigger?.type === triggerType
-      ? [{ workflowId: id, config: getConfig(trigger) as Config }]
+      ? [{ workflowId: id, config: configSchema.parse(getConfig(trigger)) }]
       : [];
   });
 }

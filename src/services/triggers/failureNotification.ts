@@ -5,7 +5,7 @@ import { truncateText } from '../../model/text';
 import type { NotificationPoster } from '../../platform/notifications';
 
 /** A run that the user started counts as a background run once it has lasted this long. */
-const MAX_ATTENDED_MS = millisecondsInMinute;
+const MAX_FOREGROUND_RUN_MS = millisecondsInMinute;
 const MAX_TEXT_LENGTH = 500;
 
 function isBackgroundFailure(run: RunSummary): boolean {
@@ -15,7 +15,7 @@ function isBackgroundFailure(run: RunSummary): boolean {
   const durationMs = Date.parse(run.endedAt) - Date.parse(run.startedAt);
   return (
     (run.status === 'failed' || run.status === 'timed_out') &&
-    (run.origin === 'trigger' || durationMs > MAX_ATTENDED_MS)
+    (run.origin === 'trigger' || durationMs > MAX_FOREGROUND_RUN_MS)
   );
 }
 

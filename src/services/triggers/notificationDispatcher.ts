@@ -1,11 +1,11 @@
 import { createFingerprint } from '../../model/fingerprint';
 import { memoizeByIdentity } from '../../model/memoize';
-import { normalizeText } from '../../model/text';
 import type { Workflow } from '../../model/workflow';
+import { foldCase } from '../../nodes/textFolding';
 import {
   createNotificationPayload,
   NOTIFICATION_TRIGGER_TYPE,
-  type NotificationConfig,
+  notificationConfigSchema,
 } from '../../nodes/trigger/notification';
 import type { IncomingNotification } from '../../platform/notifications';
 import type { ReplyRepository } from '../../storage/replyRepository';
@@ -21,8 +21,8 @@ const DEDUPLICATION_WINDOW_MS = 2000;
 
 interface NotificationFilter {
   workflowId: string;
-  titlePart: string;
-  textPart: string;
+  titleSubstring: string;
+  textSubstring: string;
 }
 
 export interface NotificationDispatcherDependencies {
@@ -44,23 +44,23 @@ export interface NotificationDispatcher {
   ): Promise<void>;
 }
 
-/** Apps compose accents differently from keyboards, and put no-break spaces in amounts. */
 function normalizeForSearch(text: string): string {
-  return normalizeText(text).normalize('NFC').replace(/\s+/g, ' ');
+  return foldCase(text.trim()).replace(/\s+/g, ' ');
 }
 
 const getFiltersByPackage = memoizeByIdentity(
   (workflows: readonly Workflow[]) => {
     const filtersByPackage = new Map<string, NotificationFilter[]>();
-    const triggers = listEnabledTriggers<NotificationConfig>(
+    const triggers = listEnabledTriggers(
       workflows,
       NOTIFICATION_TRIGGER_TYPE,
+      notificationConfigSchema,
     );
     for (const { workflowId, config } of triggers) {
       const filter = {
         workflowId,
-        titlePart: normalizeForSearch(config.titleContains),
-        textPart: normalizeForSearch(config.textContains),
+        titleSubstring: normalizeForSearch(config.titleContains),
+        textSubstring: normalizeForSearch(config.textContains),
       };
       for (const packageName of new Set(config.packages)) {
         filtersByPackage.set(packageName, [
@@ -98,8 +98,8 @@ export function createNotificationDispatcher({
     );
     return (filters ?? [])
       .filter(
-        ({ titlePart, textPart }) =>
-          title.includes(titlePart) && text.includes(textPart),
+        ({ titleSubstring, textSubstring }) =>
+          title.includes(titleSubstring) && text.includes(textSubstring),
       )
       .map(({ workflowId }) => workflowId);
   }

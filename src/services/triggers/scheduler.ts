@@ -5,6 +5,7 @@ import { AppError } from '../../model/appError';
 import {
   createSchedulePayload,
   SCHEDULE_TRIGGER_TYPE,
+  scheduleConfigSchema,
   type ScheduleConfig,
 } from '../../nodes/trigger/schedule';
 import { sortWeekdays } from '../../nodes/trigger/weekdays';
@@ -19,7 +20,7 @@ import { listEnabledTriggers, type EnabledTrigger } from './enabledTriggers';
 import { listOccurrences, type Occurrence } from './occurrences';
 import type { RunStarter } from './runStarter';
 
-const MAX_LATENESS_MS = millisecondsInHour;
+const MAX_START_DELAY_MS = millisecondsInHour;
 
 export interface SchedulerState {
   /** When each enabled schedule runs next, by workflow id. */
@@ -146,7 +147,7 @@ export function createScheduler({
       return;
     }
     const { workflowId } = cursor;
-    const isRunnable = nowMs - latest.atMs < MAX_LATENESS_MS;
+    const isRunnable = nowMs - latest.atMs < MAX_START_DELAY_MS;
     const missed = isRunnable ? dueOccurrences.at(-2) : latest;
     if (missed) {
       await recordMiss(workflowId, missed, nowMs);
@@ -174,9 +175,10 @@ export function createScheduler({
     load: cursors.load,
     async runDueSchedules() {
       const nowMs = clock.now();
-      const plans = listEnabledTriggers<ScheduleConfig>(
+      const plans = listEnabledTriggers(
         workflows.state.getState(),
         SCHEDULE_TRIGGER_TYPE,
+        scheduleConfigSchema,
       ).map(trigger => planSchedule(trigger, cursors.state.getState(), nowMs));
       publishNextRunTimes(plans);
       await storeCursors(plans);

@@ -91,8 +91,15 @@ export function createRequestNode(config: JsonObject, label = 'Request') {
   });
 }
 
-export async function waitUntil(isDone: () => boolean): Promise<void> {
+export async function waitUntil(
+  isDone: () => boolean,
+  timeoutMs = 20_000,
+): Promise<void> {
+  const deadlineMs = Date.now() + timeoutMs;
   while (!isDone()) {
+    if (Date.now() > deadlineMs) {
+      throw new Error(`${isDone} is still false after ${timeoutMs} ms`);
+    }
     await settlePromises();
   }
 }

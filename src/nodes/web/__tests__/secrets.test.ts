@@ -314,6 +314,24 @@ describe('redaction', () => {
     expect(step.output.body).toBe('London is [redacted]');
   });
 
+  it('leaves the keys and longer words of a response that contain a short secret', async () => {
+    const body = { name: 'Ada', username: 'nameless' };
+    const server = await startSecretServer('name', respondWith(200, body));
+    const step = await runNode(app, createRequestNode({ url: server.origin }));
+    expect([step.output.body, step.warnings]).toEqual([body, []]);
+  });
+
+  it('warns when it changes what later steps read', async () => {
+    const server = await startSecretServer(
+      ASCII_VALUE,
+      respondWith(200, [ASCII_VALUE]),
+    );
+    const step = await runNode(app, createRequestNode({ url: server.origin }));
+    expect(step.warnings).toEqual([
+      expect.stringContaining('repeats a secret'),
+    ]);
+  });
+
   it('covers the error of a failed step, and all that is stored', async () => {
     const server = await startSecretServer(
       ASCII_VALUE,
