@@ -25,7 +25,8 @@ interface TextField extends BaseField {
 /** Text with tokens. */
 interface TemplateField extends BaseField {
   kind: 'template';
-  example: string;
+  /** Without one, the empty input asks for a token. */
+  example?: string;
   isMultiline?: boolean;
   isCode?: boolean;
   /** While empty, connecting the node inserts the nearest upstream output of this type. */
@@ -58,14 +59,21 @@ interface TextListField extends BaseField {
 interface KeyValueField extends BaseField {
   kind: 'keyValue';
   keyExample: string;
-  valueExample: string;
+  valueExample?: string;
   addLabel: string;
+  /** Offers each likely upstream output as a complete row. */
+  shouldOfferUpstreamValues?: boolean;
+}
+
+interface ToggleField extends BaseField {
+  kind: 'toggle';
+  /** Asked when the `error` port gets its first edge while the toggle is off; confirming turns it on. */
+  errorPortQuestion?: string;
 }
 
 /** A field whose component needs no further parameters. */
 interface SimpleField extends BaseField {
   kind:
-    | 'toggle'
     | 'aiProvider'
     | 'aiModel'
     | 'extractionFields'
@@ -89,6 +97,7 @@ export type FieldDescriptor =
   | RangeField
   | TextListField
   | KeyValueField
+  | ToggleField
   | SimpleField;
 
 export type FieldKind = FieldDescriptor['kind'];

@@ -45,7 +45,6 @@ export const extractNumberNode = defineNode({
       kind: 'template',
       name: 'source',
       label: t('data.extract.source'),
-      example: t('data.tokenExample'),
       requiredMessage: t('data.extract.sourceRequired'),
       prefillType: 'text',
     },

@@ -44,7 +44,7 @@ export const insertRowNode = defineNode({
       label: t('data.insert.values'),
       hint: t('data.insert.valuesHint'),
       keyExample: t('data.columnExample'),
-      valueExample: t('data.tokenExample'),
+      shouldOfferUpstreamValues: true,
       addLabel: t('data.addColumn'),
       requiredMessage: t('data.insert.valuesRequired'),
     },

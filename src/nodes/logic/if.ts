@@ -87,7 +87,6 @@ export const ifNode = defineNode({
       kind: 'template',
       name: 'left',
       label: t('logic.if.left'),
-      example: t('logic.if.leftExample'),
       requiredMessage: t('logic.if.leftRequired'),
       prefillType: 'any',
     },

@@ -32,7 +32,6 @@ export const switchNode = defineNode({
       kind: 'template',
       name: 'value',
       label: t('logic.if.left'),
-      example: t('logic.switch.valueExample'),
       requiredMessage: t('logic.if.leftRequired'),
       prefillType: 'any',
     },

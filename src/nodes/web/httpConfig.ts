@@ -127,6 +127,7 @@ export function getHttpFields(config: HttpConfig): FieldDescriptor[] {
       name: 'shouldFailOnErrorStatus',
       label: t('web.request.failOnErrorStatus'),
       hint: t('web.request.failOnErrorStatusHint'),
+      errorPortQuestion: t('web.request.failOnErrorStatusQuestion'),
       isAdvanced: true,
     },
   ];
