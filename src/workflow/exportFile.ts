@@ -8,18 +8,14 @@ import type { RunStatus } from '../model/run';
 import { exceedsByteCount, truncateText } from '../model/text';
 import type { Workflow, WorkflowNode } from '../model/workflow';
 import { getConfig, getDefinition } from '../nodes/registry';
-import {
-  describeIssue,
-  findDuplicateIndex,
-  workflowSchema,
-} from './workflowSchema';
+import { describeIssue, workflowSchema } from './workflowSchema';
 
 const FORMAT = 'cuewire.workflows';
 const VERSION = 1;
 
 const exportFileSchema = z.object({
   version: z.literal(VERSION),
-  workflows: z.array(workflowSchema),
+  workflows: z.array(z.unknown()),
 });
 
 export interface ExportedWorkflow extends Workflow {
@@ -94,8 +90,29 @@ function createFieldError(
   });
 }
 
-/** Returns the file's workflows, or throws an `AppError` that names the first defect. */
-export function parseExportFile(text: string): Workflow[] {
+function parseField<Value>(
+  file: JsonValue,
+  path: string[],
+  schema: z.ZodType<Value>,
+): Value {
+  const { data, error } = schema.safeParse(readPath(file, path), {
+    error: describeIssue,
+  });
+  if (error) {
+    const issue = error.issues[0] as z.core.$ZodIssue;
+    const issuePath = [...path, ...issue.path.map(String)];
+    throw createFieldError(file, issuePath, issue.message);
+  }
+  return data;
+}
+
+/**
+ * Checks one workflow per iteration, so that the caller can let the UI run.
+ * Throws an `AppError` that names the first defect.
+ */
+export function* parseWorkflows(
+  text: string,
+): Generator<{ workflow: Workflow; totalCount: number }> {
   const file = parseFileJson(text);
   if (!isJsonObject(file) || file.format !== FORMAT) {
     throw new AppError('validation.fileUnrelated');
@@ -103,24 +120,21 @@ export function parseExportFile(text: string): Workflow[] {
   if (typeof file.version === 'number' && file.version > VERSION) {
     throw new AppError('validation.fileNewer', { version: file.version });
   }
-  const { data, error } = exportFileSchema.safeParse(file, {
-    error: describeIssue,
-  });
-  if (error) {
-    const { path, message } = error.issues[0] as z.core.$ZodIssue;
-    throw createFieldError(file, path.map(String), message);
+  const totalCount = parseField(file, [], exportFileSchema).workflows.length;
+  const seenIds = new Set<string>();
+  for (let index = 0; index < totalCount; index++) {
+    const path = ['workflows', String(index)];
+    const workflow = parseField(file, path, workflowSchema);
+    if (seenIds.has(workflow.id)) {
+      const reason = t('validation.file.duplicateId', { id: workflow.id });
+      throw createFieldError(file, [...path, 'id'], reason);
+    }
+    seenIds.add(workflow.id);
+    yield { workflow, totalCount };
   }
-  const ids = data.workflows.map(({ id }) => id);
-  const duplicateIndex = findDuplicateIndex(ids);
-  if (duplicateIndex >= 0) {
-    const reason = t('validation.file.duplicateId', {
-      id: ids[duplicateIndex],
-    });
-    throw createFieldError(
-      file,
-      ['workflows', String(duplicateIndex), 'id'],
-      reason,
-    );
-  }
-  return data.workflows;
+}
+
+/** Returns the file's workflows, or throws an `AppError` that names the first defect. */
+export function parseExportFile(text: string): Workflow[] {
+  return Array.from(parseWorkflows(text), ({ workflow }) => workflow);
 }

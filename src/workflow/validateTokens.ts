@@ -32,7 +32,9 @@ export function createTokenChecker(
   const sourceIdsByKey = new Map<string, string[]>();
   for (const node of nodes) {
     for (const key of [node.label, getVariableName(node)].map(normalizeText)) {
-      sourceIdsByKey.set(key, [...(sourceIdsByKey.get(key) ?? []), node.id]);
+      const sourceIds = sourceIdsByKey.get(key) ?? [];
+      sourceIds.push(node.id);
+      sourceIdsByKey.set(key, sourceIds);
     }
   }
 

@@ -4,7 +4,8 @@ import { normalizeText } from '../../model/text';
 import type { Workflow } from '../../model/workflow';
 import type { ExternalResource } from '../../nodes/definition';
 import { getConfig, getDefinition } from '../../nodes/registry';
-import { parseExportFile } from '../../workflow/exportFile';
+import { createYielder } from '../../storage/yielder';
+import { parseWorkflows } from '../../workflow/exportFile';
 import { createUniqueName } from '../../workflow/names';
 import type { AppServices } from '../appServices';
 
@@ -59,11 +60,12 @@ function numberNamesInUse(
 /**
  * Lets the user pick an export file, and checks all of it. Resolves to `null`
  * when the picker is dismissed, and rejects with the reason for a refusal.
+ * @param onProgress Receives the checked share of the workflows, from 0 to 1.
  */
-export async function pickImportFile({
-  platform,
-  workflows: workflowService,
-}: AppServices): Promise<ImportReview | null> {
+export async function pickImportFile(
+  { platform, workflows: workflowService }: AppServices,
+  onProgress?: (fraction: number) => void,
+): Promise<ImportReview | null> {
   const pickedDocument = await platform.documentStorage.pickDocument();
   if (!pickedDocument) {
     return null;
@@ -74,7 +76,13 @@ export async function pickImportFile({
   const text = await pickedDocument.readText().catch(error => {
     throw new AppError('transfer.fileUnreadable', { detail: String(error) });
   });
-  const workflows = parseExportFile(text);
+  const yieldIfBlocking = createYielder(platform.clock);
+  const workflows: Workflow[] = [];
+  for (const { workflow, totalCount } of parseWorkflows(text)) {
+    workflows.push(workflow);
+    onProgress?.(workflows.length / totalCount);
+    await yieldIfBlocking();
+  }
   if (workflows.length === 0) {
     throw new AppError('transfer.noWorkflows');
   }
