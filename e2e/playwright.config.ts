@@ -6,6 +6,7 @@ const VITE_OPTIONS =
 
 export default defineConfig({
   testDir: '.',
+  testIgnore: 'screenshots/**',
   outputDir: '../out/e2e',
   fullyParallel: true,
   workers: 2,

@@ -1,0 +1,104 @@
+import { createGrants } from '../../../dev/fakes/phoneState';
+import {
+  fillInput,
+  openTab,
+  pressBack,
+  scrollToEnd,
+  setAiMode,
+  setPhoneState,
+  setReadMode,
+  tapRole,
+  tapTestId,
+  waitForText,
+} from '../actions';
+import type { Action, Scenes } from '../scene';
+
+function openRun(text: string): Action {
+  return tapTestId('run-row', text);
+}
+
+function filterByStatus(label: string): Action[] {
+  return ['Filter by status', tapRole('radio', label)];
+}
+
+export const RUN_SCENES: Scenes = {
+  runs: {
+    dataset: 'sample',
+    views: {
+      list: [openTab('Runs')],
+      statusFilter: ['Filter by status'],
+      workflowFilter: [tapRole('radio', 'Failed'), 'Filter by workflow'],
+      noResults: [tapRole('radio', 'Front door')],
+      error: [setReadMode('rejected'), ...filterByStatus('Succeeded')],
+      loading: [setReadMode('pending'), ...filterByStatus('Cancelled')],
+    },
+  },
+  run: {
+    dataset: 'sample',
+    views: {
+      succeeded: [openTab('Runs'), openRun('Log my spending')],
+      output: [tapTestId('run-step-header', 'Amount')],
+      waiting: [pressBack, openRun('Waiting until')],
+      cancelled: [pressBack, ...filterByStatus('Cancelled'), openRun('')],
+      offline: [pressBack, ...filterByStatus('Failed'), openRun('')],
+      timedOut: [pressBack, ...filterByStatus('Timed out'), openRun('')],
+      error: [pressBack, setReadMode('rejected'), openRun('')],
+      loading: [setReadMode('pending'), 'Try again'],
+    },
+  },
+  testRun: {
+    dataset: 'sample',
+    views: {
+      payload: ['Log my spending', 'Test run'],
+      finished: ['Start test', waitForText('Delete test row')],
+      jsonPayload: [pressBack, pressBack, 'Front door', 'Test run'],
+      invalidJson: [fillInput('Sample JSON', '{"door": open}')],
+      permissionPrompt: [
+        pressBack,
+        'Discard',
+        setPhoneState({ grants: createGrants(false) }),
+        'Test run',
+      ],
+      permissionDenied: ['Not now', 'Start test', waitForText('Failed at')],
+    },
+  },
+  aiRun: {
+    dataset: 'sample',
+    views: {
+      succeeded: [
+        'Create',
+        'From a template',
+        'Sort my messages',
+        'Use this template',
+        'Choose apps',
+        tapRole('checkbox', 'Messages'),
+        'Done',
+        'Save',
+        'Test it',
+        'Continue',
+        'Start test',
+        waitForText('tokens'),
+      ],
+      running: [setAiMode('noResponse'), 'Run again'],
+      keyRefused: [
+        'Cancel',
+        setAiMode('401'),
+        'Run again',
+        waitForText('Failed at'),
+      ],
+    },
+  },
+  longRuns: {
+    dataset: 'longContent',
+    views: {
+      list: [openTab('Runs')],
+      largeOutput: [
+        openRun('Download'),
+        tapTestId('run-step-header', 'Download'),
+      ],
+      largeOutputEnd: [scrollToEnd],
+      workflowFilter: [pressBack, 'Filter by workflow'],
+      filtered: [tapRole('radio', 'Log every'), scrollToEnd],
+    },
+  },
+};

@@ -1,0 +1,106 @@
+import { createGrants } from '../../../dev/fakes/phoneState';
+import { startHttpServer } from '../../../dev/node/startHttpServer';
+import exportFile from '../../../src/services/templates/files/sortMessages.json';
+import {
+  fillInput,
+  importFile,
+  openTab,
+  pressBack,
+  scrollBy,
+  scrollToEnd,
+  setAiMode,
+  setPhoneState,
+  waitForText,
+} from '../actions';
+import type { Action, Scenes } from '../scene';
+
+const openSettings = openTab('Settings');
+
+const listenOnOccupiedPort: Action = async ({ page }) => {
+  const server = await startHttpServer((_request, response) => response.end());
+  page.once('close', () => server.close());
+  await page.evaluate(
+    port => window.cuewirePreview.services.webhooks.setPort(port),
+    Number(new URL(server.origin).port),
+  );
+};
+
+export const SETTINGS_SCENES: Scenes = {
+  settings: {
+    dataset: 'sample',
+    views: {
+      top: [openSettings],
+      middle: [scrollBy(0.9)],
+      end: [scrollToEnd],
+      runsKept: ['Runs kept'],
+      export: [pressBack, 'Export workflows'],
+      import: [pressBack, importFile(JSON.stringify(exportFile))],
+      importError: [pressBack, importFile('{"workflows": 3}')],
+      clear: [pressBack, 'Clear all data'],
+      about: [pressBack, 'About Cuewire'],
+      aboutEnd: [scrollToEnd],
+      licenses: ['Open source licenses'],
+      license: ['@dagrejs'],
+    },
+  },
+  permissions: {
+    views: {
+      notificationAccess: [openSettings, 'Notification access'],
+      battery: [pressBack, 'Unrestricted battery'],
+      granted: [setPhoneState({ grants: createGrants(true) })],
+    },
+  },
+  provider: {
+    dataset: 'sample',
+    views: {
+      noKey: [openSettings, 'OpenAI'],
+      refused: [
+        setAiMode('401'),
+        fillInput('API key', 'sample-key'),
+        'Test key',
+      ],
+      verified: [setAiMode('ok'), 'Test key', waitForText('Your key works')],
+      end: [scrollToEnd],
+      dailyLimit: ['Daily call limit'],
+      removeKey: ['Cancel', 'Remove key'],
+      models: ['Cancel', 'Model'],
+      modelsOffline: [
+        pressBack,
+        pressBack,
+        setPhoneState({ isConnected: false }),
+        'Gemini',
+        'Model',
+      ],
+      offline: [pressBack, 'Test key'],
+      testing: [
+        setPhoneState({ isConnected: true }),
+        setAiMode('noResponse'),
+        'Test key',
+      ],
+    },
+  },
+  webhooks: {
+    dataset: 'sample',
+    views: {
+      listening: [openSettings, 'Address'],
+      end: [scrollToEnd],
+      newToken: ['Make a new token'],
+      port: ['Cancel', 'Port'],
+      portInUse: ['Cancel', listenOnOccupiedPort, scrollBy(-100)],
+    },
+  },
+  secrets: {
+    views: {
+      empty: [openSettings, 'Secrets'],
+      errors: ['New secret', 'Save secret'],
+      list: [
+        fillInput('Name', 'weather_key'),
+        fillInput('Value', 'sample-value'),
+        fillInput('Send only to', 'weather.example'),
+        'Save secret',
+      ],
+      menu: ['weather_key'],
+      delete: ['Delete'],
+    },
+  },
+};
