@@ -1,3 +1,4 @@
+import type { InternalAxiosRequestConfig } from 'axios';
 import { millisecondsInHour } from 'date-fns/constants';
 import { createAppServices } from '../../src/app/createAppServices';
 import { MAX_VALUE_BYTES } from '../../src/model/limits';
@@ -38,7 +39,7 @@ export async function createLongContentPhone(
   const clock = createFakeClock(nowMs - RUN_COUNT * millisecondsInHour);
   const platform = createFakePlatform({
     clock,
-    httpAdapter: async config => ({
+    httpAdapter: async (config: InternalAxiosRequestConfig) => ({
       status: 200,
       statusText: '',
       headers: { 'content-type': 'application/json' },

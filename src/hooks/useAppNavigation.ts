@@ -5,10 +5,12 @@ import {
   type RouteProp,
 } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import type { AiProvider } from '../model/aiProvider';
 import type { RunStatus } from '../model/run';
 import type { Workflow } from '../model/workflow';
 import type { Permission } from '../platform/device';
 import type { RunRequest } from '../services/runs/runJob';
+import type { TemplateId } from '../services/templates/templates';
 
 export type TabRouteParams = {
   Workflows: undefined;
@@ -35,8 +37,8 @@ export type RootRouteParams = {
   };
   SamplePayload: { workflow: Workflow; origin: 'test' | 'manual' };
   Table: { tableId: string };
-  Templates: { templateId?: string } | undefined;
-  ProviderSettings: { provider: 'openai' | 'gemini' };
+  Templates: { templateId?: TemplateId } | undefined;
+  ProviderSettings: { provider: AiProvider };
   WebhookSettings: undefined;
   Secrets: undefined;
   Permission: { permission: Permission };
@@ -44,7 +46,9 @@ export type RootRouteParams = {
   Licenses: undefined;
 };
 
-export function useAppNavigation(): NativeStackNavigationProp<RootRouteParams> {
+export type AppNavigation = NativeStackNavigationProp<RootRouteParams>;
+
+export function useAppNavigation(): AppNavigation {
   return useNavigation();
 }
 
@@ -52,6 +56,7 @@ export function useAppNavigation(): NativeStackNavigationProp<RootRouteParams> {
 export function useRouteParams<
   Name extends keyof RootRouteParams,
 >(): RootRouteParams[Name] {
+  // React Navigation does not narrow params by route name.
   return useRoute<RouteProp<RootRouteParams, Name>>()
     .params as RootRouteParams[Name];
 }

@@ -16,7 +16,6 @@ function openPage(url: string): void {
   );
 }
 
-/** The steps from no account to a key. */
 export function KeyGuide({ provider }: { provider: AiProvider }): ReactElement {
   const { colors } = useTheme();
   const { steps, openKeyPage } = t(`ai.providers.${provider}`, {

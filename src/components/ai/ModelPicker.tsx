@@ -1,8 +1,10 @@
 import Check from 'lucide-react-native/icons/check';
 import Cpu from 'lucide-react-native/icons/cpu';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
+import { useAsyncResult } from '../../hooks/useAsyncResult';
 import { useNow } from '../../hooks/useNow';
+import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import { getProviderName, type AiProvider } from '../../model/aiProvider';
 import { useTheme } from '../../theme';
@@ -16,7 +18,6 @@ import {
   Sheet,
 } from '../shared';
 import { listModelChoices, type ModelChoice } from './modelChoices';
-import { useModelList } from './useModelList';
 
 interface ModelPickerProps {
   provider: AiProvider;
@@ -59,7 +60,14 @@ function ModelSheet({
 }: ModelPickerProps & { onClose(): void }): ReactElement {
   const { colors } = useTheme();
   const [query, setQuery] = useState('');
-  const { models, errorMessage, reloadModels } = useModelList(provider);
+  const { ai } = useServices();
+  const {
+    value: models,
+    errorMessage,
+    retry,
+  } = useAsyncResult(
+    useCallback(signal => ai.listModels(provider, signal), [ai, provider]),
+  );
   const nowMs = useNow();
   const selectedModel = selectedChoice.value;
   const providerName = getProviderName(provider);
@@ -111,7 +119,7 @@ function ModelSheet({
           tone="warning"
           title={t('ai.model.listFailed')}
           text={errorMessage}
-          action={{ label: t('common.retry'), onPress: reloadModels }}
+          action={{ label: t('common.retry'), onPress: retry }}
         />
       )}
       {!models && errorMessage === null && (

@@ -1,60 +1,22 @@
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
-import {
-  AI_PROVIDERS,
-  getProviderName,
-  type AiProvider,
-} from '../../model/aiProvider';
 import type { WorkflowNode } from '../../model/workflow';
-import { promptNode } from '../../nodes/ai/prompt';
 import { promptConfigSchema } from '../../nodes/ai/promptConfig';
+import { isAiNode } from '../../services/templates/templates';
 import { showConfirmation } from '../../store/dialogs';
 import { showErrorToast } from '../../store/showErrorToast';
+import { formatCostWarning, type AiStep } from './costWarningText';
 
-const MAX_NAMED_STEP_COUNT = 4;
-
-interface AiStep {
-  label: string;
-  provider: AiProvider;
+interface AcknowledgeableStep extends AiStep {
   /** Includes the provider, so that a change of recipient asks again. */
   acknowledgementId: string;
 }
 
-function listAiSteps(nodes: WorkflowNode[]): AiStep[] {
-  return nodes
-    .filter(({ type }) => type === promptNode.type)
-    .map(({ id, label, config }) => {
-      const provider = promptConfigSchema.shape.provider.parse(config.provider);
-      return { label, provider, acknowledgementId: `${provider}:${id}` };
-    });
-}
-
-function formatStepLabels(steps: AiStep[]): string {
-  const labels = steps
-    .slice(0, MAX_NAMED_STEP_COUNT)
-    .map(({ label }) => t('ai.costWarning.stepLabel', { label }))
-    .join(', ');
-  const otherCount = steps.length - MAX_NAMED_STEP_COUNT;
-  return otherCount > 0
-    ? t('ai.costWarning.moreSteps', { labels, otherCount })
-    : labels;
-}
-
-function formatWarning(steps: AiStep[], limit: number): string {
-  const paragraphs = AI_PROVIDERS.flatMap(provider => {
-    const providerSteps = steps.filter(step => step.provider === provider);
-    if (providerSteps.length === 0) {
-      return [];
-    }
-    const recipient = t('ai.costWarning.recipient', {
-      provider: getProviderName(provider),
-      steps: formatStepLabels(providerSteps),
-    });
-    return provider === 'gemini'
-      ? [`${recipient} ${t('ai.costWarning.geminiFreeTier')}`]
-      : [recipient];
+function listAiSteps(nodes: WorkflowNode[]): AcknowledgeableStep[] {
+  return nodes.filter(isAiNode).map(({ id, label, config }) => {
+    const provider = promptConfigSchema.shape.provider.parse(config.provider);
+    return { label, provider, acknowledgementId: `${provider}:${id}` };
   });
-  return [...paragraphs, t('ai.costWarning.limit', { limit })].join('\n\n');
 }
 
 /** Returns a function that asks about the unacknowledged AI nodes in one dialog, and resolves to whether to go on. */
@@ -78,7 +40,7 @@ export function useCostWarning(): (
     }
     const isConfirmed = await showConfirmation({
       title: t('ai.costWarning.title'),
-      message: formatWarning(
+      message: formatCostWarning(
         newSteps,
         settings.state.getState().dailyAiCallLimit,
       ),

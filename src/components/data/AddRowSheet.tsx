@@ -62,7 +62,7 @@ export function AddRowSheet({
   }
 
   async function requestClose(): Promise<void> {
-    if (!hasValue || (await confirmDiscardChanges())) {
+    if (!isSaving && (!hasValue || (await confirmDiscardChanges()))) {
       onClose();
     }
   }

@@ -30,14 +30,14 @@ export function DailyChart({
   const values = days.map(({ sum }) => sum.toNumber());
   const max = Math.max(0, ...values);
   const min = Math.min(0, ...values);
-  const scale = (value: number): number =>
+  const getBarHeight = (value: number): number =>
     (value / (max - min)) * CHART_HEIGHT || 0;
-  const zeroY = min < 0 ? scale(max) : CHART_HEIGHT;
+  const zeroY = min < 0 ? getBarHeight(max) : CHART_HEIGHT;
   const labels = days.map(({ timeMs }) => formatDayHeading(timeMs, nowMs));
 
   function renderBar({ sum }: DailySum, index: number): ReactElement {
     const value = sum.toNumber();
-    const height = Math.max(MIN_BAR_HEIGHT, scale(Math.abs(value)));
+    const height = Math.max(MIN_BAR_HEIGHT, getBarHeight(Math.abs(value)));
     const isDimmed = index !== highlightedIndex && value !== 0;
     const color = value < 0 ? colors.device : colors.data;
     return (

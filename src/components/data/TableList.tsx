@@ -15,7 +15,7 @@ import {
   IconButton,
   ListRow,
 } from '../shared';
-import { ExportSheet } from './ExportSheet';
+import { TableExportSheet } from './TableExportSheet';
 import { TableMenuSheet } from './TableMenuSheet';
 
 function describeTable(table: DataTable, nowMs: number): string {
@@ -72,7 +72,7 @@ export function TableList({
         />
       )}
       {exportTable && (
-        <ExportSheet
+        <TableExportSheet
           table={exportTable}
           onClose={() => setExportTableId(null)}
         />

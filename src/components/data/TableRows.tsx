@@ -1,30 +1,30 @@
-import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import { t } from '../../i18n';
-import { formatDayHeading } from '../../i18n/formatTime';
 import type { DataRow, DataTable } from '../../storage/tables/tableRecords';
 import { listNumericColumns } from '../../storage/tables/tableTotals';
 import { spacing } from '../../theme';
-import { IconButton, SearchField, Section } from '../shared';
-import { groupByDay } from '../shared/groupByDay';
+import { IconButton, SearchField } from '../shared';
+import { DayGroupedList } from '../shared/DayGroupedList';
 import { RowDetailSheet } from './RowDetailSheet';
 import { RowItem } from './RowItem';
 import { RowListFooter } from './RowListFooter';
 import { SummaryCard } from './SummaryCard';
 import { useRowList } from './useRowList';
 
-// A new row at the top should come into view, not push the list's start away.
-const KEEP_SCROLL_OFFSET = { disabled: true };
-/** Columns that hold numbers which nobody adds up. */
+/** Matches identifier columns, which are not summed by default. */
 const IDENTIFIER_NAME_PATTERN =
   /(?:^|[ _-])id$|[a-z]Id$|^(?:ID|code|phone|status|year|zip)$/;
 
 interface TableRowsProps {
   table: DataTable;
   onAddRow(): void;
+}
+
+function getCreationTime({ createdAt }: DataRow): string {
+  return createdAt;
 }
 
 /** A table's summary, search field and rows. */
@@ -35,10 +35,6 @@ export function TableRows({ table, onAddRow }: TableRowsProps): ReactElement {
   const [openRow, setOpenRow] = useState<DataRow | null>(null);
   const searchText = typedText.trim();
   const { loadMore, ...list } = useRowList(table.id, searchText);
-  const items = useMemo(
-    () => groupByDay(list.rows, row => row.createdAt),
-    [list.rows],
-  );
   const numericColumns = listNumericColumns(table);
   const column =
     numericColumns.find(({ name }) => name === columnName) ??
@@ -74,25 +70,18 @@ export function TableRows({ table, onAddRow }: TableRowsProps): ReactElement {
 
   return (
     <>
-      <FlashList
-        data={items}
-        keyExtractor={({ key }) => key}
-        getItemType={({ type }) => type}
-        renderItem={({ item }) =>
-          item.type === 'heading' ? (
-            <Section
-              title={formatDayHeading(item.timestamp, nowMs)}
-              style={styles.heading}
-            />
-          ) : (
-            <RowItem
-              row={item.entry}
-              position={item.position}
-              amountColumnName={column?.name}
-              onPress={setOpenRow}
-            />
-          )
-        }
+      <DayGroupedList
+        entries={list.rows}
+        nowMs={nowMs}
+        getTimestamp={getCreationTime}
+        renderEntry={(row, position) => (
+          <RowItem
+            row={row}
+            position={position}
+            amountColumnName={column?.name}
+            onPress={setOpenRow}
+          />
+        )}
         ListHeaderComponent={header}
         ListFooterComponent={
           <RowListFooter
@@ -102,8 +91,6 @@ export function TableRows({ table, onAddRow }: TableRowsProps): ReactElement {
           />
         }
         onEndReached={list.status === 'failed' ? undefined : loadMore}
-        onEndReachedThreshold={1}
-        maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.content}
@@ -125,5 +112,4 @@ const styles = StyleSheet.create({
   header: { gap: spacing.md },
   toolbar: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   search: { flex: 1 },
-  heading: { paddingTop: spacing.md },
 });

@@ -4,8 +4,7 @@ import { getTableNameProblem } from '../../storage/tables/tableNames';
 import type { DataTable } from '../../storage/tables/tableRecords';
 import { showConfirmation, showPrompt } from '../../store/dialogs';
 import { showToast } from '../../store/toasts';
-
-const MAX_NAMED_WORKFLOW_COUNT = 5;
+import { formatNameList } from '../workflows/formatNameList';
 
 /** Returns the quoted names of the workflows that use `table`, and their count. */
 function describeUsage(
@@ -13,15 +12,9 @@ function describeUsage(
   table: DataTable,
 ): { count: number; names: string } {
   const workflows = tables.listWorkflowsUsing(table.name);
-  const names = workflows
-    .slice(0, MAX_NAMED_WORKFLOW_COUNT)
-    .map(({ name }) => `“${name}”`)
-    .join(', ');
-  const otherCount = workflows.length - MAX_NAMED_WORKFLOW_COUNT;
   return {
     count: workflows.length,
-    names:
-      otherCount > 0 ? t('data.table.andMore', { names, otherCount }) : names,
+    names: formatNameList(workflows.map(({ name }) => name)),
   };
 }
 
@@ -66,13 +59,15 @@ export async function promptToDeleteTable(
   table: DataTable,
 ): Promise<void> {
   const usage = describeUsage(tables, table);
-  const loss = t('data.table.deleteMessage', { count: table.rowCount });
+  const deletionMessage = t('data.table.deleteMessage', {
+    count: table.rowCount,
+  });
   const isConfirmed = await showConfirmation({
     title: t('data.table.deleteTitle', { name: table.name }),
     message:
       usage.count > 0
-        ? `${loss}\n\n${t('data.table.deleteUsage', usage)}`
-        : loss,
+        ? `${deletionMessage}\n\n${t('data.table.deleteUsage', usage)}`
+        : deletionMessage,
     confirmLabel: t('common.delete'),
     isDestructive: true,
   });

@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { t } from '../../i18n';
 import type { Permission } from '../../platform/device';
-import { AppText, ListRow, StatusChip } from '../shared';
+import { ListRow } from '../shared';
 import { PERMISSION_DETAILS } from './permissionDetails';
+import { SetupStatus } from './SetupStatus';
 import { useIsGranted } from './useIsGranted';
 
 /** A row for a `ListGroup` that shows the grant and opens the explainer. */
@@ -22,13 +23,11 @@ export function PermissionRow({
       title={t(`permissions.${permission}.title`)}
       subtitle={t(`permissions.${permission}.purpose`)}
       trailing={
-        isGranted ? (
-          <StatusChip tone="success" label={t('permissions.granted')} />
-        ) : (
-          <AppText variant="button" tone="primary">
-            {t('permissions.grant')}
-          </AppText>
-        )
+        <SetupStatus
+          isReady={isGranted}
+          readyLabel={t('permissions.granted')}
+          actionLabel={t('permissions.grant')}
+        />
       }
       onPress={() => navigation.navigate('Permission', { permission })}
     />

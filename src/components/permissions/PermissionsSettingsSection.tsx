@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { t } from '../../i18n';
 import { ListGroup, Section } from '../shared';
-import { PERMISSIONS } from './permissionNeeds';
+import { PERMISSIONS } from './permissionRequirements';
 import { PermissionRow } from './PermissionRow';
 
 export function PermissionsSettingsSection(): ReactNode {

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { useServices } from '../../hooks/useServices';
 import type { Workflow } from '../../model/workflow';
 import type { Permission } from '../../platform/device';
-import { listMissingPermissions } from './permissionNeeds';
+import { listMissingPermissions } from './permissionRequirements';
 
 /** Lists the permissions without which `workflow` cannot work, most important first. */
 export function useMissingPermissions(workflow: Workflow): Permission[] {

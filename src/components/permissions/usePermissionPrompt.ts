@@ -7,8 +7,8 @@ import { showErrorToast } from '../../store/showErrorToast';
 import { getRequestLabel } from './permissionDetails';
 import {
   listPermissionsToRequest,
-  type PromptOccasion,
-} from './permissionNeeds';
+  type PromptReason,
+} from './permissionRequirements';
 
 /**
  * Returns a function that asks for the permissions that `workflow` lacks,
@@ -16,15 +16,15 @@ import {
  */
 export function usePermissionPrompt(): (
   workflow: Workflow,
-  occasion: PromptOccasion,
+  reason: PromptReason,
 ) => Promise<void> {
   const { permissions, platform } = useServices();
   return useCallback(
-    async (workflow, occasion) => {
+    async (workflow, reason) => {
       await permissions.load();
       const requests = listPermissionsToRequest(
         workflow,
-        occasion,
+        reason,
         permissions.state.getState(),
         platform.deviceInfo.apiLevel,
       );

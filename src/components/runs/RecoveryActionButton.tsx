@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
+import { findOpenEditorId } from '../../hooks/editorNavigation';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { t } from '../../i18n';
 import { getProviderName } from '../../model/aiProvider';
 import type { RecoveryAction } from '../../model/appError';
 import { Button } from '../shared';
-import { findOpenEditorId } from './editorNavigation';
 
 /** Opens the screen that resolves a step's failure. */
 export function RecoveryActionButton({

@@ -3,11 +3,11 @@ import { useState, type ReactElement } from 'react';
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import type { AppServices } from '../../services/appServices';
-import { saveWorkflowsToFile } from '../../services/transfer/exportWorkflows';
 import { showConfirmation, showDialog } from '../../store/dialogs';
 import { showErrorToast } from '../../store/showErrorToast';
 import { showToast } from '../../store/toasts';
 import { ListRow } from '../shared';
+import { saveExportFile } from '../transfer/saveExportFile';
 
 function confirmWithoutExport(): Promise<boolean> {
   return showConfirmation({
@@ -40,13 +40,9 @@ async function confirmClearing(services: AppServices): Promise<boolean> {
   if (choice !== 'export') {
     return choice === 'clear';
   }
-  if (!(await saveWorkflowsToFile(services, workflows))) {
-    return confirmClearing(services);
-  }
-  showToast({
-    message: t('transfer.export.saved', { count: workflows.length }),
-  });
-  return confirmWithoutExport();
+  return (await saveExportFile(services, workflows))
+    ? confirmWithoutExport()
+    : confirmClearing(services);
 }
 
 export function ClearDataRow(): ReactElement {

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import type { Workflow, WorkflowNode } from '../../model/workflow';
 import { getVariant, getVariantId } from '../../nodes/registry';
-import { radii, spacing, useTheme } from '../../theme';
+import { spacing, useTheme } from '../../theme';
 import { NodeIconBadge } from '../nodes/NodeIconBadge';
 import { AppText, Card } from '../shared';
 
@@ -116,7 +116,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingVertical: 0,
     paddingHorizontal: spacing.sm,
-    borderRadius: radii.card,
   },
   text: { flex: 1 },
 });

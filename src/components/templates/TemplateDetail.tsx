@@ -15,7 +15,7 @@ import { BottomActionBar, Screen, ScreenHeader, ScrollBody } from '../layout';
 import { AppText, Button, IconBadge, Section } from '../shared';
 import { StepsDiagram } from './StepsDiagram';
 import { TEMPLATE_BADGES } from './templateBadges';
-import { TemplateNeeds } from './TemplateNeeds';
+import { TemplateRequirements } from './TemplateRequirements';
 
 export function TemplateDetail({
   templateId,
@@ -58,7 +58,7 @@ export function TemplateDetail({
         </View>
         <AppText>{t(`templates.items.${templateId}.description`)}</AppText>
         <Section title={t('templates.needsTitle')}>
-          <TemplateNeeds workflow={workflow} />
+          <TemplateRequirements workflow={workflow} />
         </Section>
         <Section title={t('templates.stepsTitle')}>
           <StepsDiagram workflow={workflow} />

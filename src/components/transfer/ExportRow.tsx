@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import { ListRow } from '../shared';
-import { ExportSheet } from './ExportSheet';
+import { WorkflowExportSheet } from './WorkflowExportSheet';
 
 export function ExportRow(): ReactElement {
   const workflows = useStore(useServices().workflows.state);
@@ -24,7 +24,7 @@ export function ExportRow(): ReactElement {
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
-        <ExportSheet
+        <WorkflowExportSheet
           workflows={workflows}
           onRequestClose={() => setIsSheetOpen(false)}
         />

@@ -36,6 +36,12 @@ export function ImportReviewSheet({
     navigation.navigate('Tabs', { screen: 'Workflows' });
   }
 
+  function cancelImport(): void {
+    if (!isImporting) {
+      onRequestClose();
+    }
+  }
+
   return (
     <Sheet
       isOpen
@@ -45,13 +51,14 @@ export function ImportReviewSheet({
       tone="data"
       title={t('transfer.import.title', { count })}
       subtitle={review.fileName}
-      onRequestClose={onRequestClose}
+      onRequestClose={cancelImport}
       footer={
         <ButtonRow>
           <Button
             label={t('common.cancel')}
             variant="outline"
-            onPress={onRequestClose}
+            isDisabled={isImporting}
+            onPress={cancelImport}
           />
           <Button
             label={t('transfer.import.confirm')}

@@ -1,8 +1,9 @@
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import WorkflowIcon from 'lucide-react-native/icons/workflow';
 import type { ReactElement } from 'react';
+import { openEditor } from '../../hooks/editorNavigation';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
@@ -11,7 +12,7 @@ import { showConfirmation } from '../../store/dialogs';
 import { showErrorToast } from '../../store/showErrorToast';
 import { showToast } from '../../store/toasts';
 import { ActionMenuSheet } from '../shared';
-import { describeUses } from './SecretRow';
+import { describeUses } from './describeUses';
 
 interface SecretMenuSheetProps {
   usage: SecretUsage;
@@ -59,14 +60,14 @@ export function SecretMenuSheet({
           description: t('web.secrets.openUse'),
           icon: WorkflowIcon,
           onPress: () =>
-            navigation.navigate('Editor', {
+            openEditor(navigation, {
               workflowId: workflow.id,
               focusNodeId: nodeId,
             }),
         })),
         {
           label: t('common.delete'),
-          icon: Trash2,
+          icon: Trash,
           isDestructive: true,
           onPress: () => deleteSecret().catch(showErrorToast),
         },

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
+import { openEditor } from '../../hooks/editorNavigation';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
@@ -34,7 +35,7 @@ export function RoutesSection(): ReactElement {
                 />
               }
               onPress={() =>
-                navigation.navigate('Editor', { workflowId: workflow.id })
+                openEditor(navigation, { workflowId: workflow.id })
               }
             />
           ))}

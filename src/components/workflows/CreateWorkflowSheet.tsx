@@ -1,6 +1,7 @@
 import LayoutTemplate from 'lucide-react-native/icons/layout-template';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
+import { openEditor } from '../../hooks/editorNavigation';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
@@ -25,7 +26,7 @@ export function CreateWorkflowSheet(
       workflows.state.getState().map(workflow => workflow.name),
     );
     const draft = createBlankWorkflow(name, platform.clock.now());
-    navigation.navigate('Editor', { workflowId: draft.id, draft });
+    openEditor(navigation, { workflowId: draft.id, draft });
   }
 
   return (

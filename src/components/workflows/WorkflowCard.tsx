@@ -2,6 +2,7 @@ import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Play from 'lucide-react-native/icons/play';
 import { memo, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { openEditor } from '../../hooks/editorNavigation';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSummaryContext } from '../../hooks/useSummaryContext';
 import { t } from '../../i18n';
@@ -42,7 +43,7 @@ export const WorkflowCard = memo(function WorkflowCardContent({
     <Card testID="workflow-card" style={styles.card}>
       <Pressable
         role="button"
-        onPress={() => navigation.navigate('Editor', { workflowId })}
+        onPress={() => openEditor(navigation, { workflowId })}
         onLongPress={() => onOpenMenu(workflow)}
         style={({ pressed }) => [
           styles.summary,

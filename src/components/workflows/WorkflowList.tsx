@@ -9,7 +9,7 @@ import { normalizeText } from '../../model/text';
 import type { Workflow } from '../../model/workflow';
 import { spacing } from '../../theme';
 import { EmptyState, FLOATING_BUTTON_CLEARANCE } from '../shared';
-import { ExportSheet } from '../transfer/ExportSheet';
+import { WorkflowExportSheet } from '../transfer/WorkflowExportSheet';
 import { describeTrigger } from './describeTrigger';
 import { WorkflowCard } from './WorkflowCard';
 import { WorkflowMenuSheet } from './WorkflowMenuSheet';
@@ -74,7 +74,7 @@ export function WorkflowList({
         />
       )}
       {workflowToExport && (
-        <ExportSheet
+        <WorkflowExportSheet
           workflows={[workflowToExport]}
           onRequestClose={() => setWorkflowToExport(null)}
         />

@@ -8,11 +8,11 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import type { Workflow } from '../../model/workflow';
-import { showConfirmation, showPrompt } from '../../store/dialogs';
+import { showConfirmation } from '../../store/dialogs';
 import { showErrorToast } from '../../store/showErrorToast';
 import { showToast } from '../../store/toasts';
-import { getWorkflowNameProblem } from '../../workflow/names';
 import { ActionMenuSheet } from '../shared';
+import { promptForWorkflowName } from './workflowDialogs';
 
 interface WorkflowMenuSheetProps {
   workflow: Workflow;
@@ -30,13 +30,7 @@ export function WorkflowMenuSheet({
   const { id: workflowId, name } = workflow;
 
   async function renameWorkflow(): Promise<void> {
-    const newName = await showPrompt({
-      title: t('workflows.rename.title'),
-      label: t('workflows.rename.label'),
-      initialValue: name,
-      confirmLabel: t('common.rename'),
-      validate: getWorkflowNameProblem,
-    });
+    const newName = await promptForWorkflowName(name);
     if (newName !== null) {
       await workflows.renameWorkflow(workflowId, newName);
     }

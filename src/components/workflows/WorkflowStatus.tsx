@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { openEditor } from '../../hooks/editorNavigation';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useServices } from '../../hooks/useServices';
 import { useValidationContext } from '../../hooks/useValidationContext';
@@ -38,9 +39,7 @@ export function WorkflowStatus({
       <StatusChip
         label={t('workflows.card.needsSetup')}
         tone="muted"
-        onPress={() =>
-          navigation.navigate('Editor', { workflowId: workflow.id })
-        }
+        onPress={() => openEditor(navigation, { workflowId: workflow.id })}
       />
     );
   }

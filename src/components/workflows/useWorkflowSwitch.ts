@@ -1,12 +1,14 @@
+import { useRef } from 'react';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import type { Workflow } from '../../model/workflow';
-import { showConfirmation, showDialog } from '../../store/dialogs';
+import { showDialog } from '../../store/dialogs';
 import { showErrorToast } from '../../store/showErrorToast';
 import { useCostWarning } from '../ai/useCostWarning';
 import { usePermissionPrompt } from '../permissions/usePermissionPrompt';
 import { useRunLauncher } from '../runs/useRunLauncher';
+import { showRefusal } from './workflowDialogs';
 
 function offerTestRun(): Promise<'test' | 'enable' | 'cancel' | null> {
   return showDialog({
@@ -34,30 +36,15 @@ export function useWorkflowSwitch(): (
   const confirmCosts = useCostWarning();
   const promptForPermissions = usePermissionPrompt();
   const launchRun = useRunLauncher();
-
-  async function showRefusal(
-    workflow: Workflow,
-    reason: string,
-  ): Promise<void> {
-    const shouldOpenEditor = await showConfirmation({
-      title: t('workflows.refusal.title'),
-      message: reason,
-      confirmLabel: t('workflows.refusal.openEditor'),
-      cancelLabel: t('common.close'),
-    });
-    if (shouldOpenEditor) {
-      navigation.navigate(
-        'Editor',
-        { workflowId: workflow.id },
-        { pop: true, merge: true },
-      );
-    }
-  }
+  const isPendingRef = useRef(false);
 
   async function enableWorkflow(workflow: Workflow): Promise<void> {
     const reason = workflows.getEnableRefusal(workflow);
     if (reason !== null) {
-      return showRefusal(workflow, reason);
+      return showRefusal(navigation, workflow.id, {
+        title: t('workflows.refusal.title'),
+        message: reason,
+      });
     }
     const hasRun = runs.state.getState().lastRuns.has(workflow.id);
     const { hasBeenEnabled } = await workflows.getLocalState(workflow.id);
@@ -75,9 +62,16 @@ export function useWorkflowSwitch(): (
     }
   }
 
-  return (workflow, isEnabled) =>
-    (isEnabled
-      ? enableWorkflow(workflow)
-      : workflows.setEnabled(workflow.id, false)
+  return async (workflow, isEnabled) => {
+    if (isPendingRef.current) {
+      return;
+    }
+    isPendingRef.current = true;
+    await (
+      isEnabled
+        ? enableWorkflow(workflow)
+        : workflows.setEnabled(workflow.id, false)
     ).catch(showErrorToast);
+    isPendingRef.current = false;
+  };
 }

@@ -5,7 +5,7 @@ import Table2 from 'lucide-react-native/icons/table-2';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { AddRowSheet } from '../../components/data/AddRowSheet';
-import { ExportSheet } from '../../components/data/ExportSheet';
+import { TableExportSheet } from '../../components/data/TableExportSheet';
 import { TableMenuSheet } from '../../components/data/TableMenuSheet';
 import { TableRows } from '../../components/data/TableRows';
 import { Screen, ScreenHeader } from '../../components/layout';
@@ -87,7 +87,7 @@ export function TableScreen(): ReactNode {
         />
       )}
       {openSheet === 'export' && (
-        <ExportSheet table={table} onClose={closeSheet} />
+        <TableExportSheet table={table} onClose={closeSheet} />
       )}
       {openSheet === 'addRow' && (
         <AddRowSheet table={table} onClose={closeSheet} />

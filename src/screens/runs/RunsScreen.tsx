@@ -17,7 +17,7 @@ export function RunsScreen({
   navigation,
   route: { params },
 }: BottomTabScreenProps<TabRouteParams, 'Runs'>): ReactElement {
-  // Deleting the workflow lifts its filter, which could no longer be named.
+  // A workflowId that no longer exists is ignored.
   const workflowId = useStore(
     useServices().workflows.state,
     workflows => workflows.find(({ id }) => id === params?.workflowId)?.id,

@@ -1,32 +1,29 @@
-import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { Screen, ScreenHeader } from '../../components/layout';
-import {
-  loadPayloads,
-  type SamplePayloads,
-} from '../../components/runs/sample/loadPayloads';
+import { loadPayloads } from '../../components/runs/sample/loadPayloads';
 import { SamplePayloadForm } from '../../components/runs/sample/SamplePayloadForm';
 import { ErrorState, LoadingState } from '../../components/shared';
 import { useAppNavigation, useRouteParams } from '../../hooks/useAppNavigation';
+import { useAsyncResult } from '../../hooks/useAsyncResult';
 import { useServices } from '../../hooks/useServices';
 import { useSummaryContext } from '../../hooks/useSummaryContext';
 import { t } from '../../i18n';
-import { getErrorMessage } from '../../nodes/getErrorMessage';
 
 export function SamplePayloadScreen(): ReactElement {
   const services = useServices();
   const navigation = useAppNavigation();
   const summaryContext = useSummaryContext();
   const { workflow, origin } = useRouteParams<'SamplePayload'>();
-  const [payloads, setPayloads] = useState<SamplePayloads | null>(null);
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
-
-  const loadForm = useCallback(() => {
-    setErrorMessage(null);
-    loadPayloads(services, workflow, summaryContext).then(setPayloads, error =>
-      setErrorMessage(getErrorMessage(error)),
-    );
-  }, [services, workflow, summaryContext]);
-  useEffect(loadForm, [loadForm]);
+  const {
+    value: payloads,
+    errorMessage,
+    retry,
+  } = useAsyncResult(
+    useCallback(
+      () => loadPayloads(services, workflow, summaryContext),
+      [services, workflow, summaryContext],
+    ),
+  );
 
   function renderBody(): ReactElement {
     if (payloads) {
@@ -35,7 +32,7 @@ export function SamplePayloadScreen(): ReactElement {
     return errorMessage === null ? (
       <LoadingState />
     ) : (
-      <ErrorState message={errorMessage} onRetry={loadForm} />
+      <ErrorState message={errorMessage} onRetry={retry} />
     );
   }
 

@@ -27,11 +27,12 @@ function describeSteps(run: RunSummary, nowMs: number): string {
 
 export function RunRow({ run, position, nowMs }: RunRowProps): ReactElement {
   const navigation = useAppNavigation();
-  const wait = describeWait(run, nowMs);
-  const warning = wait === null && run.error === null ? run.warning : null;
+  const waitMessage = describeWait(run, nowMs);
+  const warning =
+    waitMessage === null && run.error === null ? run.warning : null;
   const detail =
     warning === null
-      ? (wait ?? run.error ?? describeSteps(run, nowMs))
+      ? (waitMessage ?? run.error ?? describeSteps(run, nowMs))
       : t('runs.list.warning', { warning });
   return (
     <ListRow

@@ -10,6 +10,7 @@ import {
 import { useServices } from '../../../hooks/useServices';
 import { t } from '../../../i18n';
 import type { JsonObject } from '../../../model/json';
+import { exceedsByteCount } from '../../../model/text';
 import { confirmDiscardChanges } from '../../../store/dialogs';
 import { showErrorToast } from '../../../store/showErrorToast';
 import { showToast } from '../../../store/toasts';
@@ -31,6 +32,9 @@ import { canSkipDelays, getTrigger } from '../workflowTrigger';
 import type { SamplePayloads } from './loadPayloads';
 import { PayloadFields } from './PayloadFields';
 import { usePayloadDraft } from './usePayloadDraft';
+
+/** A text input lays out its whole value, so a larger one blocks the UI thread. */
+const MAX_EDITABLE_KILOBYTES = 32;
 
 export function SamplePayloadForm({
   initialPayload,
@@ -55,6 +59,14 @@ export function SamplePayloadForm({
   });
 
   function fillPayload(payload: JsonObject): void {
+    if (
+      exceedsByteCount(JSON.stringify(payload), MAX_EDITABLE_KILOBYTES * 1024)
+    ) {
+      return showToast({
+        tone: 'warning',
+        message: t('runs.sample.tooLarge', { limit: MAX_EDITABLE_KILOBYTES }),
+      });
+    }
     draft.setPayload(payload);
     showToast({ message: t('runs.sample.filled') });
   }

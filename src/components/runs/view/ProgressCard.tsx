@@ -67,7 +67,7 @@ export function ProgressCard({ run }: { run: Run }): ReactElement {
   const nowMs = useNow(
     isRunFinished(run) ? undefined : ELAPSED_TIME_INTERVAL_MS,
   );
-  const wait = describeWait(run, nowMs);
+  const waitMessage = describeWait(run, nowMs);
   return (
     <Card style={styles.card}>
       <View style={styles.titleRow}>
@@ -83,9 +83,9 @@ export function ProgressCard({ run }: { run: Run }): ReactElement {
         progress={getProgress(run)}
         tone={RUN_STATUS_TONES[run.status]}
       />
-      {wait !== null && (
+      {waitMessage !== null && (
         <AppText variant="label" tone="primary" aria-live="polite">
-          {wait}
+          {waitMessage}
         </AppText>
       )}
       <AppText variant="caption" tone="muted">

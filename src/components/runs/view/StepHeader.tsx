@@ -17,7 +17,7 @@ import {
   getStepSummary,
   hasStepStarted,
   type StepDisplayStatus,
-} from './describeStep';
+} from '../describeStep';
 
 export const STEP_BADGE_SIZE = 32;
 

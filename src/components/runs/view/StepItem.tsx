@@ -6,7 +6,7 @@ import { DISABLED_OPACITY, spacing, useTheme } from '../../../theme';
 import { AppText, Banner, Button } from '../../shared';
 import { LoggedNodeBadge } from '../LoggedNodeBadge';
 import { RecoveryActionButton } from '../RecoveryActionButton';
-import { getDisplayStatus, hasStepStarted } from './describeStep';
+import { getDisplayStatus, hasStepStarted } from '../describeStep';
 import { STEP_BADGE_SIZE, StepHeader } from './StepHeader';
 import { StepValues } from './StepValues';
 

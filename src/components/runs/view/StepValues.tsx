@@ -1,59 +1,53 @@
 import Copy from 'lucide-react-native/icons/copy';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useServices } from '../../../hooks/useServices';
+import { useCopyText } from '../../../hooks/useCopyText';
 import { t } from '../../../i18n';
 import type { Step } from '../../../model/run';
-import { showToast } from '../../../store/toasts';
 import { spacing } from '../../../theme';
 import { JsonTree } from '../../json/JsonTree';
 import { AppText, Card, IconButton, SegmentedControl } from '../../shared';
 
-const SIDES = ['input', 'output'] as const;
+const VALUE_KINDS = ['input', 'output'] as const;
 
 /** A step's input or output as a tree, with a copy button. */
 export function StepValues({ step }: { step: Step }): ReactElement {
-  const { clipboard } = useServices().platform;
-  const [side, setSide] = useState<(typeof SIDES)[number]>(
+  const copyText = useCopyText();
+  const [valueKind, setValueKind] = useState<(typeof VALUE_KINDS)[number]>(
     step.status === 'ok' ? 'output' : 'input',
   );
-  const value = step[side];
+  const value = step[valueKind];
   const isEmpty = Object.keys(value).length === 0;
-
-  function copyValue(): void {
-    clipboard.setText(JSON.stringify(value, null, 2));
-    showToast({ message: t('common.copied') });
-  }
 
   return (
     <Card style={styles.card}>
       <View style={styles.toolbar}>
         <SegmentedControl
           label={t('runs.step.details')}
-          options={SIDES.map(name => ({
+          options={VALUE_KINDS.map(name => ({
             value: name,
             label: t(`runs.step.${name}`),
           }))}
-          value={side}
-          onValueChange={setSide}
-          style={styles.sides}
+          value={valueKind}
+          onValueChange={setValueKind}
+          style={styles.valueKinds}
         />
         <IconButton
           variant="plain"
           tone="muted"
           icon={Copy}
-          label={t(`runs.step.copy.${side}`)}
+          label={t(`runs.step.copy.${valueKind}`)}
           isDisabled={isEmpty}
-          onPress={copyValue}
+          onPress={() => copyText(JSON.stringify(value, null, 2))}
         />
       </View>
       <View style={styles.body}>
         {isEmpty ? (
           <AppText variant="caption" tone="muted">
-            {t(`runs.step.empty.${side}`)}
+            {t(`runs.step.empty.${valueKind}`)}
           </AppText>
         ) : (
-          <JsonTree key={side} value={value} />
+          <JsonTree key={valueKind} value={value} />
         )}
         {step.isTruncated && (
           <AppText variant="caption" tone="warning">
@@ -68,7 +62,7 @@ export function StepValues({ step }: { step: Step }): ReactElement {
 const styles = StyleSheet.create({
   card: { padding: spacing.sm, paddingRight: 0, gap: spacing.sm },
   toolbar: { flexDirection: 'row', alignItems: 'center' },
-  sides: { flex: 1 },
+  valueKinds: { flex: 1 },
   body: {
     gap: spacing.sm,
     paddingLeft: spacing.xs,

@@ -1,3 +1,4 @@
+import { findOpenEditorId, openEditor } from '../../../hooks/editorNavigation';
 import {
   useAppNavigation,
   useRouteParams,
@@ -6,26 +7,16 @@ import { useServices } from '../../../hooks/useServices';
 import { t } from '../../../i18n';
 import type { Run, Step } from '../../../model/run';
 import type { Workflow } from '../../../model/workflow';
-import { showDialog } from '../../../store/dialogs';
+import { showNotice } from '../../../store/dialogs';
 import { showErrorToast } from '../../../store/showErrorToast';
-import { findOpenEditorId, openEditor } from '../editorNavigation';
 import { useExclusiveAction } from '../useExclusiveAction';
 import { useRunPreflight } from '../useRunPreflight';
 import { useRunStarter } from '../useRunStarter';
-import { getTrigger } from '../workflowTrigger';
 
 interface RunActions {
   cancelRun(): void;
   replayRun(): void;
   fixStep(step: Step): void;
-}
-
-async function showNotice(title: string, message: string): Promise<void> {
-  await showDialog({
-    title,
-    message,
-    actions: [{ id: 'close', label: t('common.close') }],
-  });
 }
 
 export function useRunActions(run: Run): RunActions {
@@ -53,14 +44,17 @@ export function useRunActions(run: Run): RunActions {
 
   async function replayRun(): Promise<void> {
     const workflow = await requireWorkflow();
-    if (!workflow || !(await confirmRun(workflow))) {
+    if (!workflow) {
       return;
     }
-    if (getTrigger(workflow).node.type !== run.triggerType) {
+    if (!workflow.nodes.some(({ type }) => type === run.triggerType)) {
       return showNotice(
         t('runs.unavailable.triggerTitle'),
         t('runs.unavailable.triggerMessage', { name: workflow.name }),
       );
+    }
+    if (!(await confirmRun(workflow))) {
+      return;
     }
     await startRun({
       workflow,

@@ -105,12 +105,17 @@ test('copies the side of a step that is shown', async () => {
   );
 });
 
-test('marks a truncated value, and replays the whole payload', async () => {
-  const triggerPayload = { text: 'x'.repeat(100_000) };
-  const app = await renderRun(createManualWorkflow(), triggerPayload);
+test('marks a truncated value', async () => {
+  const app = await renderRun(createManualWorkflow(), {
+    text: 'x'.repeat(100_000),
+  });
   await pressControl(app, 'T');
   expect(screen.getByText(/only the first 32 KB/)).toBeOnTheScreen();
+});
 
+test('replays the whole payload, although its log is truncated', async () => {
+  const triggerPayload = { text: 'x'.repeat(100_000) };
+  const app = await renderRun(createManualWorkflow(), triggerPayload);
   await pressControl(app, 'Run again with this input');
   expect(await findLatestRun(app)).toMatchObject({
     origin: 'replay',
@@ -119,11 +124,14 @@ test('marks a truncated value, and replays the whole payload', async () => {
   expect(listRouteNames()).toEqual(['Tabs', 'Run']);
 });
 
-test('refuses a replay after the trigger type changed', async () => {
+test('refuses a replay after the trigger type changed, before any cost warning', async () => {
   const workflow = createManualWorkflow();
   const app = await renderRun(workflow);
-  const { nodes } = createWorkflow([createNode('trigger.schedule', 'T')]);
-  await act(() => app.workflows.saveWorkflow({ ...workflow, nodes }));
+  const { nodes, edges } = createWorkflow([
+    createNode('trigger.schedule', 'T'),
+    SUMMARY,
+  ]);
+  await act(() => app.workflows.saveWorkflow({ ...workflow, nodes, edges }));
   await pressControl(app, 'Run again with this input');
   expect(screen.getByText('The trigger has changed')).toBeOnTheScreen();
   expect(app.runs.state.getState().runCount).toBe(1);
@@ -222,12 +230,19 @@ test('lists a step of an unknown type', async () => {
   expect(screen.getByText('Old step')).toBeOnTheScreen();
 });
 
-test('retries a failed read, and explains a pruned run', async () => {
-  const app = await renderApp();
+test('retries a failed read', async () => {
+  const app = await startApp();
+  const run = await runWorkflow(app, createManualWorkflow());
+  await renderApp(app);
   jest
     .spyOn(app.runs, 'getRun')
     .mockRejectedValueOnce(new Error('Read failed'));
-  await openRun(app, 'pruned');
+  await openRun(app, run.id);
   await pressControl(app, 'Try again');
+  expect(screen.getByTestId('run-status')).toHaveTextContent('Succeeded');
+});
+
+test('explains a pruned run', async () => {
+  await openRun(await renderApp(), 'pruned');
   expect(screen.getByText('This run is no longer kept')).toBeOnTheScreen();
 });

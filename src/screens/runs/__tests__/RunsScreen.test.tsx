@@ -68,7 +68,7 @@ test('lists runs newest first, with their errors and warnings', async () => {
   expectRows(/Amount: .*Failed/, /Warning · Set: .*Succeeded/);
 });
 
-test('combines the filters, and clears both when nothing matches', async () => {
+test('combines the status filter with the workflow filter', async () => {
   const app = await renderRuns();
   await pressControl(app, /^Filter by status/);
   await pressControl(app, 'Failed', 'radio');
@@ -77,7 +77,12 @@ test('combines the filters, and clears both when nothing matches', async () => {
   await pressControl(app, /^Filter by workflow/);
   await pressControl(app, 'Greeter', 'radio');
   expect(screen.getByText('No matching runs')).toBeOnTheScreen();
+});
 
+test('clears both filters when nothing matches', async () => {
+  const app = await renderRuns(GREETER.id);
+  await pressControl(app, /^Filter by status/);
+  await pressControl(app, 'Failed', 'radio');
   await pressControl(app, 'Clear filters');
   expectRows(/Spending/, /Greeter/);
 });

@@ -37,6 +37,16 @@ async function pressSwitch(name: string) {
   });
 }
 
+async function searchWorkflows(query: string) {
+  await pressButton('Search');
+  await act(async () => {
+    fireEvent.changeText(
+      screen.getByPlaceholderText('Search workflows'),
+      query,
+    );
+  });
+}
+
 describe('WorkflowsScreen', () => {
   it('shows the status and time of the last run', async () => {
     const app = await renderList(TORCH);
@@ -102,18 +112,27 @@ describe('WorkflowsScreen', () => {
     expect(app.workflows.findWorkflow(TORCH.id)).toBeDefined();
   });
 
-  it('finds workflows by the label of a step, and says when none match', async () => {
+  it('finds workflows by the label of a step', async () => {
     await renderList(TORCH, createManualWorkflow());
-    await pressButton('Search');
-    const input = screen.getByPlaceholderText('Search workflows');
-    await act(async () => {
-      fireEvent.changeText(input, 'FLASH');
-    });
+    await searchWorkflows('FLASH');
     expect(screen.getAllByTestId('workflow-card')).toHaveLength(1);
-    await act(async () => {
-      fireEvent.changeText(input, 'zebra');
-    });
+  });
+
+  it('says when no workflow matches a search', async () => {
+    await renderList(TORCH);
+    await searchWorkflows('zebra');
     expect(screen.getByText('No matching workflows')).toBeOnTheScreen();
+  });
+
+  it('asks once when a switch is tapped twice', async () => {
+    await renderList(TORCH);
+    const control = screen.getByRole('switch', { name: TORCH.name });
+    await act(async () => {
+      fireEvent.press(control);
+      fireEvent.press(control);
+    });
+    await pressButton('Cancel');
+    expect(screen.queryByText('Test it first?')).toBeNull();
   });
 
   it('reports a failed write', async () => {

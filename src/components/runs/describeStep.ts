@@ -1,5 +1,5 @@
-import type { Step, StepStatus } from '../../../model/run';
-import { findDefinition } from '../../../nodes/registry';
+import type { Step, StepStatus } from '../../model/run';
+import { findDefinition } from '../../nodes/registry';
 
 export type StepDisplayStatus = StepStatus | 'waiting' | 'cancelled';
 

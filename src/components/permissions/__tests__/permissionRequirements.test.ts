@@ -10,7 +10,7 @@ import {
 import {
   listMissingPermissions,
   listPermissionsToRequest,
-} from '../permissionNeeds';
+} from '../permissionRequirements';
 
 const NO_GRANTS = createGrants(false);
 const NOTIFY = createNode('device.notify', 'Notify');

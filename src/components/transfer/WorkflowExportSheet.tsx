@@ -5,31 +5,22 @@ import type { ReactElement } from 'react';
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import type { Workflow } from '../../model/workflow';
-import {
-  saveWorkflowsToFile,
-  shareWorkflows,
-} from '../../services/transfer/exportWorkflows';
+import { shareWorkflows } from '../../services/transfer/exportWorkflows';
 import { showErrorToast } from '../../store/showErrorToast';
-import { showToast } from '../../store/toasts';
 import { ActionMenuSheet } from '../shared';
+import { saveExportFile } from './saveExportFile';
 
-interface ExportSheetProps {
+interface WorkflowExportSheetProps {
   workflows: readonly Workflow[];
   onRequestClose: () => void;
 }
 
-export function ExportSheet({
+export function WorkflowExportSheet({
   workflows,
   onRequestClose,
-}: ExportSheetProps): ReactElement {
+}: WorkflowExportSheetProps): ReactElement {
   const services = useServices();
   const count = workflows.length;
-
-  async function saveFile(): Promise<void> {
-    if (await saveWorkflowsToFile(services, workflows)) {
-      showToast({ message: t('transfer.export.saved', { count }) });
-    }
-  }
 
   return (
     <ActionMenuSheet
@@ -44,7 +35,8 @@ export function ExportSheet({
           label: t('transfer.export.save'),
           description: t('transfer.export.saveDescription'),
           icon: Save,
-          onPress: () => saveFile().catch(showErrorToast),
+          onPress: () =>
+            saveExportFile(services, workflows).catch(showErrorToast),
         },
         {
           label: t('transfer.export.share'),

@@ -18,7 +18,7 @@ export const PERMISSIONS: readonly Permission[] = [
 /** From Android 10, an app in the background cannot start an activity. */
 const BACKGROUND_START_LOCK_API_LEVEL = 29;
 
-export type PromptOccasion = 'run' | 'enable';
+export type PromptReason = 'run' | 'enable';
 
 interface PermissionUsage {
   /** The permissions that the reachable nodes declare. */
@@ -55,16 +55,16 @@ export function listDeclaredPermissions(workflow: Workflow): Permission[] {
   return PERMISSIONS.filter(permission => declared.has(permission));
 }
 
-/** Lists the permissions worth asking for on `occasion`, most important first. */
+/** Lists the permissions worth asking for for `reason`, most important first. */
 export function listPermissionsToRequest(
   workflow: Workflow,
-  occasion: PromptOccasion,
+  reason: PromptReason,
   grants: PermissionGrants,
   apiLevel: number,
 ): Permission[] {
   const { declared, canRunInBackground } = getPermissionUsage(workflow);
-  const isBackground = occasion === 'enable' && canRunInBackground;
-  const usefulness: Record<Permission, boolean> = {
+  const isBackground = reason === 'enable' && canRunInBackground;
+  const isRequiredByPermission: Record<Permission, boolean> = {
     notificationAccess: isBackground && declared.has('notificationAccess'),
     // A background run reports its failure with a notification.
     postNotifications: isBackground || declared.has('postNotifications'),
@@ -77,7 +77,7 @@ export function listPermissionsToRequest(
       apiLevel >= BACKGROUND_START_LOCK_API_LEVEL,
   };
   return PERMISSIONS.filter(
-    permission => usefulness[permission] && !grants[permission],
+    permission => isRequiredByPermission[permission] && !grants[permission],
   );
 }
 
@@ -94,7 +94,7 @@ export function listMissingPermissions(
         case 'exactAlarms':
           return workflow.enabled;
         case 'displayOverApps':
-          // A notification to tap stands in for it.
+          // postNotifications provides the fallback.
           return workflow.enabled && !grants.postNotifications;
         default:
           return declared.has(permission);

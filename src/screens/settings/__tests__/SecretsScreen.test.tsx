@@ -5,7 +5,7 @@ import {
 } from '../../../../dev/testing/factories';
 import { renderInApp } from '../../../../dev/testing/renderApp';
 import { startApp, type TestApp } from '../../../../dev/testing/testApp';
-import { SecretsScreen } from '../../../screens/settings/SecretsScreen';
+import { SecretsScreen } from '../SecretsScreen';
 
 const SECRET = { name: 'weather', host: 'api.example.com' };
 let app: TestApp;
@@ -52,6 +52,7 @@ it('shows each problem beside its field, and overwrites no secret', async () => 
   expect(await screen.findByText('Another secret has this name')).toBeVisible();
   expect(screen.getByText('Enter the value')).toBeVisible();
   expect(screen.getByText('Enter a host, like api.example.com')).toBeVisible();
+  expect(await app.secrets.readValue(SECRET)).toBe('abc');
 });
 
 it('keeps the typed value when the save fails', async () => {

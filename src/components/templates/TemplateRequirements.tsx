@@ -16,17 +16,18 @@ import { HTTP_REQUEST_TYPE } from '../../nodes/web/httpConfig';
 import { isAiNode } from '../../services/templates/templates';
 import { hasUsableKey } from '../../storage/ai/providerKeyRepository';
 import { showDialog } from '../../store/dialogs';
-import { listDeclaredPermissions } from '../permissions/permissionNeeds';
+import { listDeclaredPermissions } from '../permissions/permissionRequirements';
 import { PermissionRow } from '../permissions/PermissionRow';
-import { AppText, ListGroup, ListRow, StatusChip } from '../shared';
+import { SetupStatus } from '../permissions/SetupStatus';
+import { ListGroup, ListRow } from '../shared';
 
-function SetupStatus({ isReady }: { isReady: boolean }): ReactElement {
-  return isReady ? (
-    <StatusChip tone="success" label={t('templates.ready')} />
-  ) : (
-    <AppText variant="button" tone="primary">
-      {t('templates.setUp')}
-    </AppText>
+function RequirementStatus({ isReady }: { isReady: boolean }): ReactElement {
+  return (
+    <SetupStatus
+      isReady={isReady}
+      readyLabel={t('templates.ready')}
+      actionLabel={t('templates.setUp')}
+    />
   );
 }
 
@@ -55,13 +56,13 @@ function AiKeyRow(): ReactElement {
       icon={KeyRound}
       tone="ai"
       {...t('templates.needs.aiKey', { returnObjects: true })}
-      trailing={<SetupStatus isReady={hasKey} />}
+      trailing={<RequirementStatus isReady={hasKey} />}
       onPress={hasKey ? undefined : openProviderSettings}
     />
   );
 }
 
-function ListenerRow(): ReactElement {
+function ListenerRequirementRow(): ReactElement {
   const navigation = useAppNavigation();
   const isEnabled = useStore(
     useServices().settings.state,
@@ -72,14 +73,14 @@ function ListenerRow(): ReactElement {
       icon={Webhook}
       tone="web"
       {...t('templates.needs.listener', { returnObjects: true })}
-      trailing={<SetupStatus isReady={isEnabled} />}
+      trailing={<RequirementStatus isReady={isEnabled} />}
       onPress={() => navigation.navigate('WebhookSettings')}
     />
   );
 }
 
 /** What the user supplies for a template. A key, the listener and permissions can be set up from here. */
-export function TemplateNeeds({
+export function TemplateRequirements({
   workflow,
 }: {
   workflow: Workflow;
@@ -102,7 +103,9 @@ export function TemplateNeeds({
         {...t('templates.needs.url', { returnObjects: true })}
       />
     ),
-    types.has(WEBHOOK_TRIGGER_TYPE) && <ListenerRow key="listener" />,
+    types.has(WEBHOOK_TRIGGER_TYPE) && (
+      <ListenerRequirementRow key="listener" />
+    ),
     workflow.nodes.some(isAiNode) && <AiKeyRow key="aiKey" />,
     ...listDeclaredPermissions(workflow).map(permission => (
       <PermissionRow key={permission} permission={permission} />

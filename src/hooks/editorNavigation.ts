@@ -1,9 +1,5 @@
-import type {
-  RootRouteParams,
-  useAppNavigation,
-} from '../../hooks/useAppNavigation';
+import type { AppNavigation, RootRouteParams } from './useAppNavigation';
 
-type AppNavigation = ReturnType<typeof useAppNavigation>;
 type EditorParams = RootRouteParams['Editor'];
 
 /** Returns the workflow id of the topmost editor in the stack. */
@@ -14,6 +10,7 @@ export function findOpenEditorId(
     .getState()
     .routes.filter(({ name }) => name === 'Editor')
     .at(-1);
+  // React Navigation does not narrow params by route name.
   return (route?.params as EditorParams | undefined)?.workflowId;
 }
 
@@ -22,9 +19,5 @@ export function openEditor(
   navigation: AppNavigation,
   params: EditorParams,
 ): void {
-  if (findOpenEditorId(navigation) === params.workflowId) {
-    navigation.popTo('Editor', params, { merge: true });
-  } else {
-    navigation.push('Editor', params);
-  }
+  navigation.navigate('Editor', params, { pop: true, merge: true });
 }

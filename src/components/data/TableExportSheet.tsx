@@ -19,16 +19,16 @@ import {
 
 const FORMATS = ['csv', 'json'] as const;
 
-interface ExportSheetProps {
+interface TableExportSheetProps {
   table: DataTable;
   onClose(): void;
 }
 
 /** Closing the sheet cancels an export in progress. */
-export function ExportSheet({
+export function TableExportSheet({
   table,
   onClose,
-}: ExportSheetProps): ReactElement {
+}: TableExportSheetProps): ReactElement {
   const { tables, platform } = useServices();
   const [format, setFormat] = useState<ExportFormat>('csv');
   // `null` while no export is in progress.

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { renderInApp } from '../../../../dev/testing/renderApp';
 import { startApp } from '../../../../dev/testing/testApp';
-import { WebhookSettingsScreen } from '../../../screens/settings/WebhookSettingsScreen';
+import { WebhookSettingsScreen } from '../WebhookSettingsScreen';
 
 async function pressButton(name: string | RegExp) {
   fireEvent.press(await screen.findByRole('button', { name }));
@@ -22,17 +22,24 @@ it('shows the address once it listens', async () => {
   expect(await screen.findByText('127.0.0.1, port 8787')).toBeVisible();
 });
 
-it('reports a port in use, and listens on the one that the user picks', async () => {
+it('moves from a port in use to the one that the user picks', async () => {
   const { platform } = await renderInApp(<WebhookSettingsScreen />);
   platform.tcpServer.occupiedPorts.add(8787);
   pressSwitch();
   await screen.findByText('Another app is using port 8787');
   await pressButton('Change port');
-  await submitPort('80');
-  await screen.findByText('Enter a whole number from 1024 to 65535');
   await submitPort('9000');
   await screen.findByText('Listening');
   expect(platform.tcpServer.isListening(9000)).toBe(true);
+});
+
+it('refuses a port below 1024', async () => {
+  await renderInApp(<WebhookSettingsScreen />);
+  await pressButton(/^Port/);
+  await submitPort('80');
+  expect(
+    await screen.findByText('Enter a whole number from 1024 to 65535'),
+  ).toBeVisible();
 });
 
 it('copies the token without showing it', async () => {
