@@ -108,9 +108,9 @@ export const EDITOR_SCENES: Scenes = {
     dataset: 'sample',
     views: {
       canvas: ['Log my spending'],
-      nodeMenu: [longPressNode('Amount')],
+      nodeMenu: [longPressNode('Find amount')],
       connect: ['Connect to'],
-      disconnect: [pressBack, longPressNode('Amount'), 'Disconnect'],
+      disconnect: [pressBack, longPressNode('Find amount'), 'Disconnect'],
       rename: [pressBack, 'Rename'],
       tested: [
         'Cancel',

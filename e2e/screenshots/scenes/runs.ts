@@ -37,7 +37,7 @@ export const RUN_SCENES: Scenes = {
     dataset: 'sample',
     views: {
       succeeded: [openTab('Runs'), openRun('Log my spending')],
-      output: [tapTestId('run-step-header', 'Amount')],
+      output: [tapTestId('run-step-header', 'Bank alert')],
       waiting: [pressBack, openRun('Waiting until')],
       cancelled: [pressBack, ...filterByStatus('Cancelled'), openRun('')],
       offline: [pressBack, ...filterByStatus('Failed'), openRun('')],

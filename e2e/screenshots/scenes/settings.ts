@@ -30,7 +30,8 @@ export const SETTINGS_SCENES: Scenes = {
     dataset: 'sample',
     views: {
       top: [openSettings],
-      middle: [scrollBy(0.9)],
+      dailyLimit: ['Daily call limit'],
+      middle: ['Cancel', scrollBy(0.9)],
       end: [scrollToEnd],
       runsKept: ['Runs kept'],
       export: [pressBack, 'Export workflows'],
@@ -61,8 +62,7 @@ export const SETTINGS_SCENES: Scenes = {
       ],
       verified: [setAiMode('ok'), 'Test key', waitForText('Your key works')],
       end: [scrollToEnd],
-      dailyLimit: ['Daily call limit'],
-      removeKey: ['Cancel', 'Remove key'],
+      removeKey: ['Remove key'],
       models: ['Cancel', 'Model'],
       modelsOffline: [
         pressBack,

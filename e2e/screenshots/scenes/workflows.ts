@@ -36,10 +36,9 @@ const reportCorruptRecord: Action = ({ page }) =>
 const throwRenderError: Action = ({ page }) =>
   page.evaluate(() => {
     console.error = () => {};
-    window.cuewirePreview.services.workflows.state.setState(
-      JSON.parse('null'),
-      true,
-    );
+    window.cuewirePreview.services.storageHealth.setState({
+      corruptKeys: undefined,
+    });
   });
 
 export const WORKFLOW_SCENES: Scenes = {
@@ -100,7 +99,7 @@ export const WORKFLOW_SCENES: Scenes = {
       run: ['Close', 'Run now: Draft'],
       untested: ['Close', tapRole('switch', 'Wake')],
       permission: ['Switch on anyway'],
-      corrupt: [pressBack, reportCorruptRecord],
+      corrupt: ['Not now', 'Not now', reportCorruptRecord],
       diskFull: [fillDisk, tapRole('switch', 'Wake')],
     },
   },

@@ -6,8 +6,14 @@ import type { FilterCondition } from '../../nodes/data/queryTable';
 import { OPERATORS } from '../../nodes/logic/comparison';
 import { spacing } from '../../theme';
 import { TemplateInput } from '../fields/TemplateInput';
-import { Card, ChipRow, Field, IconButton, TextField } from '../shared';
-import { DropdownChip } from './DropdownChip';
+import {
+  Card,
+  ChipRow,
+  DropdownChip,
+  Field,
+  IconButton,
+  TextField,
+} from '../shared';
 
 interface ConditionCardProps {
   condition: FilterCondition;

@@ -5,9 +5,8 @@ import { formatDayHeading } from '../../i18n/formatTime';
 import { spacing } from '../../theme';
 import { groupByDay, type DayListItem } from './groupByDay';
 import type { RowPosition } from './ListRow';
+import { KEEP_SCROLL_OFFSET } from './listScrolling';
 import { Section } from './Section';
-
-const KEEP_SCROLL_OFFSET = { disabled: true };
 
 interface DayGroupedListProps<Entry> extends Omit<
   FlashListProps<DayListItem<Entry>>,

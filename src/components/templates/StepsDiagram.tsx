@@ -39,6 +39,10 @@ function getStepFrame(
   };
 }
 
+function getTypeTitle(node: WorkflowNode): string {
+  return getVariant(node.type, getVariantId(node)).title;
+}
+
 function getCurvePath(source: StepFrame, target: StepFrame): string {
   const sourceX = source.left + source.width / 2;
   const sourceY = source.top + source.height;
@@ -96,9 +100,11 @@ export function StepsDiagram({
                 <AppText variant="label" numberOfLines={1}>
                   {node.label}
                 </AppText>
-                <AppText variant="caption" tone="muted" numberOfLines={1}>
-                  {getVariant(node.type, getVariantId(node)).title}
-                </AppText>
+                {getTypeTitle(node) !== node.label && (
+                  <AppText variant="caption" tone="muted" numberOfLines={1}>
+                    {getTypeTitle(node)}
+                  </AppText>
+                )}
               </View>
             </Card>
           ))}

@@ -8,7 +8,11 @@ import { t } from '../../i18n';
 import { normalizeText } from '../../model/text';
 import type { Workflow } from '../../model/workflow';
 import { spacing } from '../../theme';
-import { EmptyState, FLOATING_BUTTON_CLEARANCE } from '../shared';
+import {
+  EmptyState,
+  FLOATING_BUTTON_CLEARANCE,
+  KEEP_SCROLL_OFFSET,
+} from '../shared';
 import { WorkflowExportSheet } from '../transfer/WorkflowExportSheet';
 import { describeTrigger } from './describeTrigger';
 import { WorkflowCard } from './WorkflowCard';
@@ -53,7 +57,7 @@ export function WorkflowList({
           />
         )}
         // The default would keep a new first item above the viewport.
-        maintainVisibleContentPosition={{ disabled: true }}
+        maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.content}

@@ -74,11 +74,13 @@ export function WorkflowsScreen(): ReactElement {
             />
           )}
           <WorkflowList workflows={workflows} query={query ?? ''} />
-          <FloatingActionButton
-            label={t('common.create')}
-            icon={Plus}
-            onPress={openCreateSheet}
-          />
+          {!isSearching && (
+            <FloatingActionButton
+              label={t('common.create')}
+              icon={Plus}
+              onPress={openCreateSheet}
+            />
+          )}
         </>
       )}
       <CreateWorkflowSheet

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { t } from '../../../i18n';
 import { isRunFinished, type Run, type Step } from '../../../model/run';
 import { spacing } from '../../../theme';
-import { Banner, Button } from '../../shared';
+import { Banner, Button, KEEP_SCROLL_OFFSET } from '../../shared';
 import { TestRowsBanner } from '../../workflows/TestRowsBanner';
 import { findFailedStep } from '../describeRun';
 import { RUN_STATUS_TONES } from '../RunStatusChip';
@@ -16,8 +16,6 @@ import { useRunActions } from './useRunActions';
 
 /** About as many steps as a small screen shows without scrolling. */
 const VISIBLE_STEP_COUNT = 5;
-// Steps change order as they start, and the list should not follow them.
-const KEEP_SCROLL_OFFSET = { disabled: true };
 
 /** A run's progress, timeline and actions. */
 export function RunView({ run }: { run: Run }): ReactElement {

@@ -6,6 +6,7 @@ import { t } from '../../../i18n';
 import { formatDuration } from '../../../i18n/formatTime';
 import type { Step } from '../../../model/run';
 import {
+  PRESSED_OPACITY,
   spacing,
   TOUCH_TARGET_SIZE,
   useTheme,
@@ -107,7 +108,7 @@ export function StepHeader({
 
 const styles = StyleSheet.create({
   header: { minHeight: TOUCH_TARGET_SIZE, paddingVertical: spacing.sm },
-  pressed: { opacity: 0.6 },
+  pressed: { opacity: PRESSED_OPACITY },
   titleRow: {
     minHeight: STEP_BADGE_SIZE,
     flexDirection: 'row',
