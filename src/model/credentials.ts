@@ -3,8 +3,8 @@ export const REDACTED = '[redacted]';
 const CREDENTIAL_WORD_PATTERN =
   /^(?:(?:api|app|access|auth|client|secret|private)?(?:key|token|secret)|auth|authorization|authentication|bearer|cookie|credentials?|jwt|pass|passwd|password|pwd|sig|signature|appid)$/;
 // These make a name such as "pageToken" or "Idempotency-Key" an ordinary parameter.
-const ORDINARY_WORD_PATTERN =
-  /^(?:continuation|cache|idempotency|next|page|pagination|partition|primary|public|routing|row|sort|sync)$/;
+const ORDINARY_ENDING_PATTERN =
+  /^(?:continuation|cache|idempotency|next|page|pagination|partition|primary|public|routing|row|sort|sync) (?:key|token)$/;
 const AUTHORIZATION_SCHEME_PATTERN =
   /^(?:api-?key|basic|bearer|bot|key|oauth|token) +(?=\S)/i;
 
@@ -17,7 +17,7 @@ export function isCredentialName(name: string): boolean {
       .match(/[a-z\d]+/g) ?? [];
   return (
     CREDENTIAL_WORD_PATTERN.test(words.at(-1) ?? '') &&
-    !words.some(word => ORDINARY_WORD_PATTERN.test(word))
+    !ORDINARY_ENDING_PATTERN.test(words.slice(-2).join(' '))
   );
 }
 

@@ -17,7 +17,7 @@ export function toNumber(value: unknown): number | null {
     : null;
 }
 
-/** Like `toNumber`, but exact: arithmetic on the result carries no binary noise. */
+/** Like `toNumber`, but exact: arithmetic on the result carries no floating-point error. */
 export function toBig(value: unknown): Big | null {
   return toNumber(value) === null
     ? null

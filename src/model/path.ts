@@ -66,8 +66,7 @@ export function readPath(
   path: Path,
 ): JsonValue | undefined {
   let value = root;
-  for (let index = 0; index < path.length; index++) {
-    const key = path[index] as string;
+  for (const key of path) {
     if (
       typeof value === 'object' &&
       value !== null &&

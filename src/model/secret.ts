@@ -14,13 +14,21 @@ export interface SecretWithValue extends Secret {
 
 /** Reads a host, or the host of a pasted URL. Returns `null` for anything else. */
 export function parseSecretHost(text: string): string | null {
-  const trimmed = text.trim();
-  const host = parseHttpUrl(
-    trimmed.includes('://') ? trimmed : `https://${trimmed}`,
-  )?.host;
-  return host !== undefined && /^[\w.:[\]-]+$/.test(host) ? host : null;
+  const address = text.trim().replace(/^https?:\/\//i, '');
+  const url = parseHttpUrl(`https://${address}`);
+  if (
+    !url ||
+    /^[^/?#]*:\/\//.test(address) ||
+    !/^[\w.:[\]-]+$/.test(url.host)
+  ) {
+    return null;
+  }
+  // The parser drops a scheme's default port, so a typed 443 shows only under http.
+  const port = url.port || parseHttpUrl(`http://${address}`)?.port;
+  return port ? `${url.hostname}:${port}` : url.hostname;
 }
 
 export function canSendSecret({ host }: Secret, url: URL): boolean {
-  return host === url.host || host === url.hostname;
+  const port = url.port || (url.protocol === 'https:' ? '443' : '80');
+  return host === url.hostname || host === `${url.hostname}:${port}`;
 }

@@ -81,10 +81,8 @@ export function replaceTokens(
   template: string,
   renderToken: (token: Token) => string,
 ): string {
-  const parts = parseTemplate(template);
   let text = '';
-  for (let index = 0; index < parts.length; index++) {
-    const part = parts[index] as TemplatePart;
+  for (const part of parseTemplate(template)) {
     text += typeof part === 'string' ? part : renderToken(part);
   }
   return text;

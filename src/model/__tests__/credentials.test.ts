@@ -12,6 +12,10 @@ it.each([
   'client_secret',
   'Ocp-Apim-Subscription-Key',
   'appid',
+  'page_access_token',
+  'X-Primary-Api-Key',
+  'X-Sync-Password',
+  'cache_secret',
 ])('treats %s as a credential', name => {
   expect(isCredentialName(name)).toBe(true);
 });
@@ -33,6 +37,9 @@ it.each([
   [' API.example.com ', 'api.example.com'],
   ['https://api.example.com/v1?a=1', 'api.example.com'],
   ['192.168.1.2:8123', '192.168.1.2:8123'],
+  ['192.168.1.2:80', '192.168.1.2:80'],
+  ['example.com:443', 'example.com:443'],
+  ['ftp://example.com', null],
   ['*.example.com', null],
   ['not a host', null],
   ['', null],
@@ -43,6 +50,8 @@ it.each([
 it.each([
   ['example.com', 'https://example.com:8443/', true],
   ['example.com:8443', 'https://example.com/', false],
+  ['192.168.1.2:80', 'http://192.168.1.2:80/', true],
+  ['example.com:443', 'https://example.com:8443/', false],
   ['example.com', 'https://api.example.com/', false],
   ['example.com', 'https://example.com@other.example/', false],
 ])('decides whether a secret for %s goes to %s: %s', (host, url, isAllowed) => {
