@@ -1,5 +1,5 @@
+import { startAbortableTimer } from '../api/abortableTimer';
 import { toAppError } from '../model/appError';
-import type { Step } from '../model/run';
 import type { NodeResult, NodeServices, RunIdentity } from '../nodes/execution';
 import type { RunProgress } from './runProgress';
 import { StepContext } from './stepContext';
@@ -24,7 +24,7 @@ function applyResult(
   index: number,
   result: NodeResult,
 ): void {
-  const step = progress.findStep(index) as Step;
+  const step = progress.getStartedStep(index);
   const { suspendMs, deadlineMs } = result;
   step.output = result.loggedOutput ?? result.output;
   progress.setOutput(index, result.output);
@@ -57,18 +57,14 @@ function waitForResult(
   abortAtMs: number,
 ): Promise<NodeResult | null> {
   const { clock } = services.platform;
-  let abort = (): void => undefined;
-  const abortion = new Promise<null>(resolve => {
-    abort = () => resolve(null);
-  });
-  const cancelTimer = clock.startTimer(
-    Math.max(0, abortAtMs - clock.now()),
-    abort,
-  );
-  signal.addEventListener('abort', abort);
-  return Promise.race([pendingResult, abortion]).finally(() => {
-    cancelTimer();
-    signal.removeEventListener('abort', abort);
+  return new Promise((resolve, reject) => {
+    const stopTimer = startAbortableTimer(
+      clock,
+      Math.max(0, abortAtMs - clock.now()),
+      signal,
+      () => resolve(null),
+    );
+    void pendingResult.then(resolve, reject).finally(stopTimer);
   });
 }
 
@@ -124,7 +120,7 @@ export function executeStep(
     host.services,
     host.run,
     progress.values,
-    progress.findStep(index) as Step,
+    progress.getStartedStep(index),
   );
   try {
     const result = definition.executeNode(config, context);

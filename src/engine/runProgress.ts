@@ -58,7 +58,7 @@ function createTraversal(plan: ExecutionPlan): Traversal {
   };
 }
 
-/** Where a run stands in its graph. Nodes are addressed by their plan index. */
+/** The traversal state of a run. Nodes are addressed by their plan index. */
 export class RunProgress {
   readonly traversal: Traversal;
   readonly values: TokenValues;
@@ -89,6 +89,14 @@ export class RunProgress {
     return this.stepsByIndex[index];
   }
 
+  getStartedStep(index: number): Step {
+    const step = this.stepsByIndex[index];
+    if (!step) {
+      throw new Error(`No step has started at index ${index}`);
+    }
+    return step;
+  }
+
   isFinished(index: number): boolean {
     const status = this.stepsByIndex[index]?.status;
     return status !== undefined && status !== 'running';
@@ -110,7 +118,7 @@ export class RunProgress {
 
   /** Fails a started step, and takes its `error` port. */
   failStep(index: number, error: AppError): void {
-    const step = this.stepsByIndex[index] as Step;
+    const step = this.getStartedStep(index);
     markStepFailed(step, error);
     this.setOutput(index, step.output);
     this.recordFailure(
@@ -137,7 +145,7 @@ export class RunProgress {
    * others as not taken. Edges at `deferredPort` stay unresolved.
    */
   takePort(index: number, takenPort: Port | null, deferredPort?: Port): void {
-    (this.stepsByIndex[index] as Step).takenPort = takenPort;
+    this.getStartedStep(index).takenPort = takenPort;
     for (const { port, targetIndex } of this.getNode(index).outgoingEdges) {
       if (port !== deferredPort) {
         this.resolveEdge(targetIndex, port === takenPort);
@@ -147,7 +155,7 @@ export class RunProgress {
 
   /** Replaces a finished step with a copy, since subscribers may hold the original. */
   replaceTakenPort(index: number, takenPort: Port): Step {
-    const step = this.stepsByIndex[index] as Step;
+    const step = this.getStartedStep(index);
     const updatedStep = { ...step, takenPort };
     this.stepsByIndex[index] = updatedStep;
     this.startedSteps[this.startedSteps.indexOf(step)] = updatedStep;

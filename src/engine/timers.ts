@@ -71,7 +71,7 @@ function removeSuspension(
   traversal.suspensions = traversal.suspensions.filter(
     other => other !== suspension,
   );
-  const step = progress.findStep(suspension.nodeIndex) as Step;
+  const step = progress.getStartedStep(suspension.nodeIndex);
   step.ms = endedAtMs - suspension.startedAtMs;
   return step;
 }

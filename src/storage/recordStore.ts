@@ -29,7 +29,7 @@ export interface RecordStore {
   ): Promise<(Value | null)[]>;
   /** Writes atomically, or rejects with `engine.writeFailed`. */
   writeRecords(entries: RecordEntries): Promise<void>;
-  /** Removes up to 999 keys atomically, or rejects with `engine.writeFailed`. */
+  /** Atomic for up to 999 keys; more are removed in batches. Rejects with `engine.writeFailed`. */
   removeRecords(keys: string[]): Promise<void>;
   /** Lists what follows `prefix` in each key. Slow: for rebuilding a corrupt index. */
   listKeySuffixes(prefix: string): Promise<string[]>;
@@ -39,7 +39,7 @@ export interface RecordStore {
 
 // At 3 bytes per code unit, a chunk stays under the store's 1 MB value limit.
 const MAX_CHUNK_LENGTH = 300_000;
-// A long record's key holds this prefix and a chunk count. No JSON starts so.
+// A long record's key holds this prefix and a chunk count. No JSON text has this prefix.
 const CHUNK_HEADER_PREFIX = 'chunks:';
 const CHUNK_KEY_PREFIX = 'chunk:';
 const CORRUPT_KEY_PREFIX = 'corrupt:';
@@ -87,9 +87,6 @@ export function createRecordStore(store: KeyValueStore): RecordStore {
     } catch (error) {
       health.setState({ hasWriteFailed: true });
       throw new AppError('engine.writeFailed', { detail: String(error) });
-    }
-    if (health.getState().hasWriteFailed) {
-      health.setState({ hasWriteFailed: false });
     }
   }
 
@@ -156,6 +153,10 @@ export function createRecordStore(store: KeyValueStore): RecordStore {
     }
     await applyChange(store.setMany(texts));
     corruptKeys.forEach(key => corruptTextsByKey.delete(key));
+    // Only a write shows that storage has recovered: a removal needs no free space.
+    if (health.getState().hasWriteFailed) {
+      health.setState({ hasWriteFailed: false });
+    }
   }
 
   async function removeRecords(keys: string[]): Promise<void> {

@@ -8,6 +8,7 @@ import { isRunFinished, type Run, type RunSummary } from '../../model/run';
 import type { NodeServices } from '../../nodes/execution';
 import { getErrorMessage } from '../../nodes/getErrorMessage';
 import type { RunRepository } from '../../storage/runs/runRepository';
+import { createCheckpointWriter } from './checkpoint';
 import { getUpdatedRun, loadRunJob, type RunJob } from './runJob';
 
 const EXECUTING: ExecutionOutcome = {
@@ -49,7 +50,7 @@ export function createRunExecutor({
 
   async function storeFinishedRun(run: Run): Promise<ExecutionResult> {
     // The record store reports the failure to the user.
-    const isStored = await repository.updateRun(run, null).then(
+    const isStored = await repository.finishRun(run).then(
       () => true,
       () => false,
     );
@@ -81,21 +82,21 @@ export function createRunExecutor({
     const { progress } = job;
     const getRun = (outcome: ExecutionOutcome): Run =>
       getUpdatedRun(job, outcome, clock.now());
+    const writeCheckpoint = createCheckpointWriter(repository, progress);
     const outcome = await executeWorkflow(progress, {
       services: nodeServices,
       run: job.run,
       signal,
       shouldSkipDelays: job.snapshot.shouldSkipDelays,
       onProgress: () => onProgress(getRun(EXECUTING)),
-      saveCheckpoint: () =>
-        repository.updateRun(getRun(EXECUTING), progress.getCheckpoint()),
+      saveCheckpoint: () => writeCheckpoint(getRun(EXECUTING)),
     });
     const run = getRun(outcome);
     if (isRunFinished(run)) {
       return storeFinishedRun(run);
     }
     try {
-      await repository.updateRun(run, progress.getCheckpoint());
+      await writeCheckpoint(run);
       return { run, isStored: true };
     } catch (error) {
       return storeFinishedRun(

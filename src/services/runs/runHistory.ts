@@ -35,7 +35,7 @@ export interface RunPublisher {
   clearLiveRuns(): void;
 }
 
-export function matchesRunFilter(
+function matchesRunFilter(
   summary: RunSummary,
   { workflowId, status, isTest }: RunFilter,
 ): boolean {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { getExecutionPlan } from '../../engine/executionPlan';
 import type { ExecutionOutcome } from '../../engine/executeWorkflow';
-import { checkpointSchema, RunProgress } from '../../engine/runProgress';
+import { RunProgress } from '../../engine/runProgress';
 import { formatStepMessage } from '../../engine/steps';
 import { createId } from '../../model/id';
 import type { JsonObject } from '../../model/json';
@@ -14,6 +14,7 @@ import {
 import type { Workflow } from '../../model/workflow';
 import type { RunRepository } from '../../storage/runs/runRepository';
 import { workflowSchema } from '../../workflow/workflowSchema';
+import { readCheckpoint } from './checkpoint';
 
 export interface RunRequest {
   /** The run executes this snapshot, whatever happens to the workflow later. */
@@ -77,11 +78,7 @@ export async function loadRunJob(
     'snapshot',
     snapshotSchema,
   );
-  const checkpoint = await repository.readResumeRecord(
-    runId,
-    'checkpoint',
-    checkpointSchema,
-  );
+  const checkpoint = await readCheckpoint(repository, runId);
   // Only a run that never got a checkpoint can start over without repeating an effect.
   if (!run || !snapshot || (!checkpoint && run.status !== 'queued')) {
     return null;

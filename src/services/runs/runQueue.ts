@@ -8,8 +8,8 @@ import { getRunSummary, type RunSummary } from '../../model/run';
 import type { Platform } from '../../platform/platform';
 import type { RunJob } from './runJob';
 
-// Alarms are too coarse for a wait this short, so the phone stays awake for it.
-const MAX_AWAKE_WAIT_MS = 60_000;
+// Alarms are too coarse for a wait this short, so the wake lock is held during it.
+const MAX_WAKE_LOCK_WAIT_MS = 60_000;
 
 export interface RunQueueState {
   /** True while no run is being stored, queued or executing. Waiting runs don't count. */
@@ -33,6 +33,7 @@ export interface RunQueue {
   state: StoreApi<RunQueueState>;
   /** Queues `job` once `storeJob` resolves to true. Rejects when the queue is full. */
   addJob(job: RunJob, storeJob: () => Promise<boolean>): Promise<void>;
+  /** Ignores the runs that are in the queue already, as after a repeated start. */
   restoreRuns(
     summaries: RunSummary[],
     shouldCancel: (summary: RunSummary) => boolean,
@@ -49,7 +50,7 @@ interface QueueEntry {
   controller: AbortController;
   shouldCancelOnWait: boolean;
   /** Settles when the entry's current storing or execution does. */
-  activity: Promise<unknown> | null;
+  pendingOperation: Promise<unknown> | null;
 }
 
 export function createRunQueue({
@@ -65,7 +66,7 @@ export function createRunQueue({
   const queuedEntries = new Set<QueueEntry>();
   const resumeTimesByEntry = new Map<QueueEntry, number>();
   let executingCount = 0;
-  let isAwake = false;
+  let isWakeLockHeld = false;
   let cancelResumeTimer: (() => void) | null = null;
 
   function publishState(): void {
@@ -89,10 +90,10 @@ export function createRunQueue({
     ) {
       state.setState({ isIdle, nextResumeAtMs });
     }
-    const shouldStayAwake = !isIdle || waitMs <= MAX_AWAKE_WAIT_MS;
-    if (isAwake !== shouldStayAwake) {
-      isAwake = shouldStayAwake;
-      backgroundExecution.setExecuting(isAwake);
+    const shouldHoldWakeLock = !isIdle || waitMs <= MAX_WAKE_LOCK_WAIT_MS;
+    if (isWakeLockHeld !== shouldHoldWakeLock) {
+      isWakeLockHeld = shouldHoldWakeLock;
+      backgroundExecution.setExecuting(isWakeLockHeld);
     }
   }
 
@@ -101,7 +102,7 @@ export function createRunQueue({
       summary,
       controller: new AbortController(),
       shouldCancelOnWait: false,
-      activity: null,
+      pendingOperation: null,
     };
     entries.add(entry);
     return entry;
@@ -120,7 +121,7 @@ export function createRunQueue({
       entry.controller.signal,
     );
     executingCount -= slotCount;
-    entry.activity = null;
+    entry.pendingOperation = null;
     if (entry.summary.resumeAt === null) {
       entries.delete(entry);
     } else {
@@ -140,7 +141,7 @@ export function createRunQueue({
     const hasFreeSlot =
       queuedEntries.size === 0 && executingCount < MAX_EXECUTING_RUN_COUNT;
     if (entry.controller.signal.aborted || (resumeAt === null && hasFreeSlot)) {
-      entry.activity = executeEntry(entry, loadedJob);
+      entry.pendingOperation = executeEntry(entry, loadedJob);
     } else if (resumeAt === null) {
       // The job is dropped and read back later, so that a long queue holds no payloads.
       queuedEntries.add(entry);
@@ -155,7 +156,7 @@ export function createRunQueue({
         break;
       }
       queuedEntries.delete(entry);
-      entry.activity = executeEntry(entry, null);
+      entry.pendingOperation = executeEntry(entry, null);
     }
     publishState();
   }
@@ -180,7 +181,7 @@ export function createRunQueue({
     try {
       isStored = await storeJob();
     } finally {
-      entry.activity = null;
+      entry.pendingOperation = null;
       if (isStored) {
         if (entry.shouldCancelOnWait) {
           entry.controller.abort();
@@ -202,8 +203,8 @@ export function createRunQueue({
     }
     publishState();
     for (const entry of cancelledEntries) {
-      while (entry.activity) {
-        await Promise.allSettled([entry.activity]);
+      while (entry.pendingOperation) {
+        await Promise.allSettled([entry.pendingOperation]);
       }
     }
   }
@@ -225,11 +226,13 @@ export function createRunQueue({
       }
       const entry = createEntry(getRunSummary(job.run));
       publishState();
-      entry.activity = storeEntry(entry, job, storeJob);
-      await entry.activity;
+      entry.pendingOperation = storeEntry(entry, job, storeJob);
+      await entry.pendingOperation;
     },
     restoreRuns(summaries, shouldCancel) {
-      for (const entry of summaries.map(createEntry)) {
+      const knownIds = new Set([...entries].map(({ summary }) => summary.id));
+      const newSummaries = summaries.filter(({ id }) => !knownIds.has(id));
+      for (const entry of newSummaries.map(createEntry)) {
         if (shouldCancel(entry.summary)) {
           entry.controller.abort();
         }
@@ -244,7 +247,9 @@ export function createRunQueue({
         entry.shouldCancelOnWait = true;
       }
       return cancelEntries(
-        matchingEntries.filter(({ activity }) => activity === null),
+        matchingEntries.filter(
+          ({ pendingOperation }) => pendingOperation === null,
+        ),
       );
     },
   };

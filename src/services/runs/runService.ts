@@ -75,6 +75,9 @@ export function createRunService({
     onProgress: run => publishRun(run, false),
   });
 
+  /** Finished runs whose final write failed. Until stored, they could resume at launch. */
+  const unstoredRuns = new Set<Run>();
+
   function pruneRuns(): Promise<void> {
     // The record store reports a failure, and the next pruning repeats the work.
     return repository
@@ -87,9 +90,24 @@ export function createRunService({
     async executeRun(summary, loadedJob, signal) {
       const { run, isStored } = await executeRun(summary, loadedJob, signal);
       publishRun(run, isStored);
+      if (!isStored) {
+        unstoredRuns.add(run);
+      }
       await pruneRuns();
       return getRunSummary(run);
     },
+  });
+
+  records.health.subscribe((current, previous) => {
+    if (previous.hasWriteFailed && !current.hasWriteFailed) {
+      for (const run of unstoredRuns) {
+        repository.finishRun(run).then(
+          () => unstoredRuns.delete(run),
+          // The record store reports the failure, and its next recovery repeats the write.
+          () => undefined,
+        );
+      }
+    }
   });
 
   settings.state.subscribe((current, previous) => {
@@ -160,7 +178,11 @@ export function createRunService({
       }),
     waitUntilIdle: () => waitForState(queue.state, ({ isIdle }) => isIdle),
     cancelRun: runId => queue.cancelRuns(({ id }) => id === runId),
-    cancelAllRuns: () => queue.cancelRuns(() => true),
+    async cancelAllRuns() {
+      await queue.cancelRuns(() => true);
+      // Clearing the data follows, and a retried write would outlive it.
+      unstoredRuns.clear();
+    },
     cancelPendingRuns: workflowId =>
       queue.cancelPendingRuns(summary => summary.workflowId === workflowId),
   };

@@ -23,17 +23,17 @@ export function getRunCount({ first, next, retained }: RunIndex): number {
   return next - first + retained.length;
 }
 
-/** Lists up to `maxCount` sequence numbers below `before`, newest first. */
+/** Lists up to `maxCount` sequence numbers below `beforeNumber`, newest first. */
 export function listSequenceNumbers(
   index: RunIndex,
-  before: number,
+  beforeNumber: number,
   maxCount: number,
 ): number[] {
-  const newest = Math.min(before, index.next) - 1;
+  const newest = Math.min(beforeNumber, index.next) - 1;
   const rangeCount = Math.max(0, Math.min(maxCount, newest - index.first + 1));
   return [
     ...Array.from({ length: rangeCount }, (_, offset) => newest - offset),
-    ...index.retained.filter(number => number < before).reverse(),
+    ...index.retained.filter(number => number < beforeNumber).reverse(),
   ].slice(0, maxCount);
 }
 

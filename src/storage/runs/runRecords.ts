@@ -23,15 +23,23 @@ export function getLastRunKey(workflowId: string): string {
   return `last-run:${workflowId}`;
 }
 
-/** `snapshot` and `checkpoint` exist only while the run is unfinished. */
+/** The records that exist only while a run is unfinished. */
+export const RESUME_RECORD_KINDS = [
+  'snapshot',
+  'checkpoint',
+  'largeValues',
+] as const;
+export type ResumeRecordKind = (typeof RESUME_RECORD_KINDS)[number];
+
 export function getRunKeys(
   runId: string,
-): Record<'log' | 'payload' | 'snapshot' | 'checkpoint', string> {
+): Record<'log' | 'payload' | ResumeRecordKind, string> {
   return {
     log: `run-log:${runId}`,
     payload: `run-payload:${runId}`,
     snapshot: `run-snapshot:${runId}`,
     checkpoint: `run-checkpoint:${runId}`,
+    largeValues: `run-large-values:${runId}`,
   };
 }
 

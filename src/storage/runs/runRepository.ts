@@ -10,7 +10,6 @@ import { jsonObjectSchema } from '../../model/workflow';
 import { createMutex } from '../mutex';
 import type { RecordEntries, RecordStore } from '../recordStore';
 import {
-  buildIndex,
   EMPTY_RUN_INDEX,
   getRunCount,
   listSequenceNumbers,
@@ -25,9 +24,11 @@ import {
   getSummaryKey,
   INDEX_KEY,
   logSchema,
-  SUMMARY_KEY_PREFIX,
+  RESUME_RECORD_KINDS,
   summarySchema,
+  type ResumeRecordKind,
 } from './runRecords';
+import { readSummaries, rebuildIndex } from './runSummaries';
 
 export interface RunHistoryState {
   runCount: number;
@@ -41,18 +42,25 @@ export interface RunSummaryPage {
   nextCursor: number | null;
 }
 
+interface CheckpointUpdate {
+  checkpoint: unknown;
+  largeValues?: unknown;
+}
+
 export interface RunRepository {
   state: StoreApi<RunHistoryState>;
   /** Reads summaries only. Resolves to the unfinished runs, oldest first. */
   load(workflowIds: string[]): Promise<RunSummary[]>;
   /** Resolves to `false`, and writes nothing, when a run has this id already. */
   insertRun(run: Run, snapshot: unknown): Promise<boolean>;
-  /** Updates an unfinished run. Finishing it deletes its snapshot and checkpoint. */
-  updateRun(run: Run, checkpoint: unknown): Promise<void>;
+  /** Updates an unfinished run. Without `largeValues`, the stored ones remain. */
+  updateRun(run: Run, update: CheckpointUpdate): Promise<void>;
+  /** Stores the final state of a run, and deletes its resume records. */
+  finishRun(run: Run): Promise<void>;
   getRun(runId: string): Promise<Run | null>;
   readResumeRecord<Value>(
     runId: string,
-    kind: 'snapshot' | 'checkpoint',
+    kind: ResumeRecordKind,
     schema: z.ZodType<Value>,
   ): Promise<Value | null>;
   listSummaries(
@@ -72,36 +80,14 @@ export function createRunRepository(records: RecordStore): RunRepository {
   const unfinishedNumbersById = new Map<string, number>();
   let index = EMPTY_RUN_INDEX;
 
-  function readSummaries(
-    sequenceNumbers: number[],
-  ): Promise<(RunSummary | null)[]> {
-    return records.readRecords(
-      sequenceNumbers.map(getSummaryKey),
-      summarySchema,
-    );
-  }
-
-  async function rebuildIndex(): Promise<RunIndex> {
-    const suffixes = await records.listKeySuffixes(SUMMARY_KEY_PREFIX);
-    const numbers = suffixes
-      .map(Number)
-      .sort((first, second) => first - second);
-    const summaries = await readSummaries(numbers);
-    return buildIndex(
-      numbers,
-      numbers.filter(
-        (_, position) =>
-          !isRunFinished(summaries[position] ?? { status: 'failed' }),
-      ),
-    );
-  }
-
   async function load(workflowIds: string[]): Promise<RunSummary[]> {
     const storedIndex = await records.readRecord(INDEX_KEY, runIndexSchema);
     index =
       storedIndex ??
-      (records.isCorrupt(INDEX_KEY) ? await rebuildIndex() : EMPTY_RUN_INDEX);
-    const unfinishedRuns = await readSummaries(index.unfinished);
+      (records.isCorrupt(INDEX_KEY)
+        ? await rebuildIndex(records)
+        : EMPTY_RUN_INDEX);
+    const unfinishedRuns = await readSummaries(records, index.unfinished);
     unfinishedNumbersById.clear();
     index.unfinished.forEach((sequenceNumber, position) => {
       const summary = unfinishedRuns[position];
@@ -180,23 +166,41 @@ export function createRunRepository(records: RecordStore): RunRepository {
     return true;
   }
 
-  async function updateRun(run: Run, checkpoint: unknown): Promise<void> {
-    const keys = getRunKeys(run.id);
-    const sequenceNumber = unfinishedNumbersById.get(run.id);
+  function getUnfinishedNumber(runId: string): number {
+    const sequenceNumber = unfinishedNumbersById.get(runId);
     if (sequenceNumber === undefined) {
-      throw new Error(`Run "${run.id}" is not stored as unfinished`);
+      throw new Error(`Run "${runId}" is not stored as unfinished`);
     }
-    if (!isRunFinished(run)) {
-      return writeRun(run, sequenceNumber, index, {
-        [keys.checkpoint]: checkpoint,
-      });
-    }
+    return sequenceNumber;
+  }
+
+  function updateRun(
+    run: Run,
+    { checkpoint, largeValues }: CheckpointUpdate,
+  ): Promise<void> {
+    const keys = getRunKeys(run.id);
+    return writeRun(run, getUnfinishedNumber(run.id), index, {
+      [keys.checkpoint]: checkpoint,
+      ...(largeValues !== undefined && { [keys.largeValues]: largeValues }),
+    });
+  }
+
+  async function finishRun(run: Run): Promise<void> {
+    const keys = getRunKeys(run.id);
+    const sequenceNumber = getUnfinishedNumber(run.id);
     const unfinished = index.unfinished.filter(
       number => number !== sequenceNumber,
     );
-    await writeRun(run, sequenceNumber, { ...index, unfinished }, {});
-    unfinishedNumbersById.delete(run.id);
-    await records.removeRecords([keys.snapshot, keys.checkpoint]);
+    try {
+      await writeRun(run, sequenceNumber, { ...index, unfinished }, {});
+      unfinishedNumbersById.delete(run.id);
+    } finally {
+      // Also after a failed write, so that a launch cannot resume a run that has ended.
+      // The record store reports a failure, and pruning removes what remains.
+      await records
+        .removeRecords(RESUME_RECORD_KINDS.map(kind => keys[kind]))
+        .catch(() => undefined);
+    }
   }
 
   async function getRun(runId: string): Promise<Run | null> {
@@ -205,7 +209,7 @@ export function createRunRepository(records: RecordStore): RunRepository {
     if (!log) {
       return null;
     }
-    const [summary] = await readSummaries([log.sequenceNumber]);
+    const [summary] = await readSummaries(records, [log.sequenceNumber]);
     const triggerPayload = await records.readRecord(
       keys.payload,
       jsonObjectSchema,
@@ -220,7 +224,7 @@ export function createRunRepository(records: RecordStore): RunRepository {
     if (prunedNumbers.length === 0) {
       return;
     }
-    const summaries = await readSummaries(prunedNumbers);
+    const summaries = await readSummaries(records, prunedNumbers);
     const runKeys = summaries.flatMap(summary =>
       summary ? Object.values(getRunKeys(summary.id)) : [],
     );
@@ -239,8 +243,8 @@ export function createRunRepository(records: RecordStore): RunRepository {
     load: workflowIds => runExclusively(() => load(workflowIds)),
     insertRun: (run, snapshot) =>
       runExclusively(() => insertRun(run, snapshot)),
-    updateRun: (run, checkpoint) =>
-      runExclusively(() => updateRun(run, checkpoint)),
+    updateRun: (run, update) => runExclusively(() => updateRun(run, update)),
+    finishRun: run => runExclusively(() => finishRun(run)),
     pruneRuns: maxRunCount => runExclusively(() => pruneRuns(maxRunCount)),
     // Exclusive, so that the steps and the summary come from the same write.
     getRun: runId => runExclusively(() => getRun(runId)),
@@ -253,7 +257,7 @@ export function createRunRepository(records: RecordStore): RunRepository {
         maxCount + 1,
       );
       const pageNumbers = numbers.slice(0, maxCount);
-      const summaries = await readSummaries(pageNumbers);
+      const summaries = await readSummaries(records, pageNumbers);
       return {
         summaries: summaries.filter(summary => summary !== null),
         nextCursor:
