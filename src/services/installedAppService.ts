@@ -55,16 +55,16 @@ export function createInstalledAppService(
       name => !requestedPackages.has(name),
     );
     newPackages.forEach(name => requestedPackages.add(name));
-    const results = await Promise.allSettled(
-      newPackages.map(
-        async name => [name, await installedApps.getAppLabel(name)] as const,
+    const entries: [string, string | null][] = [];
+    await Promise.all(
+      newPackages.map(name =>
+        installedApps.getAppLabel(name).then(
+          label => entries.push([name, label]),
+          () => requestedPackages.delete(name),
+        ),
       ),
     );
-    publishLabels(
-      results.flatMap(result =>
-        result.status === 'fulfilled' ? [result.value] : [],
-      ),
-    );
+    publishLabels(entries);
   }
 
   return {

@@ -23,7 +23,7 @@ export function createPermissionService({
   }));
 
   async function load(): Promise<void> {
-    state.setState(await permissions.getGrants().catch(state.getState));
+    state.setState(await permissions.getGrants().catch(() => state.getState()));
   }
 
   return {

@@ -59,19 +59,15 @@ export function createReplyRepository(
       // The distance is absolute, so that setting the clock back cannot block replies for long.
       const isWithin = (sentAtMs: number, durationMs: number): boolean =>
         Math.abs(reply.sentAtMs - sentAtMs) < durationMs;
-      let reservation: ReplyReservation | null = null;
+      let isReserved = false;
+      let previous: z.infer<typeof repliesSchema>[string] | undefined;
 
       await update(replies => {
-        const previous = replies[conversationId];
+        previous = replies[conversationId];
         if (previous && isWithin(previous.sentAtMs, cooldownMs)) {
           return replies;
         }
-        reservation = {
-          cancel: () =>
-            update(({ [conversationId]: _cancelled, ...others }) =>
-              previous ? { ...others, [conversationId]: previous } : others,
-            ),
-        };
+        isReserved = true;
         const recentEntries = Object.entries(replies).filter(
           ([, { sentAtMs }]) => isWithin(sentAtMs, MAX_COOLDOWN_MS),
         );
@@ -80,7 +76,11 @@ export function createReplyRepository(
           [conversationId]: reply,
         };
       });
-      return reservation;
+      const cancel = (): Promise<void> =>
+        update(({ [conversationId]: _cancelled, ...others }) =>
+          previous ? { ...others, [conversationId]: previous } : others,
+        );
+      return isReserved ? { cancel } : null;
     },
     isReplyEcho({ key, text, postedAtMs }) {
       const reply = state.getState()[createFingerprint(key)];

@@ -64,10 +64,14 @@ export function createWorkflowRepository(
   return {
     state,
     async load() {
-      indexedIds = await readIndex();
+      const ids = await readIndex();
       const workflows = await records.readRecords(
-        indexedIds.map(getWorkflowKey),
+        ids.map(getWorkflowKey),
         schema,
+      );
+      indexedIds = ids.filter(
+        (id, index) =>
+          workflows[index] !== null || records.isCorrupt(getWorkflowKey(id)),
       );
       state.setState(
         workflows.filter(workflow => workflow !== null),

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { toAppError, type AppError } from '../../model/appError';
+import { toNumber } from '../../model/decimal';
 import { formatValue } from '../../model/json';
 import { normalizeText } from '../../model/text';
 import type { DataRow } from '../../storage/tables/tableRecords';
@@ -30,18 +31,21 @@ export interface RowList {
 
 /** A row matches when each word of `searchText` occurs in one of its values. */
 function createSearchPredicate(searchText: string): (row: DataRow) => boolean {
-  const words = normalizeText(searchText)
-    .split(/\s+/)
-    .filter(Boolean)
-    // A stored 42.5 is found as 42.50 too.
-    .map(word => (/^\d+\.\d*0$/.test(word) ? String(Number(word)) : word));
+  const words = normalizeText(searchText).split(/\s+/).filter(Boolean);
   if (words.length === 0) {
     return () => true;
   }
+  const numbers = words.map(toNumber);
   return ({ values }) => {
-    const text = Object.values(values).map(formatValue).join('\n');
-    const lowerCaseText = text.toLowerCase();
-    return words.every(word => lowerCaseText.includes(word));
+    const cells = Object.values(values);
+    const text = cells.map(formatValue).join('\n').toLowerCase();
+    // A stored 42.5 is found as 42.50 too.
+    return words.every(
+      (word, index) =>
+        text.includes(word) ||
+        (numbers[index] !== null &&
+          cells.some(cell => toNumber(cell) === numbers[index])),
+    );
   };
 }
 

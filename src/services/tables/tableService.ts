@@ -20,12 +20,18 @@ export interface TableServiceDependencies {
 
 export interface TableService extends Pick<
   TableRepository,
-  'state' | 'load' | 'findTable' | 'createTable' | 'deleteTable' | 'insertRow'
+  | 'state'
+  | 'load'
+  | 'findTable'
+  | 'createTable'
+  | 'deleteTable'
+  | 'insertRow'
+  | 'hasRow'
 > {
   /** Renames the table and rewrites the workflows that name it, in one write. */
   renameTable(tableId: string, name: string): Promise<void>;
   /** Does nothing if the table or the row is absent. */
-  deleteRow(tableIdOrName: string, rowId: string): Promise<void>;
+  deleteRow(tableId: string, rowId: string): Promise<void>;
   listWorkflowsUsing(tableName: string): Workflow[];
   createRowList(tableId: string, searchText: string): RowList;
   exportTable(
@@ -49,6 +55,7 @@ export function createTableService({
     createTable,
     deleteTable,
     insertRow,
+    hasRow: repository.hasRow,
     renameTable: (tableId, name) =>
       repository.renameTable(tableId, name, (entries, oldName) =>
         workflows.rewriteWorkflows(
@@ -56,12 +63,9 @@ export function createTableService({
           entries,
         ),
       ),
-    async deleteRow(tableIdOrName, rowId) {
-      const table =
-        state.getState().find(({ id }) => id === tableIdOrName) ??
-        findTable(tableIdOrName);
-      if (table) {
-        await repository.deleteRow(table.id, rowId);
+    async deleteRow(tableId, rowId) {
+      if (state.getState().some(({ id }) => id === tableId)) {
+        await repository.deleteRow(tableId, rowId);
       }
     },
     listWorkflowsUsing: tableName =>

@@ -149,9 +149,18 @@ export function createProviderKeyRepository(
     readKey: provider => runExclusively(() => refreshProvider(provider)),
     saveKey: (provider, key) =>
       applyChange(provider, async storageKey => {
+        const isFirstKey = (await readRecord(provider)) === null;
         // In this order, a failure cannot leave a new key marked as verified.
         await updateRecord(provider, { verifiedAt: null });
-        await secretStore.setSecret(storageKey, key);
+        try {
+          await secretStore.setSecret(storageKey, key);
+        } catch (error) {
+          // A record without a key would be reported as an unreadable key.
+          if (isFirstKey) {
+            await records.removeRecords([storageKey]);
+          }
+          throw error;
+        }
       }),
     removeKey: provider =>
       applyChange(provider, async storageKey => {

@@ -64,6 +64,7 @@ export interface TableRepository {
     values: JsonObject,
     options?: InsertOptions,
   ): Promise<DataRow>;
+  hasRow(tableId: string, rowId: string): Promise<boolean>;
   /** Does nothing if the row is absent. */
   deleteRow(tableId: string, rowId: string): Promise<void>;
   /**
@@ -158,14 +159,14 @@ export function createTableRepository(
     if (signal?.aborted) {
       throw new AppError('engine.cancelled');
     }
-    const hasRoom = lastPage !== null && !isPageFull(lastPage);
-    const pageCount = table.pageCount + (hasRoom ? 0 : 1);
+    const hasCapacity = lastPage !== null && !isPageFull(lastPage);
+    const pageCount = table.pageCount + (hasCapacity ? 0 : 1);
     const latestInsertAt =
       createdAt > table.latestInsertAt ? createdAt : table.latestInsertAt;
     await writePage(
       { ...table, pageCount, latestInsertAt },
       pageCount - 1,
-      { latestInsertAt, rows: hasRoom ? [...lastPage.rows, row] : [row] },
+      { latestInsertAt, rows: hasCapacity ? [...lastPage.rows, row] : [row] },
       { type: 'insert', row },
     );
     return row;
@@ -196,6 +197,20 @@ export function createTableRepository(
     // Throws, since a scan across a deletion has seen only some of the rows.
     getTable(tableId);
     return cursor;
+  }
+
+  async function findPageIndex(
+    tableId: string,
+    rowId: string,
+  ): Promise<number | null> {
+    let isFound = false;
+    const pageIndex = await scanRows(tableId, {
+      visitRows(rows) {
+        isFound = rows.some(({ id }) => id === rowId);
+        return !isFound;
+      },
+    });
+    return isFound ? pageIndex : null;
   }
 
   return {
@@ -231,12 +246,14 @@ export function createTableRepository(
           signal,
         ),
       ),
+    hasRow: async (tableId, rowId) =>
+      (await findPageIndex(tableId, rowId)) !== null,
     async deleteRow(tableId, rowId) {
       // The search stays outside the mutex, so that it delays no insert.
-      const pageIndex = await scanRows(tableId, {
-        visitRows: rows => !rows.some(({ id }) => id === rowId),
-      });
-      await runExclusively(() => removeRow(tableId, pageIndex, rowId));
+      const pageIndex = await findPageIndex(tableId, rowId);
+      if (pageIndex !== null) {
+        await runExclusively(() => removeRow(tableId, pageIndex, rowId));
+      }
     },
     subscribeToRows(listener) {
       listeners.add(listener);

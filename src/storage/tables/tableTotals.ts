@@ -4,7 +4,7 @@ import type { Column, DataRow, DataTable } from './tableRecords';
 
 const MAX_DAILY_SUM_COUNT = 16;
 
-/** 1 counts a row in; -1 counts it out. */
+/** 1 for an insert, -1 for a delete. */
 type Sign = 1 | -1;
 
 export function isBlankValue(value: JsonValue | undefined): boolean {

@@ -75,7 +75,7 @@ it('adds only those new rows that belong to its table and search', async () => {
 it('drops a deleted row', async () => {
   const { id } = await app.tables.insertRow('expenses', { amount: 1 });
   const list = await openList();
-  await app.tables.deleteRow('expenses', id);
+  await app.tables.deleteRow(getTable(app, 'expenses').id, id);
   expect(listAmounts(list)).toEqual([]);
 });
 
@@ -96,4 +96,9 @@ it('loads again after a failed read', async () => {
   expect(list.state.getState().status).toBe('failed');
   await list.loadMore();
   expect(listAmounts(list)).toEqual([1]);
+});
+
+it('finds only the equal number for a search with trailing zeros', async () => {
+  await insertRows(app, 'expenses', [{ amount: 5 }, { amount: 15.75 }]);
+  expect(listAmounts(await openList('5.00'))).toEqual([5]);
 });

@@ -123,7 +123,7 @@ describe('rows', () => {
     async amount => {
       await insertRows(app, 'expenses', createAmountRows(130));
       const row = (await readAllRows(app, 'expenses'))[130 - amount]!;
-      await app.tables.deleteRow('EXPENSES', row.id);
+      await app.tables.deleteRow(getTable(app, 'expenses').id, row.id);
       expect(await readAmounts()).not.toContain(amount);
       const sum = String(8515 - amount);
       expect(getTable(app, 'expenses')).toMatchObject({
@@ -137,8 +137,8 @@ describe('rows', () => {
     await app.tables.insertRow('expenses', { amount: 1 });
     const { id } = await app.tables.insertRow('expenses', { amount: 2 });
     await Promise.all([
-      app.tables.deleteRow('expenses', id),
-      app.tables.deleteRow('expenses', id),
+      app.tables.deleteRow(getTable(app, 'expenses').id, id),
+      app.tables.deleteRow(getTable(app, 'expenses').id, id),
     ]);
     expect(getTable(app, 'expenses').rowCount).toBe(1);
   });
@@ -146,13 +146,13 @@ describe('rows', () => {
   it('removes a column with its last row', async () => {
     await app.tables.insertRow('expenses', { amount: 1 });
     const { id } = await app.tables.insertRow('expenses', { amuont: 2 });
-    await app.tables.deleteRow('expenses', id);
+    await app.tables.deleteRow(getTable(app, 'expenses').id, id);
     expect(getTable(app, 'expenses').columns).toMatchObject([
       { name: 'amount' },
     ]);
   });
 
-  it('keeps sums free of binary noise', async () => {
+  it('keeps sums free of floating-point error', async () => {
     const table = await insertRows(app, 'expenses', [
       { amount: 0.1 },
       { amount: '0.2' },
@@ -252,14 +252,23 @@ describe('faults', () => {
     },
   );
 
-  it('keeps and reports a corrupt page, and reads and appends around it', async () => {
+  async function insertAfterCorruptPage() {
     const { id } = await insertRows(app, 'expenses', createAmountRows(60));
     const key = getPageKey(id, 1);
     app.platform.keyValueStore.entries.set(key, '{"rows":[');
     await app.tables.insertRow('expenses', { amount: 61 });
-    expect((await readAmounts()).slice(0, 2)).toEqual([61, 50]);
+    return key;
+  }
+
+  it('keeps and reports a corrupt page', async () => {
+    const key = await insertAfterCorruptPage();
     expect(app.storageHealth.getState().corruptKeys).toEqual([key]);
     expect(app.platform.keyValueStore.entries.get(key)).toBe('{"rows":[');
+  });
+
+  it('reads and appends around a corrupt page', async () => {
+    await insertAfterCorruptPage();
+    expect((await readAmounts()).slice(0, 2)).toEqual([61, 50]);
   });
 
   it.each([
@@ -273,6 +282,14 @@ describe('faults', () => {
     expect(app.storageHealth.getState().corruptKeys).toEqual([
       getKey(table.id),
     ]);
+  });
+
+  it('has a row until it is deleted', async () => {
+    const row = await app.tables.insertRow('expenses', { amount: 1 });
+    const { id } = await insertRows(app, 'expenses', createAmountRows(60));
+    expect(await app.tables.hasRow(id, row.id)).toBe(true);
+    await app.tables.deleteRow(id, row.id);
+    expect(await app.tables.hasRow(id, row.id)).toBe(false);
   });
 
   it('holds no table after Clear all data', async () => {
