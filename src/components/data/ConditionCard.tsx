@@ -95,7 +95,6 @@ export function ConditionCard({
             <TemplateInput
               isCompact
               label={t('data.filter.value', { number })}
-              example={t('logic.if.right')}
               isCode={operator === 'matchesRegex'}
               value={value}
               onChange={text => onChange({ value: text })}

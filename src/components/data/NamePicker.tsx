@@ -1,6 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { isSameName } from '../../storage/tables/tableNames';
+import { formatExample } from '../fields/formatExample';
 import { Chip, ChipRow, Field, TextField } from '../shared';
 
 interface NamePickerProps {
@@ -74,7 +75,7 @@ export function NamePicker({
       {isTyping && (
         <TextField
           aria-label={label}
-          placeholder={example}
+          placeholder={formatExample(example)}
           autoCapitalize="none"
           autoFocus={isOtherChosen}
           value={value}

@@ -13,8 +13,10 @@ import { Canvas, type CanvasControls } from '../canvas/Canvas';
 import { NodeConfigSheet } from '../fields/NodeConfigSheet';
 import { Screen, ScreenHeader } from '../layout';
 import { useRunLauncher } from '../runs/useRunLauncher';
-import { StatusChip } from '../shared';
+import { StatusChip, Switch } from '../shared';
+import { useWorkflowSwitch } from '../workflows/useWorkflowSwitch';
 import { CanvasOverlay } from './CanvasOverlay';
+import { ConnectAfterButton } from './ConnectAfterButton';
 import { createEditorCommands } from './editorCommands';
 import { EditorSheets } from './EditorSheets';
 import { EditorToolbar, TOOLBAR_HEIGHT } from './EditorToolbar';
@@ -32,6 +34,7 @@ export function Editor({ store }: { store: EditorStore }): ReactElement {
   const { focusNodeId, isGuided = false } = useRouteParams<'Editor'>();
   const insets = useSafeAreaInsets();
   const launchRun = useRunLauncher();
+  const switchWorkflow = useWorkflowSwitch();
   const {
     draft,
     selectedNodeId,
@@ -42,6 +45,7 @@ export function Editor({ store }: { store: EditorStore }): ReactElement {
     trackRun,
   } = useStore(store);
   const form = sheet?.kind === 'form' ? sheet : null;
+  const selectedNode = draft.nodes.find(({ id }) => id === selectedNodeId);
   const canvasRef = useRef<CanvasControls>(null);
   const commands = useMemo(
     () => createEditorCommands(store, canvasRef, services),
@@ -49,7 +53,8 @@ export function Editor({ store }: { store: EditorStore }): ReactElement {
   );
   const guidedSetup = useGuidedSetup(store, commands, isGuided);
   const nextStep = guidedSetup?.nextStep ?? undefined;
-  const { status, isSaving, saveDraft } = useDraftSaving(store);
+  const { status, isSaving, switchableWorkflow, saveDraft } =
+    useDraftSaving(store);
   const problems = validateWorkflow(draft, useValidationContext());
   const topProblems = listTopProblems(problems);
   const severity = draft.nodes.length > 0 && topProblems[0]?.severity;
@@ -87,7 +92,7 @@ export function Editor({ store }: { store: EditorStore }): ReactElement {
         onPress: commands.renameWorkflow,
       }}
       trailing={
-        severity && (
+        severity ? (
           <StatusChip
             tone={severity}
             label={t(`canvas.problemCounts.${severity}`, {
@@ -95,6 +100,16 @@ export function Editor({ store }: { store: EditorStore }): ReactElement {
             })}
             onPress={commands.showNextProblem}
           />
+        ) : (
+          switchableWorkflow && (
+            <Switch
+              label={t('canvas.enable')}
+              value={switchableWorkflow.enabled}
+              onValueChange={isEnabled =>
+                switchWorkflow(switchableWorkflow, isEnabled)
+              }
+            />
+          )
         )
       }
     />
@@ -117,13 +132,23 @@ export function Editor({ store }: { store: EditorStore }): ReactElement {
         commands={commands}
         onFindNode={() => openSheet({ kind: 'find' })}
       />
-      <View style={[styles.bottomBars, { bottom: toolbarBottom }]}>
+      <View
+        pointerEvents="box-none"
+        style={[styles.bottomBars, { bottom: toolbarBottom }]}
+      >
+        {selectedNode && (
+          <ConnectAfterButton
+            workflow={draft}
+            nodeId={selectedNode.id}
+            onConnect={commands.onConnect}
+          />
+        )}
         {guidedSetup && (
           <GuideCard
             guidedSetup={guidedSetup}
             workflow={draft}
             hasPassedTest={testRun?.status === 'succeeded'}
-            onOpenNode={commands.fixNode}
+            onOpenNode={commands.setUpNode}
             onTestRun={startTestRun}
             onSave={handleSave}
           />
@@ -146,6 +171,7 @@ export function Editor({ store }: { store: EditorStore }): ReactElement {
           commands.updateNode(node);
           guidedSetup?.continueAfter(node.id);
         }}
+        onOpenMenu={nodeId => commands.onNodeAction(nodeId, 'menu')}
         onClose={() => form && closeSheet(form)}
       />
     </Screen>

@@ -8,21 +8,20 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { t } from '../../i18n';
 import type { Edge, Workflow, WorkflowNode } from '../../model/workflow';
-import { NODE_CATEGORIES, type NodeCategory } from '../../nodes/definition';
+import { NODE_CATEGORIES } from '../../nodes/definition';
 import {
   getDefinition,
-  getOutputPorts,
   getVariant,
   getVariantId,
   isTriggerNode,
 } from '../../nodes/registry';
 import type { EditorStore, NodePlacement } from '../../store/editorStore';
-import type { EdgeSource } from '../../workflow/edits/edgeEdits';
 import { getNode } from '../../workflow/edits/nodeEdits';
 import type { NodeAction } from '../canvas/canvasEvents';
 import { NODE_ICONS } from '../nodes/nodeIcons';
 import { ActionMenuSheet } from '../shared';
 import { ConnectSheet } from './ConnectSheet';
+import { formatEdge, formatSource } from './edgeNames';
 import type { EditorCommands } from './editorCommands';
 import { NodeListSheet } from './NodeListSheet';
 import { NodePalette } from './NodePalette';
@@ -33,35 +32,6 @@ interface EditorSheetsProps {
 }
 
 const STEP_CATEGORIES = NODE_CATEGORIES.filter(name => name !== 'trigger');
-
-/** Triggers lead until the workflow has one, and cannot follow a port. */
-function listPaletteCategories(
-  { nodes }: Workflow,
-  placement: NodePlacement,
-): readonly NodeCategory[] {
-  if (placement.kind !== 'center') {
-    return STEP_CATEGORIES;
-  }
-  return nodes.some(isTriggerNode)
-    ? [...STEP_CATEGORIES, 'trigger']
-    : NODE_CATEGORIES;
-}
-
-/** Names a port: "Bank alert", or "Big spend? (true)". */
-function formatSource(workflow: Workflow, source: EdgeSource): string {
-  const node = getNode(workflow, source.fromNodeId);
-  const port = getOutputPorts(node).find(({ id }) => id === source.fromPort);
-  return source.fromPort === 'out'
-    ? node.label
-    : t('canvas.portName', { label: node.label, port: port?.label });
-}
-
-function formatEdge(workflow: Workflow, edge: Edge): string {
-  return t('canvas.edgeName', {
-    source: formatSource(workflow, edge),
-    target: getNode(workflow, edge.toNodeId).label,
-  });
-}
 
 function listNodeEdges({ edges }: Workflow, nodeId: string): Edge[] {
   return edges.filter(
@@ -82,15 +52,18 @@ export function EditorSheets({
 
   function renderNodeMenu(node: WorkflowNode): ReactElement {
     const { title, iconName } = getVariant(node.type, getVariantId(node));
+    const { category } = getDefinition(node.type);
     const createHandler = (action: NodeAction) => () =>
       commands.onNodeAction(node.id, action);
     return (
       <ActionMenuSheet
         isOpen
         title={node.label}
-        subtitle={title}
+        subtitle={
+          title === node.label ? t(`forms.nodeTypes.${category}`) : title
+        }
         icon={NODE_ICONS[iconName]}
-        tone={getDefinition(node.type).category}
+        tone={category}
         onRequestClose={close}
         actions={[
           {
@@ -162,7 +135,8 @@ export function EditorSheets({
             ? t('canvas.palette.after', { source: formatSource(draft, source) })
             : undefined
         }
-        categories={listPaletteCategories(draft, placement)}
+        categories={source ? STEP_CATEGORIES : NODE_CATEGORIES}
+        hasTrigger={draft.nodes.some(isTriggerNode)}
         initialCategory={
           placement.kind === 'center' ? placement.category : undefined
         }

@@ -1,10 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useSummaryContext } from '../../hooks/useSummaryContext';
 import { t } from '../../i18n';
 import { normalizeText } from '../../model/text';
 import type { WorkflowNode } from '../../model/workflow';
-import { getVariant, getVariantId } from '../../nodes/registry';
+import { getConfig, getDefinition, getVariantId } from '../../nodes/registry';
 import { spacing } from '../../theme';
 import { NodeIconBadge } from '../nodes/NodeIconBadge';
 import {
@@ -17,7 +18,9 @@ import {
 
 interface NodeListItem {
   node: WorkflowNode;
-  /** The name of the node's type by default. */
+  /** The node's label by default. */
+  title?: string;
+  /** The card's summary by default. */
   description?: string;
   onPress(): void;
 }
@@ -42,6 +45,7 @@ export function NodeListSheet({
   onClose,
   ...sheetProps
 }: NodeListSheetProps): ReactElement {
+  const summaryContext = useSummaryContext();
   const [query, setQuery] = useState('');
   const matches = items.filter(({ node }) =>
     normalizeText(node.label).includes(normalizeText(query)),
@@ -50,7 +54,7 @@ export function NodeListSheet({
     items.length >= MIN_SEARCHABLE_ITEM_COUNT || query !== '';
 
   function renderItem({
-    item: { node, description, onPress },
+    item: { node, title = node.label, description, onPress },
     index,
   }: {
     item: NodeListItem;
@@ -59,8 +63,11 @@ export function NodeListSheet({
     const variantId = getVariantId(node);
     return (
       <ListRow
-        title={node.label}
-        subtitle={description ?? getVariant(node.type, variantId).title}
+        title={title}
+        subtitle={
+          description ??
+          getDefinition(node.type).getSummary(getConfig(node), summaryContext)
+        }
         leading={<NodeIconBadge type={node.type} variantId={variantId} />}
         position={getRowPosition(index, matches.length)}
         onPress={() => {

@@ -22,6 +22,8 @@ interface NodePaletteProps {
   subtitle?: string;
   /** The categories to offer, in order. */
   categories: readonly NodeCategory[];
+  /** Moves the triggers to the end of the list. Their chip stays first. */
+  hasTrigger: boolean;
   initialCategory?: NodeCategory;
   onSelect(type: string, variantId: string): void;
   onClose(): void;
@@ -50,13 +52,17 @@ function findEntries(category: NodeCategory, query: string): PaletteEntry[] {
 export function NodePalette({
   subtitle,
   categories,
+  hasTrigger,
   initialCategory,
   onSelect,
   onClose,
 }: NodePaletteProps): ReactElement {
   const [query, setQuery] = useState('');
   const [selectedCategory, setSelectedCategory] = useState(initialCategory);
-  const sections = (selectedCategory ? [selectedCategory] : categories)
+  const getRank = (category: NodeCategory): number =>
+    Number(hasTrigger && category === 'trigger');
+  const sections = (selectedCategory ? [selectedCategory] : [...categories])
+    .sort((first, second) => getRank(first) - getRank(second))
     .map(category => ({ category, entries: findEntries(category, query) }))
     .filter(({ entries }) => entries.length > 0);
 
@@ -70,7 +76,11 @@ export function NodePalette({
           setSelectedCategory(undefined);
         }}
       />
-      <ChipRow isScrollable role="radiogroup">
+      <ChipRow
+        isScrollable
+        role="radiogroup"
+        aria-label={t('canvas.palette.category')}
+      >
         {[undefined, ...categories].map(category => (
           <Chip
             key={category ?? 'all'}

@@ -15,6 +15,7 @@ import {
   connectNodes,
   deleteEdge,
   insertNode,
+  type EdgeSource,
 } from '../../workflow/edits/edgeEdits';
 import {
   addNode,
@@ -33,6 +34,7 @@ import { validateWorkflow } from '../../workflow/validateWorkflow';
 import type { CanvasControls } from '../canvas/Canvas';
 import type { CanvasHandlers, NodeAction } from '../canvas/canvasEvents';
 import { listTopProblems } from './listTopProblems';
+import { askErrorPortQuestion, needsInput } from './nodeSetup';
 
 /** Everything that changes the draft or the view. A refused edit shows its reason. */
 export interface EditorCommands extends CanvasHandlers {
@@ -44,21 +46,12 @@ export interface EditorCommands extends CanvasHandlers {
   showNode(nodeId: string): void;
   /** Shows the node and opens its form with the errors. Ignores a node that is gone. */
   fixNode(nodeId: string): void;
+  /** Shows the node and opens its form without errors. */
+  setUpNode(nodeId: string): void;
   showNextProblem(): void;
   fitToScreen(): void;
   tidyUp(): void;
   renameWorkflow(): Promise<void>;
-}
-
-/** An If is valid with nothing to compare to, but its user is not done yet. */
-function hasEmptyField(node: WorkflowNode): boolean {
-  const config = getConfig(node);
-  return getDefinition(node.type)
-    .getFields(config)
-    .some(
-      ({ kind, name, isAdvanced }) =>
-        kind === 'template' && !isAdvanced && config[name] === '',
-    );
 }
 
 export function createEditorCommands(
@@ -70,6 +63,9 @@ export function createEditorCommands(
   const getDraft = (): Workflow => store.getState().draft;
   const getValidationContext = (): ValidationContext =>
     createValidationContext(services.secrets.state.getState());
+
+  /** The new, unconnected steps whose form has not been opened. */
+  const pendingNodeIds = new Set<string>();
 
   function tryEdit(edit: (draft: Workflow) => Workflow): boolean {
     try {
@@ -91,6 +87,7 @@ export function createEditorCommands(
   }
 
   function openForm(nodeId: string, shouldShowErrors: boolean): void {
+    pendingNodeIds.delete(nodeId);
     selectNode(nodeId);
     openSheet({ kind: 'form', nodeId, shouldShowErrors });
   }
@@ -139,6 +136,25 @@ export function createEditorCommands(
     }
   }
 
+  function startSetup(nodeId: string): void {
+    if (isIncomplete(nodeId) || needsInput(getNode(getDraft(), nodeId))) {
+      openForm(nodeId, false);
+    }
+  }
+
+  async function finishConnection(
+    source: EdgeSource,
+    newNodeId: string | null,
+  ): Promise<void> {
+    const changedNode = await askErrorPortQuestion(getDraft(), source);
+    if (changedNode) {
+      tryEdit(draft => updateNode(draft, changedNode));
+    }
+    if (newNodeId !== null) {
+      startSetup(newNodeId);
+    }
+  }
+
   function addPaletteNode(
     type: string,
     variantId: string,
@@ -156,12 +172,19 @@ export function createEditorCommands(
     }
     revealNode(node.id);
     // The form of an unconnected step would have no outputs to offer.
-    const canConfigure = placement.kind !== 'center' || isTriggerNode(node);
-    if (
-      canConfigure &&
-      (isIncomplete(node.id) || hasEmptyField(getNode(getDraft(), node.id)))
-    ) {
-      openForm(node.id, false);
+    if (placement.kind === 'afterPort') {
+      void finishConnection(placement.source, node.id);
+    } else if (placement.kind === 'onEdge' || isTriggerNode(node)) {
+      startSetup(node.id);
+    } else {
+      pendingNodeIds.add(node.id);
+    }
+  }
+
+  function connect(source: EdgeSource, toNodeId: string): void {
+    if (tryEdit(draft => connectNodes(draft, source, toNodeId))) {
+      const isNew = pendingNodeIds.delete(toNodeId);
+      void finishConnection(source, isNew ? toNodeId : null);
     }
   }
 
@@ -212,6 +235,10 @@ export function createEditorCommands(
     openPalette,
     showNode,
     fixNode,
+    setUpNode(nodeId) {
+      showNode(nodeId);
+      openForm(nodeId, false);
+    },
     showNextProblem,
     fitToScreen,
     addNode: addPaletteNode,
@@ -236,8 +263,7 @@ export function createEditorCommands(
     onNodeAction: handleNodeAction,
     onNodeMove: (nodeId, offset) =>
       tryEdit(draft => moveNode(draft, nodeId, offset)),
-    onConnect: (source, toNodeId) =>
-      tryEdit(draft => connectNodes(draft, source, toNodeId)),
+    onConnect: connect,
     onAddAfter(source, point) {
       // The new card's input port goes where the connection was dropped.
       const center = point && { x: point.x, y: point.y + CARD_HEIGHT / 2 };

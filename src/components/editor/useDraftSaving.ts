@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
+import type { Workflow } from '../../model/workflow';
 import { getErrorMessage } from '../../nodes/getErrorMessage';
 import { manualTriggerNode } from '../../nodes/trigger/manual';
 import type { SaveResult } from '../../services/workflowService';
@@ -16,8 +17,14 @@ import { useWorkflowSwitch } from '../workflows/useWorkflowSwitch';
 interface DraftSaving {
   status: 'new' | 'unsaved' | 'saved' | 'enabled';
   isSaving: boolean;
+  /** The stored workflow, while the draft equals it and its trigger can fire by itself. */
+  switchableWorkflow: Workflow | null;
   /** Resolves to whether the draft was stored. */
   saveDraft(): Promise<boolean>;
+}
+
+function isManual({ nodes }: Workflow): boolean {
+  return nodes.some(({ type }) => type === manualTriggerNode.type);
 }
 
 /** Saves the draft on request, and asks before the screen closes with unsaved changes. */
@@ -45,7 +52,7 @@ export function useDraftSaving(store: EditorStore): DraftSaving {
       });
     } else if (
       workflow.enabled ||
-      workflow.nodes.some(({ type }) => type === manualTriggerNode.type) ||
+      isManual(workflow) ||
       workflows.getEnableRefusal(workflow) !== null
     ) {
       showToast({ message: t('canvas.save.done') });
@@ -105,5 +112,10 @@ export function useDraftSaving(store: EditorStore): DraftSaving {
     return saved.enabled ? 'enabled' : 'saved';
   }
 
-  return { status: getStatus(), isSaving, saveDraft };
+  return {
+    status: getStatus(),
+    isSaving,
+    switchableWorkflow: saved && !isDirty && !isManual(saved) ? saved : null,
+    saveDraft,
+  };
 }

@@ -42,7 +42,7 @@ export function useGuidedSetup(
   function openNextForm(): void {
     const [nodeId] = listPendingNodeIds();
     if (nodeId !== undefined && initialStepCount !== null) {
-      commands.fixNode(nodeId);
+      commands.setUpNode(nodeId);
     }
   }
 

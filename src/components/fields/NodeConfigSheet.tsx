@@ -1,18 +1,22 @@
-import { useState, type ReactElement } from 'react';
-import type { JsonObject } from '../../model/json';
+import { useMemo, useState, type ReactElement } from 'react';
 import type { Workflow, WorkflowNode } from '../../model/workflow';
+import { getConfig } from '../../nodes/registry';
+import { isSameConfig } from './nodeFormRules';
 import { NodeFormSheet, type SetupProgress } from './NodeFormSheet';
+import type { TryResult } from './tryIt/useTryIt';
 
 interface NodeConfigSheetProps {
   workflow: Workflow;
   /** The node being edited; `null` closes the sheet. */
   nodeId: string | null;
-  /** Shows the errors at once, for "Fix in editor" and guided setup. */
+  /** Shows the errors at once, for a node that is known to have some. */
   shouldShowErrors?: boolean;
   /** The form's position in a template's guided setup. */
   progress?: SetupProgress;
   /** Receives the node with its new label and config, unless neither changed. `onClose` follows. */
   onSave(node: WorkflowNode): void;
+  /** Adds a button for the node's menu. Unsaved edits are confirmed first. */
+  onOpenMenu?(nodeId: string): void;
   onClose(): void;
 }
 
@@ -23,11 +27,25 @@ export function NodeConfigSheet({
   shouldShowErrors = false,
   progress,
   onSave,
+  onOpenMenu,
   onClose,
 }: NodeConfigSheetProps): ReactElement | null {
-  const [triedOutputs, setTriedOutputs] = useState<
-    ReadonlyMap<string, JsonObject>
-  >(new Map());
+  const [tryResults, setTryResults] = useState<ReadonlyMap<string, TryResult>>(
+    new Map(),
+  );
+  // A result whose config was discarded, edited or undone is not offered.
+  const triedOutputs = useMemo(
+    () =>
+      new Map(
+        workflow.nodes.flatMap(triedNode => {
+          const result = tryResults.get(triedNode.id);
+          return result && isSameConfig(result.config, getConfig(triedNode))
+            ? [[triedNode.id, result.output] as const]
+            : [];
+        }),
+      ),
+    [workflow.nodes, tryResults],
+  );
   const node = workflow.nodes.find(({ id }) => id === nodeId);
 
   return node ? (
@@ -38,10 +56,11 @@ export function NodeConfigSheet({
       triedOutputs={triedOutputs}
       shouldShowErrors={shouldShowErrors}
       progress={progress}
-      onTried={output =>
-        setTriedOutputs(outputs => new Map(outputs).set(node.id, output))
+      onTried={result =>
+        setTryResults(results => new Map(results).set(node.id, result))
       }
       onSave={onSave}
+      onOpenMenu={onOpenMenu}
       onClose={onClose}
     />
   ) : null;

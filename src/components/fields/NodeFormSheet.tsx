@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Play from 'lucide-react-native/icons/play';
 import X from 'lucide-react-native/icons/x';
 import { useMemo, useState, type ReactElement } from 'react';
@@ -11,14 +12,21 @@ import { getDefinition } from '../../nodes/registry';
 import { confirmDiscardChanges } from '../../store/dialogs';
 import { spacing } from '../../theme';
 import { NODE_ICONS } from '../nodes/nodeIcons';
-import { Banner, Button, ButtonRow, ProgressBar, Sheet } from '../shared';
+import {
+  Banner,
+  Button,
+  ButtonRow,
+  IconButton,
+  ProgressBar,
+  Sheet,
+} from '../shared';
 import { FormScrollContext, useFormScroll } from './FormScroll';
 import { NodeFields } from './NodeFields';
 import { getDraftVariant, isSameConfig } from './nodeFormRules';
 import { TokenScopeContext } from './tokens/TokenScope';
 import { useTokenSources } from './tokens/useTokenSources';
 import { RESULT_TARGET_NAME, TryItPanel } from './tryIt/TryItPanel';
-import { useTryIt } from './tryIt/useTryIt';
+import { useTryIt, type TryResult } from './tryIt/useTryIt';
 import { useNodeForm } from './useNodeForm';
 
 export interface SetupProgress {
@@ -33,8 +41,9 @@ interface NodeFormSheetProps {
   triedOutputs: ReadonlyMap<string, JsonObject>;
   shouldShowErrors: boolean;
   progress: SetupProgress | undefined;
-  onTried(output: JsonObject): void;
+  onTried(result: TryResult): void;
   onSave(node: WorkflowNode): void;
+  onOpenMenu: ((nodeId: string) => void) | undefined;
   onClose(): void;
 }
 
@@ -47,6 +56,7 @@ export function NodeFormSheet({
   progress,
   onTried,
   onSave,
+  onOpenMenu,
   onClose,
 }: NodeFormSheetProps): ReactElement {
   const { category, canTry, acceptsSecrets = false } = getDefinition(node.type);
@@ -62,13 +72,13 @@ export function NodeFormSheet({
   const [saveError, setSaveError] = useState<string | null>(null);
   const [firstProblem] = form.problems;
   const scroll = useFormScroll(
-    shouldShowErrors ? firstProblem?.fieldName : undefined,
+    shouldShowErrors || progress ? firstProblem?.fieldName : undefined,
   );
   const tryIt = useTryIt({
     workflowId: workflow.id,
     form,
     sources,
-    onOutput: onTried,
+    onSuccess: onTried,
     onProgress: () => scroll.scrollToTarget(RESULT_TARGET_NAME),
   });
   const variant = getDraftVariant(node.type, form.config);
@@ -107,9 +117,10 @@ export function NodeFormSheet({
     }
   }
 
-  async function requestClose(): Promise<void> {
+  /** Calls `closeForm`, unless the user keeps editing. */
+  async function requestClose(closeForm: () => void): Promise<void> {
     if (!isSaving && (!form.isDirty || (await confirmDiscardChanges()))) {
-      onClose();
+      closeForm();
     }
   }
 
@@ -158,7 +169,17 @@ export function NodeFormSheet({
       size={canTry ? 'tall' : 'content'}
       scrollRef={scroll.scrollRef}
       footer={footer}
-      onRequestClose={requestClose}
+      headerTrailing={
+        onOpenMenu && (
+          <IconButton
+            variant="plain"
+            icon={EllipsisVertical}
+            label={t('forms.nodeActions', { label: title })}
+            onPress={() => requestClose(() => onOpenMenu(node.id))}
+          />
+        )
+      }
+      onRequestClose={() => requestClose(onClose)}
     >
       <TokenScopeContext value={scope}>
         <FormScrollContext value={scroll}>

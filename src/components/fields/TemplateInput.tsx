@@ -11,6 +11,7 @@ import {
 import { getTint, useTheme, type Tone } from '../../theme';
 import { findTokenSource } from '../../workflow/samples/tokenSources';
 import { AppText, IconButton, TextField } from '../shared';
+import { formatExample } from './formatExample';
 import { TokenChips } from './tokens/TokenChips';
 import { TokenPickerSheet } from './tokens/TokenPickerSheet';
 import { TokenScopeContext, type TokenScope } from './tokens/TokenScope';
@@ -76,7 +77,9 @@ export function TemplateInput({
         {...inputProps}
         label={isCompact ? undefined : label}
         aria-label={label}
-        placeholder={example}
+        placeholder={
+          example ? formatExample(example) : t('forms.tokens.placeholder')
+        }
         hint={hint}
         error={error}
         multiline={isMultiline}

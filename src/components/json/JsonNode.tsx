@@ -17,8 +17,6 @@ import { ShowMoreButton } from './ShowMoreButton';
 
 const FIRST_TEXT_LENGTH = 300;
 const TEXT_PAGE_LENGTH = 4000;
-const TOGGLE_HEIGHT = 28;
-const TOGGLE_SLOP = (TOUCH_TARGET_SIZE - TOGGLE_HEIGHT) / 2;
 
 function JsonLeaf({ value, path }: JsonNodeProps): ReactElement {
   const [maxLength, setMaxLength] = useState(FIRST_TEXT_LENGTH);
@@ -64,7 +62,6 @@ export function JsonNode(props: JsonNodeProps): ReactElement {
           role="button"
           aria-label={`${path.at(-1)?.slice(0, FIRST_TEXT_LENGTH)}, ${formatEntryCount(value)}`}
           aria-expanded={isExpanded}
-          hitSlop={TOGGLE_SLOP}
           onPress={() => setIsExpanded(!isExpanded)}
           style={({ pressed }) => [
             styles.toggle,
@@ -106,7 +103,7 @@ export function JsonNode(props: JsonNodeProps): ReactElement {
 const styles = StyleSheet.create({
   line: { paddingVertical: 3 },
   toggle: {
-    minHeight: TOGGLE_HEIGHT,
+    minHeight: TOUCH_TARGET_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,

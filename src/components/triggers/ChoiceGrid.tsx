@@ -3,7 +3,8 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { radii, TOUCH_TARGET_SIZE, useTheme } from '../../theme';
 import { AppText } from '../shared';
 
-const CELL_PADDING = 2;
+/** The grid overhangs by this much on each side, which gives seven columns 48 dp at a width of 360. */
+const CELL_PADDING = 4;
 
 interface ChoiceGridProps<Value extends number> {
   'aria-label': string;
@@ -35,7 +36,7 @@ function ChoiceCell({
 }: ChoiceCellProps): ReactNode {
   const { colors } = useTheme();
   // Rounded down, so that rounding errors cannot wrap a row early.
-  const widthPercent = Math.floor(10_000 / columnCount) / 100;
+  const widthPercent = Math.floor(1_000_000 / columnCount) / 10_000;
   return (
     <Pressable
       {...accessibilityProps}
@@ -101,7 +102,10 @@ export function ChoiceGrid<Value extends number>({
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -CELL_PADDING },
-  target: { minHeight: TOUCH_TARGET_SIZE, padding: CELL_PADDING },
+  target: {
+    minHeight: TOUCH_TARGET_SIZE + CELL_PADDING,
+    padding: CELL_PADDING,
+  },
   cell: {
     flexGrow: 1,
     alignItems: 'center',

@@ -5,7 +5,7 @@ import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import { formatDateTime } from '../../i18n/formatTime';
 import type { Workflow } from '../../model/workflow';
-import { WEBHOOK_TRIGGER_TYPE } from '../../nodes/trigger/webhook';
+import { getDefinition } from '../../nodes/registry';
 
 export interface TriggerStatus {
   /** Such as "Next: Tomorrow at 07:30". */
@@ -33,8 +33,10 @@ function useListenerProblem({
 }: Workflow): TriggerStatus['problem'] {
   const navigation = useAppNavigation();
   const status = useStore(useServices().webhooks.state, state => state.status);
+  // A trigger with a path receives its events from the listener.
   const isListenerNeeded =
-    enabled && nodes.some(({ type }) => type === WEBHOOK_TRIGGER_TYPE);
+    enabled &&
+    nodes.some(({ type }) => getDefinition(type).trigger?.getExclusivePath);
   if (!isListenerNeeded || status === 'starting' || status === 'listening') {
     return null;
   }

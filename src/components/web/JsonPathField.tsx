@@ -9,6 +9,7 @@ import { formatLine } from '../../nodes/summaryText';
 import { parseSource } from '../../nodes/web/parseJson';
 import { spacing } from '../../theme';
 import type { FieldProps } from '../fields/fieldProps';
+import { formatExample } from '../fields/formatExample';
 import { JsonTree } from '../json/JsonTree';
 import { AppText, Button, Card, Sheet, TextField } from '../shared';
 
@@ -50,7 +51,7 @@ export function JsonPathField({
         label={field.label}
         hint={sample ? field.hint : t('web.parse.noSampleHint')}
         error={error}
-        placeholder="items[0].price"
+        placeholder={formatExample('items[0].price')}
         value={text}
         onChangeText={onChange}
       />

@@ -11,6 +11,7 @@ import {
 import { TOKEN_PARAMETER } from '../../services/webhooks/payload';
 import { spacing } from '../../theme';
 import type { FieldProps } from '../fields/fieldProps';
+import { formatExample } from '../fields/formatExample';
 import { Banner, CodeBlock, Field, TextField } from '../shared';
 import {
   describeListener,
@@ -40,7 +41,7 @@ export function WebhookPathField({
         label={field.label}
         hint={field.hint}
         error={error}
-        placeholder="/doorbell"
+        placeholder={formatExample('/doorbell')}
         keyboardType="url"
         value={path}
         onChangeText={onChange}

@@ -1,7 +1,7 @@
 import { AppError, type ErrorCode } from '../../model/appError';
 import { findReachableNodeIds, findUpstreamNodeIds } from '../../model/graph';
 import { createId } from '../../model/id';
-import type { Edge, Port, Workflow, WorkflowNode } from '../../model/workflow';
+import type { Edge, Workflow, WorkflowNode } from '../../model/workflow';
 import { getOutputPorts, isTriggerNode } from '../../nodes/registry';
 import {
   getCardCenter,
@@ -23,11 +23,9 @@ function createConnectionChecker(
 ): (target: WorkflowNode) => ErrorCode | null {
   const upstreamIds = findUpstreamNodeIds(workflow.edges, fromNodeId);
   const connectedIds = new Set(
-    workflow.edges
-      .filter(
-        edge => edge.fromNodeId === fromNodeId && edge.fromPort === fromPort,
-      )
-      .map(({ toNodeId }) => toNodeId),
+    listPortEdges(workflow, { fromNodeId, fromPort }).map(
+      ({ toNodeId }) => toNodeId,
+    ),
   );
   const hasPort = getPortIndex(getNode(workflow, fromNodeId), fromPort) >= 0;
   return target => {
@@ -50,6 +48,45 @@ export function listValidTargets(
 ): WorkflowNode[] {
   const getRefusal = createConnectionChecker(workflow, source);
   return workflow.nodes.filter(node => getRefusal(node) === null);
+}
+
+/**
+ * Lists the ports that would make `nodeId` reachable from the trigger, newest
+ * node first. It is empty for a node that is reachable, or that has an incoming edge.
+ */
+export function listValidSources(
+  { nodes, edges }: Workflow,
+  nodeId: string,
+): EdgeSource[] {
+  if (edges.some(({ toNodeId }) => toNodeId === nodeId)) {
+    return [];
+  }
+  const reachableIds = findReachableNodeIds(
+    edges,
+    nodes.filter(isTriggerNode).map(({ id }) => id),
+  );
+  if (reachableIds.has(nodeId)) {
+    return [];
+  }
+  const downstreamIds = findReachableNodeIds(edges, [nodeId]);
+  return nodes
+    .filter(({ id }) => reachableIds.has(id) && !downstreamIds.has(id))
+    .reverse()
+    .flatMap(node =>
+      getOutputPorts(node).map(({ id }) => ({
+        fromNodeId: node.id,
+        fromPort: id,
+      })),
+    );
+}
+
+export function listPortEdges(
+  { edges }: Workflow,
+  { fromNodeId, fromPort }: EdgeSource,
+): Edge[] {
+  return edges.filter(
+    edge => edge.fromNodeId === fromNodeId && edge.fromPort === fromPort,
+  );
 }
 
 /** Adds an edge and prefills its target. Throws an `AppError` when the edge is refused. */
@@ -89,15 +126,19 @@ export function addNodeAfter(
     source.fromPort,
   ),
 ): Workflow {
-  const connected = connectNodes(appendNode(workflow, node), source, node.id);
+  const connectedWorkflow = connectNodes(
+    appendNode(workflow, node),
+    source,
+    node.id,
+  );
   // Prefilling can widen the card, so it is placed afterwards.
   const placedNode = placeCard(
-    getNode(connected, node.id),
+    getNode(connectedWorkflow, node.id),
     center,
     workflow.nodes,
     'sideways',
   );
-  return { ...connected, nodes: [...workflow.nodes, placedNode] };
+  return { ...connectedWorkflow, nodes: [...workflow.nodes, placedNode] };
 }
 
 /** Routes `edge` through the first port of `node`, moving later cards down to make room. */
@@ -120,14 +161,20 @@ export function insertNode(
   const nodes = workflow.nodes.map(other =>
     downstreamIds.has(other.id) ? { ...other, y: other.y + shiftY } : other,
   );
-  const added = addNodeAfter({ ...workflow, nodes }, node, edge, center);
+  const workflowWithNode = addNodeAfter(
+    { ...workflow, nodes },
+    node,
+    edge,
+    center,
+  );
   // Reusing the edge keeps its position in the execution order.
   const edges = workflow.edges.map(other =>
     other.id === edge.id ? { ...other, toNodeId: node.id } : other,
   );
-  const fromPort = getOutputPorts(getNode(added, node.id))[0]?.id as Port;
+  const fromPort =
+    getOutputPorts(getNode(workflowWithNode, node.id))[0]?.id ?? 'out';
   return connectNodes(
-    { ...added, edges },
+    { ...workflowWithNode, edges },
     { fromNodeId: node.id, fromPort },
     target.id,
   );

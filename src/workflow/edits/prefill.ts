@@ -1,43 +1,13 @@
-import { findUpstreamNodeIds } from '../../model/graph';
+import { listStrings } from '../../model/json';
 import { formatToken } from '../../model/template';
 import type { Workflow, WorkflowNode } from '../../model/workflow';
 import type { OutputField } from '../../nodes/definition';
 import { getConfig, getDefinition } from '../../nodes/registry';
+import { listUpstreamNodes } from '../samples/upstreamNodes';
 import { getNode, replaceConfig, replaceNode } from './nodeEdits';
 
 interface UpstreamOutput extends OutputField {
   source: WorkflowNode;
-}
-
-const ERROR_OUTPUT: OutputField = {
-  path: ['error'],
-  valueType: 'text',
-  example: '',
-};
-
-/** Lists what the ancestors of `nodeId` output on the way to it, nearest first. */
-function listUpstreamOutputs(
-  { nodes, edges }: Workflow,
-  nodeId: string,
-): UpstreamOutput[] {
-  const upstreamIds = findUpstreamNodeIds(edges, nodeId);
-  const succeededIds = new Set(
-    edges
-      .filter(
-        ({ fromPort, toNodeId }) =>
-          fromPort !== 'error' &&
-          (toNodeId === nodeId || upstreamIds.has(toNodeId)),
-      )
-      .map(({ fromNodeId }) => fromNodeId),
-  );
-  const nodesById = new Map(nodes.map(node => [node.id, node]));
-  return [...upstreamIds].flatMap(sourceId => {
-    const source = nodesById.get(sourceId) as WorkflowNode;
-    const outputs = succeededIds.has(sourceId)
-      ? getDefinition(source.type).getOutputFields(getConfig(source))
-      : [ERROR_OUTPUT];
-    return outputs.map(output => ({ ...output, source }));
-  });
 }
 
 /** An object, such as a response body, reads as JSON text. A boolean is a branch that was already taken. */
@@ -85,7 +55,9 @@ export function prefillNode(workflow: Workflow, nodeId: string): Workflow {
   }
   const { name, prefillType } = emptyField;
   const output = findBestOutput(
-    listUpstreamOutputs(workflow, nodeId),
+    listUpstreamNodes(workflow, nodeId).flatMap(upstream =>
+      upstream.fields.map(field => ({ ...field, source: upstream.node })),
+    ),
     prefillType,
   );
   if (!output) {
@@ -99,7 +71,7 @@ export function prefillNode(workflow: Workflow, nodeId: string): Workflow {
     field => field.kind === 'textList' && field.shouldOfferUpstreamOptions,
   );
   if (listField?.kind === 'textList' && output.options) {
-    const items = config[listField.name] as string[];
+    const items = listStrings(config[listField.name]);
     filledConfig[listField.name] =
       items.length > 0 ? items : output.options.slice(0, listField.maxCount);
   }

@@ -1,6 +1,6 @@
 import { AppError } from '../../model/appError';
 import { mapStrings } from '../../model/json';
-import { renameTokens, replaceTokens } from '../../model/template';
+import { replaceTokens } from '../../model/template';
 import { normalizeText } from '../../model/text';
 import type { Edge, Workflow, WorkflowNode } from '../../model/workflow';
 import { getConfig, getDefinition } from '../../nodes/registry';
@@ -42,22 +42,25 @@ function findRenames(
 
 /** Returns `node` itself when it has no token to rewrite. */
 function rewriteTokens(node: WorkflowNode, renames: Renames): WorkflowNode {
-  let changedNode = node;
-  for (const [fieldName, value] of Object.entries(node.config)) {
-    let isChanged = false;
-    const newValue = mapStrings(value, text =>
-      replaceTokens(text, ({ source, key, name }) => {
-        const newName = renames.get(key);
-        isChanged ||= newName !== undefined;
-        return newName ? renameTokens(source, name, newName) : source;
-      }),
-    );
-    if (isChanged && !isPlainTextField(node, fieldName)) {
-      const config = { ...changedNode.config, [fieldName]: newValue };
-      changedNode = { ...changedNode, config };
-    }
-  }
-  return changedNode;
+  const changedEntries = Object.entries(node.config).flatMap(
+    ([fieldName, value]) => {
+      const newValue = mapStrings(value, text =>
+        replaceTokens(text, ({ source, key, name }) =>
+          source.replace(name, () => renames.get(key) ?? name),
+        ),
+      );
+      const isChanged = JSON.stringify(newValue) !== JSON.stringify(value);
+      return isChanged && !isPlainTextField(node, fieldName)
+        ? [[fieldName, newValue] as const]
+        : [];
+    },
+  );
+  return changedEntries.length === 0
+    ? node
+    : {
+        ...node,
+        config: { ...node.config, ...Object.fromEntries(changedEntries) },
+      };
 }
 
 function isPlainTextField(node: WorkflowNode, fieldName: string): boolean {

@@ -1,3 +1,4 @@
+import { formatPath, type Path } from '../../model/path';
 import { formatToken } from '../../model/template';
 import { normalizeText } from '../../model/text';
 import type { NodeCategory } from '../../nodes/definition';
@@ -7,18 +8,44 @@ import type { TokenSource } from './tokenSources';
 const MAX_SUGGESTION_COUNT = 5;
 const MAX_FIELD_COUNT_PER_SOURCE = 2;
 
+/** Output keys that are rarely inserted into text. The picker still has them. */
+const INTERNAL_KEYS = ['id', 'errorCode'];
+/** The keys under which a step outputs its one result. */
+const RESULT_KEYS = ['value', 'text', 'label'];
+
 export interface TokenSuggestion {
   token: string;
-  /** The shortest text that tells it from the other suggestions. */
+  /** "Amount" for a step's result, "title" for a trigger's field, and otherwise "Request.status". */
   label: string;
   /** The source's name and the field's, such as "Alert text". */
   fullLabel: string;
+  /** A name under which to store the value, such as "amount". */
+  columnName: string;
   category: NodeCategory | null;
 }
 
 /** Suggests texts and numbers, and a list or an object only as the source's main output. */
-function listSourceSuggestions(source: TokenSource): TokenSuggestion[] {
-  return source.fields
+function listSourceSuggestions({
+  name,
+  category,
+  fields,
+}: TokenSource): TokenSuggestion[] {
+  function createSuggestion(
+    path: Path,
+    label: string,
+    columnName: string,
+  ): TokenSuggestion {
+    const token = formatToken(name, path);
+    const fullLabel = formatTemplateSummary(token);
+    return { token, label, fullLabel, columnName, category };
+  }
+
+  const [mainField] = fields;
+  if (mainField && category !== 'trigger' && isResultPath(mainField.path)) {
+    return [createSuggestion(mainField.path, name, name.toLowerCase())];
+  }
+  return fields
+    .filter(({ path }) => !INTERNAL_KEYS.includes(formatPath(path)))
     .filter(({ valueType }, index) =>
       index === 0
         ? valueType !== 'boolean'
@@ -26,28 +53,22 @@ function listSourceSuggestions(source: TokenSource): TokenSuggestion[] {
     )
     .slice(0, MAX_FIELD_COUNT_PER_SOURCE)
     .map(({ path }) => {
-      const token = formatToken(source.name, path);
-      const fullLabel = formatTemplateSummary(token);
-      const label = fullLabel === source.name ? fullLabel : path.at(-1);
-      const { category } = source;
-      return { token, label: label ?? fullLabel, fullLabel, category };
+      const key = path.at(-1) ?? name;
+      const label = category === 'trigger' ? key : `${name}.${key}`;
+      return createSuggestion(path, label, key);
     });
+}
+
+/** An empty `path` is a variable. */
+function isResultPath(path: Path): boolean {
+  return path.length === 0 || RESULT_KEYS.includes(formatPath(path));
 }
 
 /** Lists the likeliest upstream outputs, nearest source first. */
 export function listTokenSuggestions(
   sources: readonly TokenSource[],
 ): TokenSuggestion[] {
-  const suggestions = sources
-    .flatMap(listSourceSuggestions)
-    .slice(0, MAX_SUGGESTION_COUNT);
-  return suggestions.map(suggestion =>
-    suggestions.some(
-      other => other !== suggestion && other.label === suggestion.label,
-    )
-      ? { ...suggestion, label: suggestion.fullLabel }
-      : suggestion,
-  );
+  return sources.flatMap(listSourceSuggestions).slice(0, MAX_SUGGESTION_COUNT);
 }
 
 /** Lists the nearest upstream output's `options` that `usedItems` lacks. */

@@ -1,5 +1,3 @@
-import { t } from '../../i18n';
-import { findUpstreamNodeIds } from '../../model/graph';
 import { formatValue, type JsonObject, type JsonValue } from '../../model/json';
 import { readPath } from '../../model/path';
 import type { Run } from '../../model/run';
@@ -24,6 +22,8 @@ import {
   getVariantId,
 } from '../../nodes/registry';
 import { getVariableName } from '../names';
+import { sortOutput } from './sortOutput';
+import { listUpstreamNodes, type UpstreamNode } from './upstreamNodes';
 import { writePath } from './writePath';
 
 /** Something that a token can name: an upstream node, a variable or `now`. */
@@ -52,17 +52,6 @@ export interface SampleData {
 }
 
 type Sample = Pick<TokenSource, 'origin' | 'value'>;
-
-function getErrorFields(): OutputField[] {
-  return [
-    {
-      path: ['error'],
-      valueType: 'text',
-      example: t('engine.errors.timedOut'),
-    },
-    { path: ['errorCode'], valueType: 'text', example: 'engine.timedOut' },
-  ];
-}
 
 function findStepOutput(
   run: Run | null,
@@ -104,35 +93,28 @@ function addExamples(value: JsonValue, fields: OutputField[]): JsonValue {
   );
 }
 
-/** `ports` are the node's ports that lead to the node being edited. */
 function createNodeSource(
-  node: WorkflowNode,
-  ports: string[],
+  { node, canSucceed, fields }: UpstreamNode,
   data: SampleData,
 ): TokenSource {
   const definition = getDefinition(node.type);
   const errorOutput = findStepOutput(data.latestRun, node.id, 'error');
-  const canSucceed = ports.some(port => port !== 'error');
   const sample: Sample = canSucceed
     ? getSuccessSample(node, data)
     : { origin: errorOutput ? 'run' : 'example', value: errorOutput ?? {} };
-  const fields = [
-    ...(canSucceed ? definition.getOutputFields(getConfig(node)) : []),
-    ...(ports.includes('error') ? getErrorFields() : []),
-  ];
   return {
     name: node.label,
     key: normalizeText(node.label),
     category: definition.category,
     iconName: getVariant(node.type, getVariantId(node)).iconName,
     origin: sample.origin,
-    value: addExamples(sample.value, fields),
+    value: sortOutput(addExamples(sample.value, fields), fields),
     fields,
   };
 }
 
-/** Adds the variable `name`, which a node sets to its `value` output, and which takes over its fields. */
-function addVariableSource(
+/** The variable `name` holds the node's `value` output, and takes over its fields. */
+function listNodeAndVariableSources(
   nodeSource: TokenSource,
   name: string,
 ): TokenSource[] {
@@ -152,23 +134,18 @@ function addVariableSource(
 
 /** Lists what the tokens of node `nodeId` can name, nearest first and `now` last. */
 export function listTokenSources(
-  { nodes, edges }: Workflow,
+  workflow: Workflow,
   nodeId: string,
   data: SampleData,
 ): TokenSource[] {
-  const upstreamIds = findUpstreamNodeIds(edges, nodeId);
-  const incomingEdges = edges.filter(
-    ({ toNodeId }) => toNodeId === nodeId || upstreamIds.has(toNodeId),
-  );
-  const nodesById = new Map(nodes.map(node => [node.id, node]));
   const sourcesByKey = new Map<string, TokenSource>();
-  for (const node of [...upstreamIds].flatMap(id => nodesById.get(id) ?? [])) {
-    const ports = incomingEdges
-      .filter(({ fromNodeId }) => fromNodeId === node.id)
-      .map(({ fromPort }) => fromPort);
-    const nodeSource = createNodeSource(node, ports, data);
+  for (const upstreamNode of listUpstreamNodes(workflow, nodeId)) {
+    const sources = listNodeAndVariableSources(
+      createNodeSource(upstreamNode, data),
+      getVariableName(upstreamNode.node),
+    );
     // A variable that several nodes set has the value of the nearest.
-    for (const source of addVariableSource(nodeSource, getVariableName(node))) {
+    for (const source of sources) {
       if (!sourcesByKey.has(source.key)) {
         sourcesByKey.set(source.key, source);
       }

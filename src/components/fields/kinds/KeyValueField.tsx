@@ -4,7 +4,9 @@ import { useContext, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { t } from '../../../i18n';
 import { formatValue } from '../../../model/json';
+import { normalizeText } from '../../../model/text';
 import { spacing } from '../../../theme';
+import { listTokenSuggestions } from '../../../workflow/samples/suggestions';
 import {
   Card,
   Chip,
@@ -14,7 +16,9 @@ import {
   TextField,
 } from '../../shared';
 import type { FieldKindProps } from '../fieldProps';
+import { formatExample } from '../formatExample';
 import { TemplateInput } from '../TemplateInput';
+import { TokenScopeContext } from '../tokens/TokenScope';
 import {
   convertMapToRows,
   convertRowsToMap,
@@ -32,10 +36,22 @@ export function KeyValueField({
   error,
 }: FieldKindProps<'keyValue'>): ReactElement {
   const { rowDrafts, setRowDraft } = useContext(RowDraftsContext);
+  const { sources } = useContext(TokenScopeContext);
+  const suggestions = field.shouldOfferUpstreamValues
+    ? listTokenSuggestions(sources)
+    : [];
   const savedRows = convertMapToRows(value);
+  const needsBlankRow =
+    savedRows.length === 0 && suggestions.length === 0 && field.requiredMessage;
   const rows =
-    rowDrafts[field.name] ??
-    (savedRows.length === 0 && field.requiredMessage ? [BLANK_ROW] : savedRows);
+    rowDrafts[field.name] ?? (needsBlankRow ? [BLANK_ROW] : savedRows);
+  const unusedSuggestions = suggestions.filter(({ token, columnName }) =>
+    rows.every(
+      row =>
+        row.value !== token &&
+        normalizeText(row.name) !== normalizeText(columnName),
+    ),
+  );
   const rowProblems = listRowProblems(rows);
   const isRowError = error !== undefined && rowProblems.includes(error);
 
@@ -58,7 +74,7 @@ export function KeyValueField({
       <Card key={rowIndex} style={styles.row}>
         <TextField
           aria-label={t('forms.entries.name', position)}
-          placeholder={field.keyExample}
+          placeholder={formatExample(field.keyExample)}
           isMono
           error={isRowError ? rowProblems[rowIndex] : undefined}
           value={row.name}
@@ -96,6 +112,18 @@ export function KeyValueField({
     >
       {rows.map(renderRow)}
       <ChipRow>
+        {unusedSuggestions.map(({ token, columnName, fullLabel, category }) => (
+          <Chip
+            key={token}
+            icon={Plus}
+            tone={category ?? 'primary'}
+            label={columnName}
+            aria-label={t('forms.list.addItem', { item: fullLabel })}
+            onPress={() =>
+              updateRows([...rows, { name: columnName, value: token }])
+            }
+          />
+        ))}
         <Chip
           icon={Plus}
           tone="primary"

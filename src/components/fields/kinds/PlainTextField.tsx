@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { formatValue } from '../../../model/json';
 import { TextField } from '../../shared';
 import type { FieldKindProps } from '../fieldProps';
+import { formatExample } from '../formatExample';
 
 export function PlainTextField({
   field,
@@ -14,7 +15,7 @@ export function PlainTextField({
       label={field.label}
       hint={field.hint}
       error={error}
-      placeholder={field.example}
+      placeholder={formatExample(field.example)}
       isMono={field.isCode}
       value={formatValue(value)}
       onChangeText={onChange}

@@ -13,6 +13,7 @@ import {
   TextField,
 } from '../../shared';
 import type { FieldKindProps } from '../fieldProps';
+import { formatExample } from '../formatExample';
 import { TokenScopeContext } from '../tokens/TokenScope';
 
 function hasItem(items: string[], text: string): boolean {
@@ -89,7 +90,9 @@ export function TextListField({
         <TextField
           aria-label={field.label}
           placeholder={
-            items.length > 0 ? t('forms.list.addAnother') : field.example
+            items.length > 0
+              ? t('forms.list.addAnother')
+              : formatExample(field.example)
           }
           returnKeyType="done"
           submitBehavior="submit"

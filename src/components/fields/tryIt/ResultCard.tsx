@@ -9,6 +9,7 @@ import { truncateText } from '../../../model/text';
 import type { WorkflowNode } from '../../../model/workflow';
 import { getConfig, getDefinition } from '../../../nodes/registry';
 import { spacing } from '../../../theme';
+import { sortOutput } from '../../../workflow/samples/sortOutput';
 import { JsonTree } from '../../json/JsonTree';
 import { RecoveryActionButton } from '../../runs/RecoveryActionButton';
 import { AppText, Banner, Card, Divider, StatusChip } from '../../shared';
@@ -41,9 +42,8 @@ function formatCost({ ms, usage }: Step): string {
 function StepAnswer({ node, step }: StepResultProps): ReactElement {
   const definition = getDefinition(node.type);
   const { output } = step;
-  const optionField = definition
-    .getOutputFields(getConfig(node))
-    .find(({ options }) => options);
+  const fields = definition.getOutputFields(getConfig(node));
+  const optionField = fields.find(({ options }) => options);
   if (optionField) {
     return (
       <View style={styles.option}>
@@ -63,7 +63,7 @@ function StepAnswer({ node, step }: StepResultProps): ReactElement {
         {definition.getStepSummary(step)}
       </AppText>
       <Divider />
-      <JsonTree value={output} />
+      <JsonTree value={sortOutput(output, fields)} />
     </>
   );
 }
@@ -91,14 +91,14 @@ export function ResultCard({
         </AppText>
       </View>
       {input !== '' && <AppText tone="muted">{input}</AppText>}
+      {step.warnings.map(warning => (
+        <Banner key={warning} tone="warning" text={warning} />
+      ))}
       {step.status === 'ok' && <StepAnswer {...result} />}
       {step.error && <Banner tone="error" text={step.error} />}
       {step.recoveryAction && (
         <RecoveryActionButton action={step.recoveryAction} />
       )}
-      {step.warnings.map(warning => (
-        <Banner key={warning} tone="warning" text={warning} />
-      ))}
     </Card>
   );
 }

@@ -20,12 +20,18 @@ export type TryOutcome =
   | { status: 'notStarted'; message: string }
   | { status: 'finished'; node: WorkflowNode; edits: SampleEdits; step: Step };
 
+/** An output, and the config that produced it. */
+export interface TryResult {
+  config: JsonObject;
+  output: JsonObject;
+}
+
 interface TryItOptions {
   workflowId: string;
   form: NodeForm;
   sources: readonly TokenSource[];
-  /** Receives the output of a successful step. */
-  onOutput(output: JsonObject): void;
+  /** Receives the result of a successful step. */
+  onSuccess(result: TryResult): void;
   /** Called when the step starts, and when its result arrives. */
   onProgress(): void;
 }
@@ -47,7 +53,7 @@ export function useTryIt({
   workflowId,
   form,
   sources,
-  onOutput,
+  onSuccess,
   onProgress,
 }: TryItOptions): TryIt {
   const { runs } = useServices();
@@ -84,7 +90,7 @@ export function useTryIt({
       const step = await runs.tryNode({ workflowId, node, values, signal });
       publishOutcome({ status: 'finished', node, edits, step });
       if (step.status === 'ok' && !signal.aborted) {
-        onOutput(step.output);
+        onSuccess({ config: node.config, output: step.output });
       }
     } catch (error) {
       publishOutcome({ status: 'notStarted', message: getErrorMessage(error) });

@@ -141,16 +141,22 @@ describe('listTokenSuggestions', () => {
     return listTokenSuggestions(sources).map(({ label }) => label);
   }
 
-  it('names a value by its node, and other outputs by their key', () => {
+  it('names a result by its node, and a trigger field by its key', () => {
     expect(listLabels(alertNode, amountNode)).toEqual(
       expect.arrayContaining(['Amount', 'text', 'title']),
     );
   });
 
-  it('adds the node to keys that two nodes share', () => {
-    expect(listLabels(alertNode, createNode('ai.prompt', 'Summary'))).toEqual(
-      expect.arrayContaining(['Summary text', 'Alert text']),
-    );
+  it('offers a classification once', () => {
+    expect(
+      listLabels(createNode('ai.prompt', 'Category', { mode: 'classify' })),
+    ).toEqual(['Category']);
+  });
+
+  it('names other outputs by node and key, and omits a row id', () => {
+    expect(
+      listLabels(createNode('store.insert', 'Save', { values: { total: 1 } })),
+    ).toEqual(['Save.total']);
   });
 
   it('offers a variable in place of the nodes that set it', () => {

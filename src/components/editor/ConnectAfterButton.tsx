@@ -1,0 +1,93 @@
+import Spline from 'lucide-react-native/icons/spline';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { t } from '../../i18n';
+import type { Workflow } from '../../model/workflow';
+import { useTheme } from '../../theme';
+import {
+  listPortEdges,
+  listValidSources,
+  type EdgeSource,
+} from '../../workflow/edits/edgeEdits';
+import { getNode } from '../../workflow/edits/nodeEdits';
+import { Button } from '../shared';
+import { formatSource } from './edgeNames';
+import { NodeListSheet } from './NodeListSheet';
+
+interface ConnectAfterButtonProps {
+  workflow: Workflow;
+  nodeId: string;
+  onConnect(source: EdgeSource, toNodeId: string): void;
+}
+
+/** The order in which the sheet lists the ports. */
+const PORT_STATES = ['freePort', 'errorPort', 'usedPort'] as const;
+
+/** Offers the ports that an unconnected step can follow, and renders nothing for any other node. */
+export function ConnectAfterButton({
+  workflow,
+  nodeId,
+  onConnect,
+}: ConnectAfterButtonProps): ReactElement | null {
+  const { colors, shadows } = useTheme();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const sources = listValidSources(workflow, nodeId);
+  if (sources.length === 0) {
+    return null;
+  }
+
+  function getPortState(source: EdgeSource): (typeof PORT_STATES)[number] {
+    if (source.fromPort === 'error') {
+      return 'errorPort';
+    }
+    return listPortEdges(workflow, source).length > 0 ? 'usedPort' : 'freePort';
+  }
+
+  const freeSources = sources.filter(
+    source => getPortState(source) === 'freePort',
+  );
+  const soleSource = freeSources.length === 1 ? freeSources[0] : undefined;
+  return (
+    <>
+      <Button
+        variant="outline"
+        icon={Spline}
+        label={
+          soleSource
+            ? t('canvas.connect.after', {
+                source: formatSource(workflow, soleSource),
+              })
+            : t('canvas.connect.afterChoice')
+        }
+        onPress={() =>
+          soleSource ? onConnect(soleSource, nodeId) : setIsSheetOpen(true)
+        }
+        style={[
+          styles.button,
+          { backgroundColor: colors.surface, boxShadow: shadows.floating },
+        ]}
+      />
+      {isSheetOpen && (
+        <NodeListSheet
+          title={t('canvas.connect.sourceTitle')}
+          subtitle={getNode(workflow, nodeId).label}
+          onClose={() => setIsSheetOpen(false)}
+          items={PORT_STATES.flatMap(state =>
+            sources
+              .filter(source => getPortState(source) === state)
+              .map(source => ({
+                node: getNode(workflow, source.fromNodeId),
+                title: formatSource(workflow, source),
+                description: t(`canvas.connect.${state}`),
+                onPress: () => onConnect(source, nodeId),
+              })),
+          )}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { alignSelf: 'center', maxWidth: '100%' },
+});
