@@ -2,14 +2,9 @@ import type { Page } from '@playwright/test';
 import { createManualWorkflow } from '../dev/testing/factories';
 import { createValueNode } from '../dev/testing/sampleNodes';
 import type { Workflow } from '../src/model/workflow';
-import { EditorDriver } from './support/editor';
-import { expect, test as baseTest } from './support/fixtures';
+import { expect, test } from './support/fixtures';
 import { getSteps, waitForRunStatus } from './support/runs';
 import { getCenter } from './support/touch';
-
-const test = baseTest.extend<{ editor: EditorDriver }>({
-  editor: ({ page, touch }, provide) => provide(new EditorDriver(page, touch)),
-});
 
 /** T → A → B, saved as "Test workflow". */
 const CHAIN = createManualWorkflow(createValueNode('A'), createValueNode('B'));
@@ -21,79 +16,84 @@ function getSavedWorkflow(page: Page) {
   );
 }
 
-test('runs a manual workflow that toggles the flashlight @acceptance', async ({
-  page,
-  app,
-  editor,
-}) => {
-  await editor.createWorkflow();
-  await editor.addNode('Manual');
-  await editor.addNode('Flashlight');
-  await editor.connect('Manual', 'Flashlight');
-  await editor.save();
-  await editor.goBack();
-  await page.getByRole('button', { name: /^Run now/ }).tap();
+test(
+  'runs a manual workflow that toggles the flashlight',
+  { tag: '@acceptance' },
+  async ({ page, app, editor }) => {
+    await editor.createWorkflow();
+    await editor.addNode('Manual');
+    await editor.addNode('Flashlight');
+    await editor.connect('Manual', 'Flashlight');
+    await editor.save();
+    await editor.goBack();
+    await page.getByRole('button', { name: /^Run now/ }).tap();
 
-  await expect
-    .poll(() => app.getPhoneState())
-    .toMatchObject({ flashlight: 'on' });
-  await waitForRunStatus(page, 'Succeeded');
-  await expect(getSteps(page)).toHaveCount(2);
-});
+    await expect
+      .poll(() => app.getPhoneState())
+      .toMatchObject({ flashlight: 'on' });
+    await waitForRunStatus(page, 'Succeeded');
+    await expect(getSteps(page)).toHaveCount(2);
+  },
+);
 
-test('refuses to enable a workflow with two triggers @acceptance', async ({
-  page,
-  editor,
-}) => {
-  await editor.createWorkflow();
-  await editor.addNode('Manual');
-  await editor.addNode('Manual');
-  await expect(editor.getCard('Manual 2')).toHaveAccessibleName(
-    /Only one trigger allowed/,
-  );
-  await editor.save();
-  await editor.goBack();
-  await page.getByRole('switch', { name: 'New workflow' }).tap();
+test(
+  'refuses to enable a workflow with two triggers',
+  { tag: '@acceptance' },
+  async ({ page, editor }) => {
+    await editor.createWorkflow();
+    await editor.addNode('Manual');
+    await editor.addNode('Manual');
+    await expect(editor.getCard('Manual 2')).toHaveAccessibleName(
+      /Only one trigger allowed/,
+    );
+    await editor.save();
+    await editor.goBack();
+    await page.getByRole('switch', { name: 'New workflow' }).tap();
 
-  await expect(
-    page.getByText('Only one trigger allowed').filter({ visible: true }).last(),
-  ).toBeVisible();
-  expect((await getSavedWorkflow(page)).enabled).toBe(false);
-});
+    await expect(
+      page
+        .getByText('Only one trigger allowed')
+        .filter({ visible: true })
+        .last(),
+    ).toBeVisible();
+    expect((await getSavedWorkflow(page)).enabled).toBe(false);
+  },
+);
 
-test('rejects an edge that would make a cycle @acceptance', async ({
-  page,
-  editor,
-}) => {
-  await editor.openWorkflow(CHAIN);
-  await editor.connect('B', 'A');
+test(
+  'rejects an edge that would make a cycle',
+  { tag: '@acceptance' },
+  async ({ page, editor }) => {
+    await editor.openWorkflow(CHAIN);
+    await editor.connect('B', 'A');
 
-  await expect(page.getByRole('alert')).toContainText('cycle');
-  await expect(editor.getToolbarButton('Undo')).toBeDisabled();
-});
+    await expect(page.getByRole('alert')).toContainText('cycle');
+    await expect(editor.getToolbarButton('Undo')).toBeDisabled();
+  },
+);
 
-test('asks before leaving with unsaved changes, and Discard restores the saved version @acceptance', async ({
-  page,
-  app,
-  editor,
-}) => {
-  await editor.openWorkflow(CHAIN);
-  await editor.addNode('Flashlight');
-  await editor.goBack();
-  await expect(page.getByRole('button')).toHaveText([
-    'Save',
-    'Discard',
-    'Cancel',
-  ]);
-  await page.getByRole('button', { name: 'Cancel' }).tap();
-  await expect(editor.getCard('Flashlight')).toBeVisible();
+test(
+  'asks before leaving with unsaved changes, and Discard restores the saved version',
+  { tag: '@acceptance' },
+  async ({ page, app, editor }) => {
+    await editor.openWorkflow(CHAIN);
+    await editor.addNode('Flashlight');
+    await editor.goBack();
+    await expect(page.getByRole('button')).toHaveText([
+      'Save',
+      'Discard',
+      'Cancel',
+    ]);
+    await page.getByRole('button', { name: 'Cancel' }).tap();
+    await expect(editor.getCard('Flashlight')).toBeVisible();
 
-  await app.pressBackButton();
-  await page.getByRole('button', { name: 'Discard' }).tap();
-  await page.getByTestId('workflow-card').getByText(CHAIN.name).tap();
-  await expect(editor.getCard('B')).toBeVisible();
-  await expect(editor.getCard('Flashlight')).toHaveCount(0);
-});
+    await app.pressBackButton();
+    await page.getByRole('button', { name: 'Discard' }).tap();
+    await page.getByTestId('workflow-card').getByText(CHAIN.name).tap();
+    await expect(editor.getCard('B')).toBeVisible();
+    await expect(editor.getCard('Flashlight')).toHaveCount(0);
+  },
+);
 
 test('moves a card with the finger, snaps it to the grid, and undoes the move', async ({
   page,

@@ -1,8 +1,7 @@
-import type { Page } from '@playwright/test';
 import { createNode, createWorkflow } from '../dev/testing/factories';
 import type { WorkflowNode } from '../src/model/workflow';
 import { PHONE_SIZES } from './support/browser';
-import { EditorDriver } from './support/editor';
+import type { EditorDriver } from './support/editor';
 import { expect, test } from './support/fixtures';
 import {
   fillField,
@@ -13,32 +12,22 @@ import {
   saveForm,
   tapFormButton,
 } from './support/forms';
-import type { Touch } from './support/touch';
 
 test.use({ viewport: PHONE_SIZES.small });
 
 /** Opens a workflow of a notification trigger labelled `Alert` and `nodes`, and the first one's form. */
-async function openForm(page: Page, touch: Touch, ...nodes: WorkflowNode[]) {
-  const workflow = createWorkflow([
-    createNode('trigger.notification', 'Alert'),
-    ...nodes,
-  ]);
-  await page.evaluate(
-    json =>
-      window.cuewirePreview.services.workflows.saveWorkflow(JSON.parse(json)),
-    JSON.stringify(workflow),
+async function openForm(editor: EditorDriver, ...nodes: WorkflowNode[]) {
+  await editor.openWorkflow(
+    createWorkflow([createNode('trigger.notification', 'Alert'), ...nodes]),
   );
-  await page.getByText(workflow.name).tap();
-  const editor = new EditorDriver(page, touch);
   await editor.openNode(nodes[0]!.label);
-  return editor;
 }
 
 test('inserts a token at the cursor, and typing continues behind it', async ({
   page,
-  touch,
+  editor,
 }) => {
-  await openForm(page, touch, createNode('data.set', 'Set', { name: 'note' }));
+  await openForm(editor, createNode('data.set', 'Set', { name: 'note' }));
   const input = getField(page, 'Value');
   await input.pressSequentially('From .');
   await input.press('ArrowLeft');
@@ -48,10 +37,9 @@ test('inserts a token at the cursor, and typing continues behind it', async ({
   await expect(input).toHaveValue('From {{Alert.title}} on {{now.weekday}}.');
 });
 
-test('scrolls to an error that is out of view', async ({ page, touch }) => {
+test('scrolls to an error that is out of view', async ({ page, editor }) => {
   await openForm(
-    page,
-    touch,
+    editor,
     createNode('ai.prompt', 'Summary', { prompt: 'Hi', maxTokens: 0 }),
   );
   await tapFormButton(page, 'Save');
@@ -62,10 +50,10 @@ test('scrolls to an error that is out of view', async ({ page, touch }) => {
 
 test('closes the picker on back, then asks before discarding edits', async ({
   page,
-  touch,
+  editor,
   app,
 }) => {
-  await openForm(page, touch, createNode('data.set', 'Set', { name: 'note' }));
+  await openForm(editor, createNode('data.set', 'Set', { name: 'note' }));
   await fillField(page, 'Value', 'Edited');
   await tapFormButton(page, 'Insert a value into Value');
   await expect(
@@ -80,11 +68,10 @@ test('closes the picker on back, then asks before discarding edits', async ({
 
 test('scrolls to the result of Try it, and offers its output downstream', async ({
   page,
-  touch,
+  editor,
 }) => {
-  const editor = await openForm(
-    page,
-    touch,
+  await openForm(
+    editor,
     createNode('json.parse', 'Parse', { source: '{"shop":"{{Alert.title}}"}' }),
     createNode('data.set', 'Set', { name: 'note' }),
   );

@@ -1,5 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import type { Port, Workflow } from '../../src/model/workflow';
+import { saveWorkflow, tapButton } from './actions';
 import type { Touch } from './touch';
 
 /** Drives the editor. Nodes are named by their labels, palette entries by their titles. */
@@ -23,8 +24,8 @@ export class EditorDriver {
 
   /** Opens a blank workflow from the Workflows tab. */
   async createWorkflow(): Promise<void> {
-    await this.page.getByRole('button', { name: 'Create', exact: true }).tap();
-    await this.page.getByRole('button', { name: /^Blank workflow/ }).tap();
+    await tapButton(this.page, 'Create');
+    await tapButton(this.page, /^Blank workflow/);
     await expect(this.getToolbarButton('Add node')).toBeVisible();
   }
 
@@ -33,22 +34,18 @@ export class EditorDriver {
     await expect(
       this.page.getByRole('button', { name: 'Create', exact: true }),
     ).toBeVisible();
-    await this.page.evaluate(
-      json =>
-        window.cuewirePreview.services.workflows.saveWorkflow(JSON.parse(json)),
-      JSON.stringify(workflow),
-    );
+    await saveWorkflow(this.page, workflow);
     await this.page.getByTestId('workflow-card').getByText(workflow.name).tap();
     await expect(this.page.getByTestId('canvas')).toBeVisible();
   }
 
-  /** Adds an unconnected node. The form of an incomplete trigger opens. */
+  /** Adds an unconnected node. A trigger's form opens if it has fields. */
   async addNode(title: string): Promise<void> {
     await this.getToolbarButton('Add node').tap();
     await this.pickPaletteEntry(title);
   }
 
-  /** Adds a node by tapping a port of `label`. Its form opens if a field is empty. */
+  /** Adds a node by tapping a port of `label`. Its form opens if there is something to enter. */
   async addNodeAfter(label: string, title: string, port?: Port): Promise<void> {
     await this.fitToScreen();
     await this.touch.tap(this.getPort(label, port));
@@ -83,13 +80,13 @@ export class EditorDriver {
     await expect(
       this.page.getByRole('dialog', { includeHidden: true }),
     ).toHaveCount(0);
-    await this.page.getByRole('button', { name: 'Fit to screen' }).tap();
+    await tapButton(this.page, 'Fit to screen');
   }
 
   async rename(name: string): Promise<void> {
-    await this.page.getByRole('button', { name: /^Rename / }).tap();
+    await tapButton(this.page, /^Rename /);
     await this.page.getByRole('textbox', { name: 'Name' }).fill(name);
-    await this.page.getByRole('button', { name: 'Rename', exact: true }).tap();
+    await tapButton(this.page, 'Rename');
   }
 
   async save(): Promise<void> {
@@ -103,6 +100,6 @@ export class EditorDriver {
   }
 
   async goBack(): Promise<void> {
-    await this.page.getByRole('button', { name: 'Back', exact: true }).tap();
+    await tapButton(this.page, 'Back');
   }
 }

@@ -11,8 +11,8 @@ import {
 } from '../../nodes/ai/promptConfig';
 import { spacing } from '../../theme';
 import type { FieldProps } from '../fields/fieldProps';
+import { SuggestionChips } from '../fields/SuggestionChips';
 import {
-  AppText,
   Card,
   Chip,
   ChipRow,
@@ -79,23 +79,12 @@ export function ExtractionFieldsField({
           />
         </ChipRow>
       )}
-      {canAddField && suggestions.length > 0 && (
-        <ChipRow>
-          <AppText variant="caption" tone="muted">
-            {t('forms.list.suggested')}
-          </AppText>
-          {suggestions.map(suggestion => (
-            <Chip
-              key={suggestion.name}
-              icon={Plus}
-              label={suggestion.name}
-              aria-label={t('ai.extraction.addSuggestion', {
-                name: suggestion.name,
-              })}
-              onPress={() => addField(suggestion)}
-            />
-          ))}
-        </ChipRow>
+      {canAddField && (
+        <SuggestionChips
+          items={suggestions}
+          getLabel={({ name }) => name}
+          onAdd={addField}
+        />
       )}
     </Field>
   );

@@ -1,6 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { t } from '../../i18n';
+import { createId } from '../../model/id';
 import {
   getConditionProblem,
   type FilterCondition,
@@ -18,8 +19,23 @@ export function RowFilterField({
   config,
 }: FieldProps): ReactElement {
   const conditions = value as FilterCondition[];
+  // A card holds state, which must not pass to its successor on removal.
+  const [rowIds, setRowIds] = useState(() => conditions.map(() => createId()));
   const table = useNamedTable(config.table);
   const columnNames = table?.columns.map(({ name }) => name) ?? [];
+
+  function addCondition(): void {
+    setRowIds([...rowIds, createId()]);
+    onChange([
+      ...conditions,
+      { field: columnNames[0] ?? '', operator: 'equals', value: '' },
+    ]);
+  }
+
+  function removeCondition(removedIndex: number): void {
+    setRowIds(rowIds.filter((_, index) => index !== removedIndex));
+    onChange(conditions.filter((_, index) => index !== removedIndex));
+  }
 
   function renderCondition(
     condition: FilterCondition,
@@ -27,7 +43,7 @@ export function RowFilterField({
   ): ReactElement {
     return (
       <ConditionCard
-        key={index}
+        key={rowIds[index]}
         condition={condition}
         number={index + 1}
         columnNames={columnNames}
@@ -39,9 +55,7 @@ export function RowFilterField({
             ),
           )
         }
-        onRemove={() =>
-          onChange(conditions.filter((_, otherIndex) => otherIndex !== index))
-        }
+        onRemove={() => removeCondition(index)}
       />
     );
   }
@@ -57,12 +71,7 @@ export function RowFilterField({
           icon={Plus}
           tone="primary"
           label={t('data.filter.add')}
-          onPress={() =>
-            onChange([
-              ...conditions,
-              { field: columnNames[0] ?? '', operator: 'equals', value: '' },
-            ])
-          }
+          onPress={addCondition}
         />
       </ChipRow>
     </Field>

@@ -1,17 +1,15 @@
 import Spline from 'lucide-react-native/icons/spline';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { t } from '../../i18n';
 import type { Workflow } from '../../model/workflow';
-import { useTheme } from '../../theme';
 import {
   listPortEdges,
   listValidSources,
   type EdgeSource,
 } from '../../workflow/edits/edgeEdits';
 import { getNode } from '../../workflow/edits/nodeEdits';
-import { Button } from '../shared';
 import { formatSource } from './edgeNames';
+import { NextActionButton } from './NextActionButton';
 import { NodeListSheet } from './NodeListSheet';
 
 interface ConnectAfterButtonProps {
@@ -29,7 +27,6 @@ export function ConnectAfterButton({
   nodeId,
   onConnect,
 }: ConnectAfterButtonProps): ReactElement | null {
-  const { colors, shadows } = useTheme();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const sources = listValidSources(workflow, nodeId);
   if (sources.length === 0) {
@@ -49,8 +46,7 @@ export function ConnectAfterButton({
   const soleSource = freeSources.length === 1 ? freeSources[0] : undefined;
   return (
     <>
-      <Button
-        variant="outline"
+      <NextActionButton
         icon={Spline}
         label={
           soleSource
@@ -62,10 +58,6 @@ export function ConnectAfterButton({
         onPress={() =>
           soleSource ? onConnect(soleSource, nodeId) : setIsSheetOpen(true)
         }
-        style={[
-          styles.button,
-          { backgroundColor: colors.surface, boxShadow: shadows.floating },
-        ]}
       />
       {isSheetOpen && (
         <NodeListSheet
@@ -87,7 +79,3 @@ export function ConnectAfterButton({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { alignSelf: 'center', maxWidth: '100%' },
-});

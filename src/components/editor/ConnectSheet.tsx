@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { t } from '../../i18n';
-import type { Workflow, WorkflowNode } from '../../model/workflow';
+import type { Port, Workflow, WorkflowNode } from '../../model/workflow';
 import { getOutputPorts } from '../../nodes/registry';
 import { listValidTargets } from '../../workflow/edits/edgeEdits';
 import { Button, Chip, ChipRow, Field } from '../shared';
@@ -23,7 +23,7 @@ export function ConnectSheet({
   onClose,
 }: ConnectSheetProps): ReactElement {
   const ports = getOutputPorts(node);
-  const [fromPort, setFromPort] = useState(ports[0]?.id ?? 'out');
+  const [fromPort, setFromPort] = useState<Port>(ports[0]?.id ?? 'out');
   const source = { fromNodeId: node.id, fromPort };
   return (
     <NodeListSheet

@@ -1,3 +1,4 @@
+import Power from 'lucide-react-native/icons/power';
 import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,7 +14,7 @@ import { Canvas, type CanvasControls } from '../canvas/Canvas';
 import { NodeConfigSheet } from '../fields/NodeConfigSheet';
 import { Screen, ScreenHeader } from '../layout';
 import { useRunLauncher } from '../runs/useRunLauncher';
-import { StatusChip, Switch } from '../shared';
+import { StatusChip } from '../shared';
 import { useWorkflowSwitch } from '../workflows/useWorkflowSwitch';
 import { CanvasOverlay } from './CanvasOverlay';
 import { ConnectAfterButton } from './ConnectAfterButton';
@@ -21,7 +22,8 @@ import { createEditorCommands } from './editorCommands';
 import { EditorSheets } from './EditorSheets';
 import { EditorToolbar, TOOLBAR_HEIGHT } from './EditorToolbar';
 import { GuideCard } from './GuideCard';
-import { listTopProblems } from './listTopProblems';
+import { listMostSevereProblems } from './listMostSevereProblems';
+import { NextActionButton } from './NextActionButton';
 import { useDraftSaving } from './useDraftSaving';
 import { useGuidedSetup } from './useGuidedSetup';
 
@@ -52,12 +54,12 @@ export function Editor({ store }: { store: EditorStore }): ReactElement {
     [services, store],
   );
   const guidedSetup = useGuidedSetup(store, commands, isGuided);
-  const nextStep = guidedSetup?.nextStep ?? undefined;
-  const { status, isSaving, switchableWorkflow, saveDraft } =
+  const nextStep = guidedSetup?.nextStep;
+  const { status, isSaving, workflowToSwitchOn, saveDraft } =
     useDraftSaving(store);
   const problems = validateWorkflow(draft, useValidationContext());
-  const topProblems = listTopProblems(problems);
-  const severity = draft.nodes.length > 0 && topProblems[0]?.severity;
+  const severeProblems = listMostSevereProblems(problems);
+  const severity = draft.nodes.length > 0 && severeProblems[0]?.severity;
   const toolbarBottom = insets.bottom + spacing.md;
   const bottomInset =
     toolbarBottom + TOOLBAR_HEIGHT + (guidedSetup ? GUIDE_CLEARANCE : 0);
@@ -66,7 +68,7 @@ export function Editor({ store }: { store: EditorStore }): ReactElement {
 
   useEffect(() => {
     if (focusNodeId !== undefined) {
-      commands.fixNode(focusNodeId);
+      commands.openNodeErrors(focusNodeId);
       // Cleared so that a second request for the same node is a change.
       navigation.setParams({ focusNodeId: undefined });
     }
@@ -92,24 +94,14 @@ export function Editor({ store }: { store: EditorStore }): ReactElement {
         onPress: commands.renameWorkflow,
       }}
       trailing={
-        severity ? (
+        severity && (
           <StatusChip
             tone={severity}
             label={t(`canvas.problemCounts.${severity}`, {
-              problemCount: topProblems.length,
+              problemCount: severeProblems.length,
             })}
             onPress={commands.showNextProblem}
           />
-        ) : (
-          switchableWorkflow && (
-            <Switch
-              label={t('canvas.enable')}
-              value={switchableWorkflow.enabled}
-              onValueChange={isEnabled =>
-                switchWorkflow(switchableWorkflow, isEnabled)
-              }
-            />
-          )
         )
       }
     />
@@ -141,6 +133,13 @@ export function Editor({ store }: { store: EditorStore }): ReactElement {
             workflow={draft}
             nodeId={selectedNode.id}
             onConnect={commands.onConnect}
+          />
+        )}
+        {workflowToSwitchOn && (
+          <NextActionButton
+            icon={Power}
+            label={t('canvas.save.switchOn')}
+            onPress={() => switchWorkflow(workflowToSwitchOn, true)}
           />
         )}
         {guidedSetup && (

@@ -1,29 +1,17 @@
-import BetweenHorizontalStart from 'lucide-react-native/icons/between-horizontal-start';
-import Copy from 'lucide-react-native/icons/copy';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Spline from 'lucide-react-native/icons/spline';
-import Trash2 from 'lucide-react-native/icons/trash-2';
-import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { t } from '../../i18n';
-import type { Edge, Workflow, WorkflowNode } from '../../model/workflow';
+import type { Edge, Workflow } from '../../model/workflow';
 import { NODE_CATEGORIES } from '../../nodes/definition';
-import {
-  getDefinition,
-  getVariant,
-  getVariantId,
-  isTriggerNode,
-} from '../../nodes/registry';
+import { isTriggerNode } from '../../nodes/registry';
 import type { EditorStore, NodePlacement } from '../../store/editorStore';
 import { getNode } from '../../workflow/edits/nodeEdits';
-import type { NodeAction } from '../canvas/canvasEvents';
-import { NODE_ICONS } from '../nodes/nodeIcons';
-import { ActionMenuSheet } from '../shared';
 import { ConnectSheet } from './ConnectSheet';
+import { EdgeMenuSheet } from './EdgeMenuSheet';
 import { formatEdge, formatSource } from './edgeNames';
 import type { EditorCommands } from './editorCommands';
 import { NodeListSheet } from './NodeListSheet';
+import { NodeMenuSheet } from './NodeMenuSheet';
 import { NodePalette } from './NodePalette';
 
 interface EditorSheetsProps {
@@ -48,80 +36,7 @@ export function EditorSheets({
   if (!sheet || sheet.kind === 'form') {
     return null;
   }
-  const close = (): void => closeSheet(sheet);
-
-  function renderNodeMenu(node: WorkflowNode): ReactElement {
-    const { title, iconName } = getVariant(node.type, getVariantId(node));
-    const { category } = getDefinition(node.type);
-    const createHandler = (action: NodeAction) => () =>
-      commands.onNodeAction(node.id, action);
-    return (
-      <ActionMenuSheet
-        isOpen
-        title={node.label}
-        subtitle={
-          title === node.label ? t(`forms.nodeTypes.${category}`) : title
-        }
-        icon={NODE_ICONS[iconName]}
-        tone={category}
-        onRequestClose={close}
-        actions={[
-          {
-            label: t('common.edit'),
-            icon: Pencil,
-            onPress: createHandler('open'),
-          },
-          {
-            label: t('canvas.menu.connect'),
-            icon: Spline,
-            onPress: createHandler('connect'),
-          },
-          {
-            label: t('canvas.menu.disconnect'),
-            icon: Unlink,
-            isDisabled: listNodeEdges(draft, node.id).length === 0,
-            onPress: () => openSheet({ kind: 'disconnect', nodeId: node.id }),
-          },
-          {
-            label: t('common.duplicate'),
-            icon: Copy,
-            onPress: createHandler('duplicate'),
-          },
-          {
-            label: t('common.delete'),
-            icon: Trash2,
-            isDestructive: true,
-            onPress: createHandler('delete'),
-          },
-        ]}
-      />
-    );
-  }
-
-  function renderEdgeMenu(edge: Edge): ReactElement {
-    return (
-      <ActionMenuSheet
-        isOpen
-        title={formatEdge(draft, edge)}
-        subtitle={t('canvas.menu.connection')}
-        icon={Spline}
-        onRequestClose={close}
-        actions={[
-          {
-            label: t('canvas.menu.insertNode'),
-            icon: BetweenHorizontalStart,
-            onPress: () => commands.openPalette({ kind: 'onEdge', edge }),
-          },
-          {
-            label: t('canvas.menu.deleteConnection'),
-            icon: Trash2,
-            isDestructive: true,
-            onPress: () => commands.deleteEdge(edge.id),
-          },
-        ]}
-      />
-    );
-  }
+  const closeCurrentSheet = (): void => closeSheet(sheet);
 
   function renderPalette(placement: NodePlacement): ReactElement {
     const source =
@@ -143,7 +58,7 @@ export function EditorSheets({
         onSelect={(type, variantId) =>
           commands.addNode(type, variantId, placement)
         }
-        onClose={close}
+        onClose={closeCurrentSheet}
       />
     );
   }
@@ -152,16 +67,35 @@ export function EditorSheets({
     case 'palette':
       return renderPalette(sheet.placement);
     case 'nodeMenu':
-      return renderNodeMenu(getNode(draft, sheet.nodeId));
+      return (
+        <NodeMenuSheet
+          node={getNode(draft, sheet.nodeId)}
+          isConnected={listNodeEdges(draft, sheet.nodeId).length > 0}
+          onAction={action => commands.onNodeAction(sheet.nodeId, action)}
+          onDisconnect={() =>
+            openSheet({ kind: 'disconnect', nodeId: sheet.nodeId })
+          }
+          onClose={closeCurrentSheet}
+        />
+      );
     case 'edgeMenu':
-      return renderEdgeMenu(sheet.edge);
+      return (
+        <EdgeMenuSheet
+          edgeName={formatEdge(draft, sheet.edge)}
+          onInsertNode={() =>
+            commands.openPalette({ kind: 'onEdge', edge: sheet.edge })
+          }
+          onDelete={() => commands.deleteEdge(sheet.edge.id)}
+          onClose={closeCurrentSheet}
+        />
+      );
     case 'connect':
       return (
         <ConnectSheet
           workflow={draft}
           node={getNode(draft, sheet.nodeId)}
           commands={commands}
-          onClose={close}
+          onClose={closeCurrentSheet}
         />
       );
     case 'disconnect':
@@ -169,7 +103,7 @@ export function EditorSheets({
         <NodeListSheet
           title={t('canvas.disconnect')}
           subtitle={getNode(draft, sheet.nodeId).label}
-          onClose={close}
+          onClose={closeCurrentSheet}
           items={listNodeEdges(draft, sheet.nodeId).map(edge => ({
             node: getNode(
               draft,
@@ -184,7 +118,7 @@ export function EditorSheets({
       return (
         <NodeListSheet
           title={t('canvas.findNode')}
-          onClose={close}
+          onClose={closeCurrentSheet}
           items={draft.nodes.map(node => ({
             node,
             onPress: () => commands.showNode(node.id),

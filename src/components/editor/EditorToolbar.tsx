@@ -116,7 +116,7 @@ export function EditorToolbar({
         label={t('canvas.testRun')}
         onPress={onTestRun}
       />
-      {/* Enlarged text takes the icon's room. */}
+      {/* The icon is hidden when fontScale exceeds 1. */}
       <Button
         icon={fontScale > 1 ? undefined : Check}
         label={t('common.save')}

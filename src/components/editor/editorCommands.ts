@@ -33,7 +33,7 @@ import { validateConfig } from '../../workflow/validateConfig';
 import { validateWorkflow } from '../../workflow/validateWorkflow';
 import type { CanvasControls } from '../canvas/Canvas';
 import type { CanvasHandlers, NodeAction } from '../canvas/canvasEvents';
-import { listTopProblems } from './listTopProblems';
+import { listMostSevereProblems } from './listMostSevereProblems';
 import { askErrorPortQuestion, needsInput } from './nodeSetup';
 
 /** Everything that changes the draft or the view. A refused edit shows its reason. */
@@ -45,7 +45,7 @@ export interface EditorCommands extends CanvasHandlers {
   /** Selects and centers the node. */
   showNode(nodeId: string): void;
   /** Shows the node and opens its form with the errors. Ignores a node that is gone. */
-  fixNode(nodeId: string): void;
+  openNodeErrors(nodeId: string): void;
   /** Shows the node and opens its form without errors. */
   setUpNode(nodeId: string): void;
   showNextProblem(): void;
@@ -106,7 +106,7 @@ export function createEditorCommands(
     canvasRef.current?.centerNode(getNode(getDraft(), nodeId));
   }
 
-  function fixNode(nodeId: string): void {
+  function openNodeErrors(nodeId: string): void {
     if (getDraft().nodes.some(({ id }) => id === nodeId)) {
       showNode(nodeId);
       openForm(nodeId, true);
@@ -210,7 +210,7 @@ export function createEditorCommands(
 
   /** Goes to the problem after the selected node's; warnings count once no error is left. */
   function showNextProblem(): void {
-    const problems = listTopProblems(
+    const problems = listMostSevereProblems(
       validateWorkflow(getDraft(), getValidationContext()),
     );
     const { selectedNodeId, draft } = store.getState();
@@ -223,7 +223,7 @@ export function createEditorCommands(
     } else if (problem?.nodeId) {
       const { nodeId, severity, isStructural, message } = problem;
       if (severity === 'error' && !isStructural && isIncomplete(nodeId)) {
-        fixNode(nodeId);
+        openNodeErrors(nodeId);
       } else {
         showNode(nodeId);
         showToast({ tone: severity, message });
@@ -234,7 +234,7 @@ export function createEditorCommands(
   return {
     openPalette,
     showNode,
-    fixNode,
+    openNodeErrors,
     setUpNode(nodeId) {
       showNode(nodeId);
       openForm(nodeId, false);

@@ -6,25 +6,20 @@ import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import type { Workflow } from '../../model/workflow';
 import { getErrorMessage } from '../../nodes/getErrorMessage';
-import { manualTriggerNode } from '../../nodes/trigger/manual';
+import { MANUAL_TRIGGER_TYPE } from '../../nodes/trigger/manual';
 import type { SaveResult } from '../../services/workflowService';
 import { showDialog } from '../../store/dialogs';
 import { hasUnsavedChanges, type EditorStore } from '../../store/editorStore';
 import { showToast } from '../../store/toasts';
 import { useCostWarning } from '../ai/useCostWarning';
-import { useWorkflowSwitch } from '../workflows/useWorkflowSwitch';
 
 interface DraftSaving {
   status: 'new' | 'unsaved' | 'saved' | 'enabled';
   isSaving: boolean;
-  /** The stored workflow, while the draft equals it and its trigger can fire by itself. */
-  switchableWorkflow: Workflow | null;
+  /** The workflow that was just saved, while it is off and could run by itself. */
+  workflowToSwitchOn: Workflow | null;
   /** Resolves to whether the draft was stored. */
   saveDraft(): Promise<boolean>;
-}
-
-function isManual({ nodes }: Workflow): boolean {
-  return nodes.some(({ type }) => type === manualTriggerNode.type);
 }
 
 /** Saves the draft on request, and asks before the screen closes with unsaved changes. */
@@ -32,13 +27,21 @@ export function useDraftSaving(store: EditorStore): DraftSaving {
   const { workflows } = useServices();
   const navigation = useAppNavigation();
   const confirmCosts = useCostWarning();
-  const switchWorkflow = useWorkflowSwitch();
   const [isSaving, setIsSaving] = useState(false);
+  const [hasSaved, setHasSaved] = useState(false);
   const workflowId = store.getState().draft.id;
   const saved = useStore(workflows.state, () =>
     workflows.findWorkflow(workflowId),
   );
   const isDirty = useStore(store, state => hasUnsavedChanges(state, saved));
+
+  function canSwitchOn(workflow: Workflow): boolean {
+    return (
+      !workflow.enabled &&
+      workflow.nodes.every(({ type }) => type !== MANUAL_TRIGGER_TYPE) &&
+      workflows.getEnableRefusal(workflow) === null
+    );
+  }
 
   async function reportSave({
     workflow,
@@ -50,19 +53,11 @@ export function useDraftSaving(store: EditorStore): DraftSaving {
         message: t('canvas.save.switchedOffReason', { reason: disabledReason }),
         actions: [{ id: 'ok', label: t('common.ok'), variant: 'primary' }],
       });
-    } else if (
-      workflow.enabled ||
-      isManual(workflow) ||
-      workflows.getEnableRefusal(workflow) !== null
-    ) {
-      showToast({ message: t('canvas.save.done') });
     } else {
       showToast({
-        message: t('canvas.save.doneButOff'),
-        action: {
-          label: t('canvas.save.switchOn'),
-          onPress: () => switchWorkflow(workflow, true),
-        },
+        message: t(
+          canSwitchOn(workflow) ? 'canvas.save.doneButOff' : 'canvas.save.done',
+        ),
       });
     }
   }
@@ -75,6 +70,7 @@ export function useDraftSaving(store: EditorStore): DraftSaving {
         return false;
       }
       await reportSave(await workflows.saveWorkflow(draft));
+      setHasSaved(true);
       return true;
     } catch (error) {
       showToast({
@@ -115,7 +111,8 @@ export function useDraftSaving(store: EditorStore): DraftSaving {
   return {
     status: getStatus(),
     isSaving,
-    switchableWorkflow: saved && !isDirty && !isManual(saved) ? saved : null,
+    workflowToSwitchOn:
+      hasSaved && saved && !isDirty && canSwitchOn(saved) ? saved : null,
     saveDraft,
   };
 }

@@ -7,14 +7,14 @@ import type { SetupProgress } from '../fields/NodeFormSheet';
 import type { EditorCommands } from './editorCommands';
 
 export interface GuidedSetup {
-  /** The next node that has errors, or `null` once none has. */
-  nextStep: (SetupProgress & { nodeId: string }) | null;
+  /** The next node that has errors, until none has. */
+  nextStep?: SetupProgress & { nodeId: string };
   /** Opens the next form if `nodeId`, whose form was saved, was the next step. */
   continueAfter(nodeId: string): void;
   dismiss(): void;
 }
 
-/** Leads through a template's nodes that have errors. Returns `null` when it is not active. */
+/** Opens the forms of invalid nodes in topological order. Returns `null` when it is not active. */
 export function useGuidedSetup(
   store: EditorStore,
   commands: EditorCommands,
@@ -59,7 +59,7 @@ export function useGuidedSetup(
   return {
     nextStep:
       nextNodeId === undefined
-        ? null
+        ? undefined
         : { nodeId: nextNodeId, stepNumber, stepCount },
     continueAfter(nodeId) {
       if (nodeId === nextNodeId && !listPendingNodeIds().includes(nodeId)) {

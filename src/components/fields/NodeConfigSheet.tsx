@@ -1,4 +1,5 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useServices } from '../../hooks/useServices';
 import type { Workflow, WorkflowNode } from '../../model/workflow';
 import { getConfig } from '../../nodes/registry';
 import { isSameConfig } from './nodeFormRules';
@@ -33,6 +34,24 @@ export function NodeConfigSheet({
   const [tryResults, setTryResults] = useState<ReadonlyMap<string, TryResult>>(
     new Map(),
   );
+  const { runs } = useServices();
+  const workflowId = workflow.id;
+
+  // A later test run has newer outputs.
+  useEffect(
+    () =>
+      runs.subscribe(run => {
+        if (
+          run.workflowId === workflowId &&
+          run.isTest &&
+          run.endedAt !== null
+        ) {
+          setTryResults(new Map());
+        }
+      }),
+    [runs, workflowId],
+  );
+
   // A result whose config was discarded, edited or undone is not offered.
   const triedOutputs = useMemo(
     () =>

@@ -1,6 +1,6 @@
 import Braces from 'lucide-react-native/icons/braces';
 import { useContext, useState, type ReactElement } from 'react';
-import { Text, View } from 'react-native';
+import { View } from 'react-native';
 import { t } from '../../i18n';
 import {
   listTokens,
@@ -8,9 +8,9 @@ import {
   SECRETS_KEY,
   type Token,
 } from '../../model/template';
-import { getTint, useTheme, type Tone } from '../../theme';
+import type { Tone } from '../../theme';
 import { findTokenSource } from '../../workflow/samples/tokenSources';
-import { AppText, IconButton, TextField } from '../shared';
+import { AppText, Highlight, IconButton, TextField } from '../shared';
 import { formatExample } from './formatExample';
 import { TokenChips } from './tokens/TokenChips';
 import { TokenPickerSheet } from './tokens/TokenPickerSheet';
@@ -51,7 +51,6 @@ export function TemplateInput({
   isCode = false,
   isCompact = false,
 }: TemplateInputProps): ReactElement {
-  const { colors } = useTheme();
   const scope = useContext(TokenScopeContext);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { inputProps, insertAtCursor } = useTokenInsertion(value, onChange);
@@ -61,13 +60,14 @@ export function TemplateInput({
 
   function renderToken(token: Token, index: number): ReactElement {
     const tone = getTokenTone(token, scope);
-    const color = colors[tone ?? 'error'];
-    const { backgroundColor } = getTint(color);
-    const textDecorationLine = tone ? 'none' : 'underline';
     return (
-      <Text key={index} style={{ color, backgroundColor, textDecorationLine }}>
+      <Highlight
+        key={index}
+        tone={tone ?? 'error'}
+        isUnderlined={tone === null}
+      >
         {token.source}
-      </Text>
+      </Highlight>
     );
   }
 

@@ -1,5 +1,4 @@
-import { useMemo } from 'react';
-import { useForm } from 'react-hook-form';
+import { useMemo, useState } from 'react';
 import { useServices } from '../../hooks/useServices';
 import { useValidationContext } from '../../hooks/useValidationContext';
 import type { JsonObject, JsonValue } from '../../model/json';
@@ -17,11 +16,10 @@ import {
   validateNodeForm,
 } from './nodeFormRules';
 
-// react-hook-form's path types cannot expand the recursive `JsonValue`.
 interface FormValues {
   label: string;
-  config: Record<string, unknown>;
-  rowDrafts: Record<string, unknown>;
+  config: JsonObject;
+  rowDrafts: RowDrafts;
 }
 
 export interface NodeForm {
@@ -43,13 +41,11 @@ export function useNodeForm(workflow: Workflow, node: WorkflowNode): NodeForm {
   const { nodeServices } = useServices();
   const validationContext = useValidationContext();
   const savedConfig = getConfig(node);
-  const { watch, getValues, setValue } = useForm<FormValues>({
-    defaultValues: { label: node.label, config: savedConfig, rowDrafts: {} },
+  const [{ label, config, rowDrafts }, setValues] = useState<FormValues>({
+    label: node.label,
+    config: savedConfig,
+    rowDrafts: {},
   });
-  const values = watch();
-  const { label } = values;
-  const config = values.config as JsonObject;
-  const rowDrafts = values.rowDrafts as RowDrafts;
   const otherNodes = useMemo(
     () => workflow.nodes.filter(({ id }) => id !== node.id),
     [workflow.nodes, node.id],
@@ -79,19 +75,22 @@ export function useNodeForm(workflow: Workflow, node: WorkflowNode): NodeForm {
       label !== node.label ||
       !isSameConfig(config, savedConfig) ||
       Object.values(rowDrafts).flatMap(listRowProblems).some(Boolean),
-    setLabel: newLabel => setValue('label', newLabel),
-    setFieldValue(fieldName, value) {
-      const oldNode = {
-        ...node,
-        label: getValues('label'),
-        config: getValues('config') as JsonObject,
-      };
-      const newConfig = { ...oldNode.config, [fieldName]: value };
-      setValue('label', getUpdatedLabel(oldNode, newConfig, otherNodes));
-      setValue('config', newConfig);
-    },
+    setLabel: newLabel => setValues(values => ({ ...values, label: newLabel })),
+    setFieldValue: (fieldName, value) =>
+      setValues(values => {
+        const oldNode = { ...node, label: values.label, config: values.config };
+        const newConfig = { ...values.config, [fieldName]: value };
+        return {
+          ...values,
+          label: getUpdatedLabel(oldNode, newConfig, otherNodes),
+          config: newConfig,
+        };
+      }),
     setRowDraft: (fieldName, rows) =>
-      setValue('rowDrafts', { ...getValues('rowDrafts'), [fieldName]: rows }),
+      setValues(values => ({
+        ...values,
+        rowDrafts: { ...values.rowDrafts, [fieldName]: rows },
+      })),
     async prepareNode() {
       const definition = getDefinition(node.type);
       const preparedNode = { ...draftNode, label: label.trim() };
@@ -103,8 +102,11 @@ export function useNodeForm(workflow: Workflow, node: WorkflowNode): NodeForm {
         nodeServices,
       );
       if (!isSameConfig(preparedConfig, config)) {
-        setValue('config', preparedConfig);
-        setValue('rowDrafts', {});
+        setValues(values => ({
+          ...values,
+          config: preparedConfig,
+          rowDrafts: {},
+        }));
       }
       return { ...preparedNode, config: preparedConfig };
     },

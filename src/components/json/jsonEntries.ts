@@ -28,16 +28,11 @@ export function hasEntries(value: JsonValue): value is JsonContainer {
 }
 
 export function formatEntryCount(container: JsonContainer): string {
-  const entryCount = getEntryCount(container);
-  const value = entryCount.toLocaleString();
-  if (Array.isArray(container)) {
-    return entryCount === 1
-      ? t('forms.json.oneItem')
-      : t('forms.json.items', { value });
-  }
-  return entryCount === 1
-    ? t('forms.json.oneField')
-    : t('forms.json.fields', { value });
+  const count = getEntryCount(container);
+  return t(
+    Array.isArray(container) ? 'forms.json.items' : 'forms.json.fields',
+    { count, value: count.toLocaleString() },
+  );
 }
 
 function getFirstPageSize(container: JsonContainer): number {

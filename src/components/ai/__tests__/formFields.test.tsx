@@ -48,23 +48,38 @@ it('picks a model for one step', async () => {
   expect(savedNodes[0]?.config.model).toBe('gemini-helium');
 });
 
-it('adds, edits and removes the fields to extract', async () => {
-  const { savedNodes } = await renderForm({
-    mode: 'extract',
-    fields: [{ name: 'old' }],
-  });
+it('adds a suggested field with its type', async () => {
+  const { savedNodes } = await renderForm({ mode: 'extract' });
   await pressControl('Add amount');
-  await pressControl('Add field');
-  fillInput('Name of field 3', 'due');
-  await pressControl('Type of field 3: Text');
-  await pressControl(/^Date/, 'radio');
-  await pressControl('Remove field 1');
   await pressControl('Save');
 
   expect(savedNodes[0]?.config.fields).toMatchObject([
     { name: 'amount', type: 'number' },
+  ]);
+});
+
+it('adds a field with a typed name and a picked type', async () => {
+  const { savedNodes } = await renderForm({ mode: 'extract' });
+  await pressControl('Add field');
+  fillInput('Name of field 1', 'due');
+  await pressControl('Type of field 1: Text');
+  await pressControl(/^Date/, 'radio');
+  await pressControl('Save');
+
+  expect(savedNodes[0]?.config.fields).toMatchObject([
     { name: 'due', type: 'date' },
   ]);
+});
+
+it('removes a field', async () => {
+  const { savedNodes } = await renderForm({
+    mode: 'extract',
+    fields: [{ name: 'old' }, { name: 'kept' }],
+  });
+  await pressControl('Remove field 1');
+  await pressControl('Save');
+
+  expect(savedNodes[0]?.config.fields).toMatchObject([{ name: 'kept' }]);
 });
 
 it('refuses to save a repeated field name, and says so once', async () => {

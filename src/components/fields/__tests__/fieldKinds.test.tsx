@@ -83,13 +83,18 @@ describe('a text list field', () => {
     return renderField('textList', ...upstreamNodes, node);
   }
 
-  it('adds and removes items', async () => {
+  it('adds a submitted item and clears the input', async () => {
     const { label, saveConfig } = await renderCases(['A', 'B']);
     fillInput(label, ' C ');
     fireEvent(getInput(label), 'submitEditing');
-    await pressControl('Remove A');
     expect(getInput(label)).toHaveDisplayValue('');
-    expect(await saveConfig()).toMatchObject({ cases: ['B', 'C'] });
+    expect(await saveConfig()).toMatchObject({ cases: ['A', 'B', 'C'] });
+  });
+
+  it('removes an item', async () => {
+    const { saveConfig } = await renderCases(['A', 'B']);
+    await pressControl('Remove A');
+    expect(await saveConfig()).toMatchObject({ cases: ['B'] });
   });
 
   it('saves an item that was typed but not added', async () => {

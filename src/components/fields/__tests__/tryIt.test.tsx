@@ -114,4 +114,21 @@ describe('Try it', () => {
       screen.getByRole('button', { name: 'Use value.total' }),
     ).toHaveTextContent('total: 7');
   });
+
+  it('does not offer the output of a config that was not saved', async () => {
+    const form = await renderNodeForm(
+      createManualWorkflow(
+        createNode('json.parse', 'Parse', { source: '{"kept":1}' }),
+        createNode('data.set', 'Set'),
+      ),
+      { nodeId: 'Parse' },
+    );
+    fillInput('JSON to read', '{"discarded":2}');
+    await pressControl('Try it');
+    await findResult();
+    await form.openNode('Set');
+    await pressControl(/^Insert a value/);
+    expect(screen.getByText('Example values')).toBeOnTheScreen();
+    expect(screen.queryByText('From Try it')).toBeNull();
+  });
 });

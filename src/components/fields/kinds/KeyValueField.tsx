@@ -17,6 +17,7 @@ import {
 } from '../../shared';
 import type { FieldKindProps } from '../fieldProps';
 import { formatExample } from '../formatExample';
+import { SuggestionChips } from '../SuggestionChips';
 import { TemplateInput } from '../TemplateInput';
 import { TokenScopeContext } from '../tokens/TokenScope';
 import {
@@ -69,11 +70,11 @@ export function KeyValueField({
   }
 
   function renderRow(row: KeyValueRow, rowIndex: number): ReactElement {
-    const position = { label: field.label, number: rowIndex + 1 };
+    const labelParameters = { label: field.label, number: rowIndex + 1 };
     return (
       <Card key={rowIndex} style={styles.row}>
         <TextField
-          aria-label={t('forms.entries.name', position)}
+          aria-label={t('forms.entries.name', labelParameters)}
           placeholder={formatExample(field.keyExample)}
           isMono
           error={isRowError ? rowProblems[rowIndex] : undefined}
@@ -85,7 +86,7 @@ export function KeyValueField({
               tone="muted"
               icon={X}
               label={t('common.removeItem', {
-                label: t('forms.entries.row', position),
+                label: t('forms.entries.row', labelParameters),
               })}
               onPress={() =>
                 updateRows(rows.filter((_, index) => index !== rowIndex))
@@ -95,7 +96,7 @@ export function KeyValueField({
         />
         <TemplateInput
           isCompact
-          label={t('forms.entries.value', position)}
+          label={t('forms.entries.value', labelParameters)}
           example={field.valueExample}
           value={formatValue(row.value)}
           onChange={text => updateRow(rowIndex, { value: text })}
@@ -111,19 +112,14 @@ export function KeyValueField({
       error={isRowError ? undefined : error}
     >
       {rows.map(renderRow)}
+      <SuggestionChips
+        items={unusedSuggestions}
+        getLabel={({ columnName }) => columnName}
+        onAdd={({ columnName, token }) =>
+          updateRows([...rows, { name: columnName, value: token }])
+        }
+      />
       <ChipRow>
-        {unusedSuggestions.map(({ token, columnName, fullLabel, category }) => (
-          <Chip
-            key={token}
-            icon={Plus}
-            tone={category ?? 'primary'}
-            label={columnName}
-            aria-label={t('forms.list.addItem', { item: fullLabel })}
-            onPress={() =>
-              updateRows([...rows, { name: columnName, value: token }])
-            }
-          />
-        ))}
         <Chip
           icon={Plus}
           tone="primary"

@@ -4,16 +4,10 @@ import { t } from '../../../i18n';
 import { listStrings } from '../../../model/json';
 import { normalizeText } from '../../../model/text';
 import { listUpstreamOptions } from '../../../workflow/samples/suggestions';
-import {
-  AppText,
-  Chip,
-  ChipRow,
-  Field,
-  IconButton,
-  TextField,
-} from '../../shared';
+import { Chip, ChipRow, Field, IconButton, TextField } from '../../shared';
 import type { FieldKindProps } from '../fieldProps';
 import { formatExample } from '../formatExample';
+import { SuggestionChips } from '../SuggestionChips';
 import { TokenScopeContext } from '../tokens/TokenScope';
 
 function hasItem(items: string[], text: string): boolean {
@@ -31,9 +25,9 @@ export function TextListField({
   const [items, setItems] = useState(() => listStrings(value));
   const [text, setText] = useState('');
   const [isDuplicateReported, setIsDuplicateReported] = useState(false);
-  const freeCount = field.maxCount - items.length;
+  const remainingItemCount = field.maxCount - items.length;
   const options =
-    field.shouldOfferUpstreamOptions && freeCount > 0
+    field.shouldOfferUpstreamOptions && remainingItemCount > 0
       ? listUpstreamOptions(sources, items)
       : [];
 
@@ -59,7 +53,7 @@ export function TextListField({
     <Field
       label={field.label}
       hint={
-        freeCount > 0
+        remainingItemCount > 0
           ? field.hint
           : t('forms.list.full', { limit: field.maxCount })
       }
@@ -86,7 +80,7 @@ export function TextListField({
           ))}
         </ChipRow>
       )}
-      {(freeCount > 0 || text !== '') && (
+      {(remainingItemCount > 0 || text !== '') && (
         <TextField
           aria-label={field.label}
           placeholder={
@@ -111,29 +105,19 @@ export function TextListField({
           }
         />
       )}
-      {options.length > 0 && (
-        <ChipRow>
-          <AppText variant="caption" tone="muted">
-            {t('forms.list.suggested')}
-          </AppText>
-          {options.map(option => (
-            <Chip
-              key={option}
-              icon={Plus}
-              label={option}
-              aria-label={t('forms.list.addItem', { item: option })}
-              onPress={() => updateList([...items, option], text)}
-            />
-          ))}
-          {options.length > 1 && options.length <= freeCount && (
-            <Chip
-              tone="primary"
-              label={t('forms.list.addAll')}
-              onPress={() => updateList([...items, ...options], text)}
-            />
-          )}
-        </ChipRow>
-      )}
+      <SuggestionChips
+        items={options}
+        getLabel={option => option}
+        onAdd={option => updateList([...items, option], text)}
+      >
+        {options.length > 1 && options.length <= remainingItemCount && (
+          <Chip
+            tone="primary"
+            label={t('forms.list.addAll')}
+            onPress={() => updateList([...items, ...options], text)}
+          />
+        )}
+      </SuggestionChips>
     </Field>
   );
 }

@@ -4,9 +4,10 @@ import { useStore } from 'zustand';
 import { useServices } from '../../../hooks/useServices';
 import { t } from '../../../i18n';
 import { formatToken, SECRETS_KEY } from '../../../model/template';
+import { getSecretHost } from '../../../nodes/web/typedCredentials';
 import { JsonTree } from '../../json/JsonTree';
 import { Button } from '../../shared';
-import { NewSecretSheet } from '../../web/NewSecretSheet';
+import { SecretFormSheet } from '../../web/SecretFormSheet';
 import { SourceCard } from './SourceCard';
 
 interface SecretsCardProps {
@@ -19,7 +20,8 @@ export function SecretsCard({
   urlTemplate,
   onSelect,
 }: SecretsCardProps): ReactElement {
-  const secrets = useStore(useServices().secrets.state);
+  const secretService = useServices().secrets;
+  const secrets = useStore(secretService.state);
   const [isCreating, setIsCreating] = useState(false);
   return (
     <>
@@ -48,12 +50,13 @@ export function SecretsCard({
           />
         )}
       </SourceCard>
-      <NewSecretSheet
-        isVisible={isCreating}
-        urlTemplate={urlTemplate}
-        onCreate={name => onSelect(formatToken(SECRETS_KEY, [name]))}
-        onClose={() => setIsCreating(false)}
-      />
+      {isCreating && (
+        <SecretFormSheet
+          initialHost={getSecretHost(urlTemplate ?? '', secretService) ?? ''}
+          onSave={name => onSelect(formatToken(SECRETS_KEY, [name]))}
+          onClose={() => setIsCreating(false)}
+        />
+      )}
     </>
   );
 }

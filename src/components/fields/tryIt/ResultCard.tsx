@@ -31,7 +31,7 @@ function getResolvedInput({ node, step }: StepResultProps): string {
   return typeof input === 'string' ? truncateText(input, MAX_INPUT_LENGTH) : '';
 }
 
-function formatCost({ ms, usage }: Step): string {
+function formatStepUsage({ ms, usage }: Step): string {
   const tokenCount = usage && usage.inputTokenCount + usage.outputTokenCount;
   return tokenCount
     ? `${formatDuration(ms)} · ${t('forms.tryIt.tokenCount', { value: tokenCount.toLocaleString() })}`
@@ -87,7 +87,7 @@ export function ResultCard({
           {isOutdated ? t('forms.tryIt.outdated') : title}
         </AppText>
         <AppText variant="monoSmall" tone="muted">
-          {formatCost(step)}
+          {formatStepUsage(step)}
         </AppText>
       </View>
       {input !== '' && <AppText tone="muted">{input}</AppText>}

@@ -1,40 +1,21 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
-import { useState, type ComponentType } from 'react';
-import { renderInApp } from '../../../../dev/testing/renderApp';
+import { createNode, createWorkflow } from '../../../../dev/testing/factories';
+import { renderNodeForm } from '../../../../dev/testing/nodeForm';
 import { startApp, type TestApp } from '../../../../dev/testing/testApp';
-import type { JsonValue } from '../../../model/json';
-import type { FieldProps } from '../../fields/fieldProps';
-import { AppField } from '../AppField';
-import { AppsField } from '../AppsField';
-import { TimeField } from '../TimeField';
-import { WeekdaysField } from '../WeekdaysField';
+import type { JsonObject } from '../../../model/json';
 
 const MAIL = 'com.example.mail';
 
-async function renderField(
-  Component: ComponentType<FieldProps>,
-  initialValue: JsonValue,
-  app?: TestApp,
-) {
-  const onChange = jest.fn();
-  function Form() {
-    const [value, setValue] = useState(initialValue);
-    return (
-      <Component
-        field={{ kind: 'toggle', name: 'field', label: 'Field' }}
-        value={value}
-        error={undefined}
-        config={{}}
-        resolveSample={template => template}
-        onChange={newValue => {
-          onChange(newValue);
-          setValue(newValue);
-        }}
-      />
-    );
-  }
-  await renderInApp(<Form />, app);
-  return onChange;
+/** Opens the form of a node, and returns a function that saves it and resolves to its config. */
+async function renderForm(type: string, config: JsonObject, app?: TestApp) {
+  const { savedNodes } = await renderNodeForm(
+    createWorkflow([createNode(type, 'Node', config)]),
+    { app },
+  );
+  return async () => {
+    await pressControl('button', 'Save');
+    return savedNodes[0]?.config;
+  };
 }
 
 async function pressControl(role: string, name: string | RegExp) {
@@ -44,7 +25,9 @@ async function pressControl(role: string, name: string | RegExp) {
 
 describe('AppsField', () => {
   it('lists the selected apps first, uninstalled ones included', async () => {
-    await renderField(AppsField, [MAIL, 'com.example.gone']);
+    await renderForm('trigger.notification', {
+      packages: [MAIL, 'com.example.gone'],
+    });
     await pressControl('button', 'Choose apps');
     const [first, second, third] = await screen.findAllByRole('checkbox');
     expect(first).toHaveTextContent('Mail');
@@ -54,19 +37,24 @@ describe('AppsField', () => {
   });
 
   it('finds an app despite a typo, and adds it', async () => {
-    const onChange = await renderField(AppsField, [MAIL]);
+    const saveConfig = await renderForm('trigger.notification', {
+      packages: [MAIL],
+    });
     await pressControl('button', 'Choose apps');
     await userEvent.paste(screen.getByLabelText('Search apps'), 'nortbank');
     expect(screen.getAllByRole('checkbox')).toHaveLength(1);
     await pressControl('checkbox', 'Northbank');
-    expect(onChange).toHaveBeenLastCalledWith([MAIL, 'com.example.northbank']);
+    await pressControl('button', 'Done');
+    expect(await saveConfig()).toMatchObject({
+      packages: [MAIL, 'com.example.northbank'],
+    });
   });
 
   it('shows the explainer in place of the list until access is granted', async () => {
     const app = await startApp();
     app.platform.permissions.setGranted('notificationAccess', false);
     await app.permissions.load();
-    await renderField(AppsField, [], app);
+    await renderForm('trigger.notification', { packages: [] }, app);
     await pressControl('button', 'Choose apps');
     expect(screen.queryByRole('checkbox')).toBeNull();
     await pressControl('button', 'Open settings');
@@ -78,7 +66,7 @@ describe('AppsField', () => {
     jest
       .spyOn(app.platform.installedApps, 'listApps')
       .mockRejectedValueOnce(new Error('Package manager has died'));
-    await renderField(AppsField, [], app);
+    await renderForm('trigger.notification', { packages: [] }, app);
     await pressControl('button', 'Choose apps');
     await pressControl('button', 'Try again');
     expect(await screen.findByRole('checkbox', { name: 'Mail' })).toBeTruthy();
@@ -87,36 +75,38 @@ describe('AppsField', () => {
 
 describe('AppField', () => {
   it('takes the pressed app', async () => {
-    const onChange = await renderField(AppField, '');
+    const saveConfig = await renderForm('device.launchApp', {});
     await pressControl('button', 'Choose an app');
     await pressControl('radio', 'Mail');
-    expect(onChange).toHaveBeenLastCalledWith(MAIL);
+    expect(await saveConfig()).toMatchObject({ package: MAIL });
   });
 });
 
 describe('TimeField', () => {
   it('combines the picked hour and minute', async () => {
-    const onChange = await renderField(TimeField, '08:00');
-    await pressControl('button', 'Field: 08:00');
+    const saveConfig = await renderForm('trigger.schedule', { time: '08:00' });
+    await pressControl('button', /: 08:00$/);
     await pressControl('radio', 'Hour 07');
     await pressControl('radio', 'Minute 05');
-    expect(onChange).toHaveBeenLastCalledWith('07:05');
+    await pressControl('button', 'Done');
+    expect(await saveConfig()).toMatchObject({ time: '07:05' });
   });
 
   it('steps by one minute across midnight', async () => {
-    const onChange = await renderField(TimeField, '00:00');
-    await pressControl('button', 'Field: 00:00');
+    const saveConfig = await renderForm('trigger.schedule', { time: '00:00' });
+    await pressControl('button', /: 00:00$/);
     await pressControl('button', 'One minute earlier');
-    expect(onChange).toHaveBeenLastCalledWith('23:59');
+    await pressControl('button', 'Done');
+    expect(await saveConfig()).toMatchObject({ time: '23:59' });
   });
 });
 
 describe('WeekdaysField', () => {
   it('toggles a day after a preset, with Sunday as 0', async () => {
-    const onChange = await renderField(WeekdaysField, []);
+    const saveConfig = await renderForm('trigger.schedule', { days: [] });
     await pressControl('radio', 'Weekends');
     await pressControl('checkbox', 'Saturday');
     await pressControl('checkbox', 'Monday');
-    expect(onChange).toHaveBeenLastCalledWith([0, 1]);
+    expect(await saveConfig()).toMatchObject({ days: [0, 1] });
   });
 });

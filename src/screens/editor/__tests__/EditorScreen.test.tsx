@@ -1,5 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
+  getCard,
+  navigateToEditor,
+  openEditor,
+  performAction,
+  pressButton,
+  saveAndGetWorkflow,
+} from '../../../../dev/testing/editorScreen';
+import {
   createEdge,
   createManualWorkflow,
   createNode,
@@ -12,60 +20,10 @@ import {
   createNotifyNode,
   createValueNode,
 } from '../../../../dev/testing/sampleNodes';
-import {
-  saveEnabledWorkflow,
-  startApp,
-  type TestApp,
-} from '../../../../dev/testing/testApp';
+import { saveEnabledWorkflow, startApp } from '../../../../dev/testing/testApp';
 import { navigationRef } from '../../../app/navigationRef';
-import type { RootRouteParams } from '../../../hooks/useAppNavigation';
-import type { Workflow } from '../../../model/workflow';
 
 const SCHEDULE = createNode('trigger.schedule', 'Morning');
-
-async function navigateToEditor(params: RootRouteParams['Editor']) {
-  await act(async () => navigationRef.navigate('Editor', params));
-}
-
-async function openEditor(
-  workflow: Workflow,
-  params: Partial<RootRouteParams['Editor']> = {},
-  preparedApp?: TestApp,
-) {
-  const app = preparedApp ?? (await startApp());
-  if (!params.draft) {
-    await app.workflows.saveWorkflow(workflow);
-  }
-  await renderApp(app);
-  await navigateToEditor({ workflowId: workflow.id, ...params });
-  fireEvent(
-    screen.getByTestId('canvas-frame', { includeHiddenElements: true }),
-    'layout',
-    { nativeEvent: { layout: { width: 400, height: 800 } } },
-  );
-  return app;
-}
-
-async function pressButton(name: string | RegExp) {
-  await act(async () => {
-    fireEvent.press(screen.getByRole('button', { name }));
-  });
-}
-
-function getCard(label: string) {
-  return screen.getByTestId(`node-${label}`);
-}
-
-function performAction(label: string, actionName: string) {
-  fireEvent(getCard(label), 'accessibilityAction', {
-    nativeEvent: { actionName },
-  });
-}
-
-async function saveAndGetWorkflow(app: TestApp) {
-  await pressButton('Save');
-  return app.workflows.state.getState()[0]!;
-}
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -252,4 +210,11 @@ it("leads through a template's incomplete nodes to a test run", async () => {
     await pressButton('Save');
   }
   expect(screen.getByRole('button', { name: 'Test it' })).toBeOnTheScreen();
+});
+
+it("opens a template's first form without an error", async () => {
+  const draft = createManualWorkflow(createNode('device.notify', 'First'));
+  await openEditor(draft, { draft, isGuided: true });
+  expect(screen.getByRole('heading', { name: 'First' })).toBeOnTheScreen();
+  expect(screen.queryByRole('alert')).toBeNull();
 });

@@ -88,11 +88,17 @@ it('duplicates a node beside the original, without its edges', () => {
   expect(edited.edges).toEqual(workflow.edges);
 });
 
-it('snaps a moved node to the grid and keeps the other nodes identical', () => {
+describe('moveNode', () => {
   const workflow = createManualWorkflow(createValueNode('A'));
   const { nodes } = moveNode(workflow, 'A', { x: 33, y: -8 });
-  expect(nodes[1]).toMatchObject({ x: 40, y: 120 });
-  expect(nodes[0]).toBe(workflow.nodes[0]);
+
+  it('snaps the node to the grid', () => {
+    expect(nodes[1]).toMatchObject({ x: 40, y: 120 });
+  });
+
+  it('keeps the other nodes identical', () => {
+    expect(nodes[0]).toBe(workflow.nodes[0]);
+  });
 });
 
 it('deletes a node with its edges', () => {

@@ -1,7 +1,7 @@
 import type { Problem } from '../../workflow/validateWorkflow';
 
 /** Lists the errors or, when there is none, the warnings. */
-export function listTopProblems(
+export function listMostSevereProblems(
   problems: readonly Problem[],
 ): readonly Problem[] {
   const errors = problems.filter(({ severity }) => severity === 'error');

@@ -1,0 +1,99 @@
+import { screen } from '@testing-library/react-native';
+import {
+  openEditor,
+  performAction,
+  pressButton,
+  saveAndGetWorkflow,
+} from '../../../../dev/testing/editorScreen';
+import {
+  createManualWorkflow,
+  createNode,
+} from '../../../../dev/testing/factories';
+import { pressControl } from '../../../../dev/testing/nodeForm';
+import { createConditionNode } from '../../../../dev/testing/sampleNodes';
+
+async function addNode(title: string) {
+  await pressButton('Add node');
+  await pressButton(title);
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+describe('an unconnected step', () => {
+  it('connects to the only free output in one tap', async () => {
+    const app = await openEditor(createManualWorkflow());
+    await addNode('Flashlight');
+    await pressButton('Connect after T');
+    const { nodes, edges } = await saveAndGetWorkflow(app);
+    expect(edges).toMatchObject([{ fromNodeId: 'T', toNodeId: nodes[1]?.id }]);
+  });
+
+  it('offers a choice of several free outputs', async () => {
+    const app = await openEditor(
+      createManualWorkflow(createConditionNode('If', true)),
+    );
+    await addNode('Flashlight');
+    await pressButton('Connect after…');
+    await pressButton(/^If \(false\)/);
+    expect((await saveAndGetWorkflow(app)).edges[1]).toMatchObject({
+      fromNodeId: 'If',
+      fromPort: 'false',
+    });
+  });
+
+  it('opens its form once it is connected', async () => {
+    await openEditor(createManualWorkflow());
+    await addNode('Delay');
+    await pressButton('Connect after T');
+    expect(screen.getByRole('heading', { name: 'Delay' })).toBeOnTheScreen();
+  });
+});
+
+it.each([
+  ['Yes', true],
+  ['No', false],
+])(
+  "applies the answer %s about error statuses to a request's first error branch",
+  async (answer, expectedValue) => {
+    const app = await openEditor(
+      createManualWorkflow(
+        createNode('http.request', 'Request', { url: 'https://example.com' }),
+      ),
+    );
+    performAction('Request', 'connect');
+    await pressControl('error', 'radio');
+    await pressButton('New node');
+    await pressButton('Flashlight');
+    await pressButton(answer);
+    const { nodes } = await saveAndGetWorkflow(app);
+    expect(Boolean(nodes[1]?.config.shouldFailOnErrorStatus)).toBe(
+      expectedValue,
+    );
+  },
+);
+
+it('fills a column from a suggested upstream value', async () => {
+  const app = await openEditor(
+    createManualWorkflow(
+      createNode('data.extractNumber', 'Amount', { source: '5' }),
+      createNode('store.insert', 'Row', { table: 'expenses' }),
+    ),
+  );
+  performAction('Row', 'activate');
+  await pressButton('Add amount');
+  await pressButton('Save');
+  expect((await saveAndGetWorkflow(app)).nodes[2]?.config.values).toEqual({
+    amount: '{{Amount.value}}',
+  });
+});
+
+it('deletes a node from the menu in its form', async () => {
+  const app = await openEditor(
+    createManualWorkflow(createNode('logic.delay', 'Wait')),
+  );
+  performAction('Wait', 'activate');
+  await pressButton('Actions for Wait');
+  await pressButton('Delete');
+  expect((await saveAndGetWorkflow(app)).nodes).toHaveLength(1);
+});
