@@ -5,6 +5,7 @@ import { t } from '../../i18n';
 import type { Workflow } from '../../model/workflow';
 import { radii, spacing, useTheme } from '../../theme';
 import { getNode } from '../../workflow/edits/nodeEdits';
+import { getCompletedFraction } from '../fields/NodeFormSheet';
 import { AppText, Button, IconButton, ProgressBar } from '../shared';
 import type { GuidedSetup } from './useGuidedSetup';
 
@@ -35,7 +36,10 @@ function getStage({
   if (nextStep) {
     const { nodeId, stepNumber, stepCount } = nextStep;
     return {
-      title: t('canvas.guide.step', { stepNumber, stepCount }),
+      title:
+        stepCount > 1
+          ? t('canvas.guide.step', { stepNumber, stepCount })
+          : t('canvas.guide.onlyStep'),
       message: t('canvas.guide.setUp', {
         label: getNode(workflow, nodeId).label,
       }),
@@ -83,11 +87,13 @@ export function GuideCard(props: GuideCardProps): ReactElement {
           onPress={dismiss}
         />
       </View>
-      <ProgressBar
-        label={t('canvas.guide.progress')}
-        tone={nextStep ? 'primary' : 'success'}
-        progress={nextStep ? (nextStep.stepNumber - 1) / nextStep.stepCount : 1}
-      />
+      {nextStep?.stepCount !== 1 && (
+        <ProgressBar
+          label={t('canvas.guide.progress')}
+          tone={nextStep ? 'primary' : 'success'}
+          progress={nextStep ? getCompletedFraction(nextStep) : 1}
+        />
+      )}
     </View>
   );
 }

@@ -8,7 +8,7 @@ import type { Workflow } from '../../model/workflow';
 import { getErrorMessage } from '../../nodes/getErrorMessage';
 import { MANUAL_TRIGGER_TYPE } from '../../nodes/trigger/manual';
 import type { SaveResult } from '../../services/workflowService';
-import { showDialog } from '../../store/dialogs';
+import { showDialog, showNotice } from '../../store/dialogs';
 import { hasUnsavedChanges, type EditorStore } from '../../store/editorStore';
 import { showToast } from '../../store/toasts';
 import { useCostWarning } from '../ai/useCostWarning';
@@ -48,11 +48,10 @@ export function useDraftSaving(store: EditorStore): DraftSaving {
     disabledReason,
   }: SaveResult): Promise<void> {
     if (disabledReason !== null) {
-      await showDialog({
-        title: t('canvas.save.switchedOff'),
-        message: t('canvas.save.switchedOffReason', { reason: disabledReason }),
-        actions: [{ id: 'ok', label: t('common.ok'), variant: 'primary' }],
-      });
+      await showNotice(
+        t('canvas.save.switchedOff'),
+        t('canvas.save.switchedOffReason', { reason: disabledReason }),
+      );
     } else {
       showToast({
         message: t(

@@ -35,6 +35,13 @@ export interface SetupProgress {
   stepCount: number;
 }
 
+export function getCompletedFraction({
+  stepNumber,
+  stepCount,
+}: SetupProgress): number {
+  return (stepNumber - 1) / stepCount;
+}
+
 interface NodeFormSheetProps {
   workflow: Workflow;
   node: WorkflowNode;
@@ -86,8 +93,9 @@ export function NodeFormSheet({
   const typeName = t(`forms.nodeTypes.${category}`);
   const typeSubtitle =
     title === variant.title ? typeName : `${typeName} · ${variant.title}`;
-  const subtitle = progress
-    ? t('forms.setupProgress', { ...progress })
+  const visibleProgress = progress && progress.stepCount > 1 ? progress : null;
+  const subtitle = visibleProgress
+    ? t('forms.setupProgress', { ...visibleProgress })
     : typeSubtitle;
 
   /** Runs `action` if the form is valid, and shows the first problem otherwise. */
@@ -157,10 +165,10 @@ export function NodeFormSheet({
       title={title}
       subtitle={subtitle}
       toolbar={
-        progress && (
+        visibleProgress && (
           <ProgressBar
             label={subtitle}
-            progress={progress.stepNumber / progress.stepCount}
+            progress={getCompletedFraction(visibleProgress)}
           />
         )
       }

@@ -1,6 +1,11 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { radii, TOUCH_TARGET_SIZE, useTheme } from '../../theme';
+import {
+  PRESSED_OPACITY,
+  radii,
+  TOUCH_TARGET_SIZE,
+  useTheme,
+} from '../../theme';
 import { AppText } from '../shared';
 
 /** The grid overhangs by this much on each side, which gives seven columns 48 dp at a width of 360. */
@@ -113,5 +118,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     borderWidth: 1,
   },
-  pressed: { opacity: 0.6 },
+  pressed: { opacity: PRESSED_OPACITY },
 });

@@ -33,10 +33,9 @@ function useListenerProblem({
 }: Workflow): TriggerStatus['problem'] {
   const navigation = useAppNavigation();
   const status = useStore(useServices().webhooks.state, state => state.status);
-  // A trigger with a path receives its events from the listener.
   const isListenerNeeded =
     enabled &&
-    nodes.some(({ type }) => getDefinition(type).trigger?.getExclusivePath);
+    nodes.some(({ type }) => getDefinition(type).trigger?.requiresListener);
   if (!isListenerNeeded || status === 'starting' || status === 'listening') {
     return null;
   }

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { t } from '../../../i18n';
-import { spacing } from '../../../theme';
 import { listTokenSuggestions } from '../../../workflow/samples/suggestions';
 import type { TokenSource } from '../../../workflow/samples/tokenSources';
 import { AppText, Chip } from '../../shared';
@@ -13,41 +12,33 @@ interface TokenChipsProps {
   onOpenPicker(): void;
 }
 
-/** The likeliest tokens on one line, with the picker's chip always in view. */
+/** As many as usually fit on one line of a small phone. */
+const MAX_CHIP_COUNT = 3;
+
+/** The likeliest tokens, then the chip that opens the picker. */
 export function TokenChips({
   fieldLabel,
   sources,
   onInsert,
   onOpenPicker,
 }: TokenChipsProps): ReactElement {
-  const suggestions = listTokenSuggestions(sources);
+  const suggestions = listTokenSuggestions(sources).slice(0, MAX_CHIP_COUNT);
   const hasSuggestions = suggestions.length > 0;
   return (
     <View style={styles.row}>
       <AppText variant="caption" tone="muted">
         {t('forms.tokens.insert')}
       </AppText>
-      {hasSuggestions && (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          fadingEdgeLength={spacing.xl}
-          style={styles.scroll}
-          contentContainerStyle={styles.chips}
-        >
-          {suggestions.map(({ token, label, fullLabel, category }) => (
-            <Chip
-              key={token}
-              variant="token"
-              label={label}
-              aria-label={t('forms.tokens.insertToken', { name: fullLabel })}
-              tone={category ?? 'primary'}
-              onPress={() => onInsert(token)}
-            />
-          ))}
-        </ScrollView>
-      )}
+      {suggestions.map(({ token, label, fullLabel, category }) => (
+        <Chip
+          key={token}
+          variant="token"
+          label={label}
+          aria-label={t('forms.tokens.insertToken', { name: fullLabel })}
+          tone={category ?? 'primary'}
+          onPress={() => onInsert(token)}
+        />
+      ))}
       <Chip
         variant="token"
         label={t(hasSuggestions ? 'forms.tokens.more' : 'forms.tokens.browse')}
@@ -62,11 +53,10 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
+    flexWrap: 'wrap',
+    columnGap: 6,
     marginTop: -2,
     // The chips' touch targets extend into the gap before the next field.
     marginBottom: -10,
   },
-  scroll: { flexGrow: 0, flexShrink: 1 },
-  chips: { gap: 6 },
 });

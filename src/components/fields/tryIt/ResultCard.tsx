@@ -82,7 +82,7 @@ export function ResultCard({
       aria-label={t('forms.tryIt.result')}
       style={styles.card}
     >
-      <View aria-live="polite" style={styles.header}>
+      <View accessible aria-live="polite" style={styles.header}>
         <AppText variant="caps" tone="muted" style={styles.title}>
           {isOutdated ? t('forms.tryIt.outdated') : title}
         </AppText>
