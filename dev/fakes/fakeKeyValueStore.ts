@@ -23,7 +23,7 @@ export interface FakeKeyValueStore extends KeyValueStore {
   resetMetrics(): void;
   /** Runs before each transaction; an error that it throws fails the write. */
   beforeWrite: ((changes: StoreChanges) => void) | null;
-  /** Fails every write while `isFull` is true. */
+  /** Fails every write, other than a removal, while `isFull` is true. */
   setDiskFull(isFull: boolean): void;
   /**
    * Simulates process death: the `writeNumber`th write from now (1 is the next)
@@ -63,7 +63,7 @@ export function createFakeKeyValueStore(
     if (store.isHalted()) {
       return new Promise(() => {});
     }
-    if (isDiskFull) {
+    if (isDiskFull && changes.some(([, value]) => value !== null)) {
       throw new Error('database or disk is full (code 13 SQLITE_FULL)');
     }
     store.beforeWrite?.(changes);

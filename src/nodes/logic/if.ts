@@ -109,12 +109,17 @@ export const ifNode = defineNode({
   getOutputFields: () => [
     { path: ['result'], valueType: 'boolean', example: true },
   ],
+  // A card's line has room for the pattern only.
   getSummary: ({ left, operator, right }) =>
-    formatCondition(
-      formatTemplateSummary(left),
-      operator,
-      formatTemplateSummary(right) || '“”',
-    ),
+    operator === 'matchesRegex'
+      ? t('logic.if.patternSummary', {
+          pattern: formatTemplateSummary(right).replace(/^\\b\((.*)\)$/, '$1'),
+        })
+      : formatCondition(
+          formatTemplateSummary(left),
+          operator,
+          formatTemplateSummary(right) || '“”',
+        ),
   getStepSummary: ({ input, output }) =>
     t(output.result ? 'logic.if.resultTrue' : 'logic.if.resultFalse', {
       condition: formatCondition(

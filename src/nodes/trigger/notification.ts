@@ -31,7 +31,7 @@ export function createNotificationPayload(
   };
 }
 
-/** Returns "Chat", "Chat or Mail" or "Chat or 2 more"; `null` without a package. */
+/** Returns "Chat", "Chat or Mail" or "any of 3 apps"; `null` without a package. */
 function formatAppList(
   packages: string[],
   { getAppLabel }: SummaryContext,
@@ -42,10 +42,7 @@ function formatAppList(
   }
   return packages.length === 2
     ? t('triggers.notification.twoApps', { first, second })
-    : t('triggers.notification.manyApps', {
-        first,
-        otherCount: packages.length - 1,
-      });
+    : t('triggers.notification.manyApps', { appCount: packages.length });
 }
 
 export const notificationTriggerNode = defineNode({
@@ -136,7 +133,10 @@ export const notificationTriggerNode = defineNode({
   listExternalResources: ({ packages }) =>
     packages.map(name => ({ kind: 'app', name })),
   getSummary({ packages, titleContains, textContains }, context) {
-    const apps = formatAppList(packages, context);
+    const apps =
+      packages.length > 2
+        ? t('triggers.notification.appCount', { appCount: packages.length })
+        : formatAppList(packages, context);
     const filter = formatLine(titleContains) || formatLine(textContains);
     if (apps === null) {
       return t('triggers.notification.noApps');

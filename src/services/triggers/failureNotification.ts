@@ -39,3 +39,15 @@ export function postFailureNotification(
     runId: run.id,
   });
 }
+
+/** Reports an event that has no run to fail, because the run could not be stored. */
+export function postWriteFailureNotification(
+  poster: NotificationPoster,
+): Promise<boolean> {
+  return poster.postNotification({
+    id: 'writeFailure',
+    channel: 'failure',
+    channelName: t('triggers.failure.channelName'),
+    ...t('triggers.writeFailure', { returnObjects: true }),
+  });
+}

@@ -1,5 +1,6 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import type { StoreApi } from 'zustand/vanilla';
+import { toAppError } from '../../model/appError';
 import type { Workflow } from '../../model/workflow';
 import type { Platform } from '../../platform/platform';
 import type { NativeEvent } from '../../platform/scheduling';
@@ -9,7 +10,10 @@ import { createSeenNotificationRepository } from '../../storage/triggers/seenNot
 import type { RunService } from '../runs/runService';
 import type { WorkflowService } from '../workflowService';
 import { createCoalescedTask } from './coalescedTask';
-import { postFailureNotification } from './failureNotification';
+import {
+  postFailureNotification,
+  postWriteFailureNotification,
+} from './failureNotification';
 import { createNotificationDispatcher } from './notificationDispatcher';
 import { createRunStarter } from './runStarter';
 import { createScheduler, type SchedulerState } from './scheduler';
@@ -62,6 +66,7 @@ export function createTriggerService({
   const pendingTasks = new Set<Promise<unknown>>();
   let isStarted = false;
   let isScheduleCheckNeeded = false;
+  let isWriteFailureReported = false;
   let retryAtMs = Infinity;
   let retryDelayMs = FIRST_RETRY_DELAY_MS;
   let cancelTimer: (() => void) | null = null;
@@ -135,18 +140,36 @@ export function createTriggerService({
     }
   }
 
+  /** Resolves to whether `task` succeeded. A full disk is reported once, until a drain succeeds. */
+  async function settleTask(task: Promise<void>): Promise<boolean> {
+    try {
+      await task;
+      return true;
+    } catch (error) {
+      if (
+        toAppError(error).code === 'engine.writeFailed' &&
+        !isWriteFailureReported
+      ) {
+        isWriteFailureReported = true;
+        trackTask(postWriteFailureNotification(platform.notificationPoster));
+      }
+      return false;
+    }
+  }
+
   const handleEvents = createCoalescedTask(async () => {
     if (!isStarted) {
       return;
     }
-    // A failure of one part must not hold up the others.
+    // A failure of one part must not block the others.
     const events = await nativeEventQueue.readEvents().catch(() => null);
-    const results = [
-      ...(await Promise.allSettled([checkSchedules(events ?? [])])),
-      ...(await Promise.allSettled([dispatchNotifications(events ?? [])])),
-    ];
-    if (events && results.every(({ status }) => status === 'fulfilled')) {
+    const areSchedulesChecked = await settleTask(checkSchedules(events ?? []));
+    const areNotificationsDispatched = await settleTask(
+      dispatchNotifications(events ?? []),
+    );
+    if (events && areSchedulesChecked && areNotificationsDispatched) {
       retryDelayMs = FIRST_RETRY_DELAY_MS;
+      isWriteFailureReported = false;
     } else {
       scheduleRetry();
     }

@@ -10,13 +10,13 @@ describe('parseApiKey', () => {
   });
 
   it.each([
-    [' ', 'ai.keyEmpty'],
-    ['first\nsecond', 'ai.keyHasWhitespace'],
-    [`Bearer ${key}`, 'ai.keyHasWhitespace'],
-    ['fake…9c7e', 'ai.keyHasInvalidCharacter'],
-    [`${key}\u200b`, 'ai.keyHasInvalidCharacter'],
-    ['k'.repeat(1001), 'ai.keyTooLong'],
-  ])('refuses text that is no key (%#)', (text, code) => {
+    ['ai.keyEmpty', ' '],
+    ['ai.keyHasWhitespace', 'first\nsecond'],
+    ['ai.keyHasWhitespace', `Bearer ${key}`],
+    ['ai.keyHasInvalidCharacter', 'fake…9c7e'],
+    ['ai.keyHasInvalidCharacter', `${key}\u200b`],
+    ['ai.keyTooLong', 'k'.repeat(1001)],
+  ])('refuses text that is no key with %s', (code, text) => {
     expect(() => parseApiKey(text)).toThrow(code);
   });
 });

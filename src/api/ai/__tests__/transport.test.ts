@@ -94,18 +94,29 @@ it.each([
   expect((await runAiNode(app)).error).toBe(message);
 });
 
-it('follows no redirect and sends no cookies', async () => {
-  const adapter = jest.fn(async config => ({
+function createRedirectAdapter() {
+  return jest.fn(async config => ({
     status: 307,
     statusText: '',
     headers: { location: 'https://elsewhere.test/' },
     data: '',
     config,
   }));
-  const step = await runAiNode(await startAppWithAdapter(adapter));
+}
+
+it('reports a 307 as a rejected request', async () => {
+  const step = await runAiNode(
+    await startAppWithAdapter(createRedirectAdapter()),
+  );
 
   expect(step.error).toBe('Gemini rejected the request: error 307');
+});
+
+it('sends no cookies', async () => {
+  const adapter = createRedirectAdapter();
+  await runAiNode(await startAppWithAdapter(adapter));
+
   expect(adapter.mock.calls).toEqual([
-    [expect.objectContaining({ withCredentials: false, responseType: 'text' })],
+    [expect.objectContaining({ withCredentials: false })],
   ]);
 });

@@ -4,13 +4,18 @@ import {
   runAiNode,
   startAppWithKeys,
 } from '../../../../dev/testing/aiTesting';
-import { createManualWorkflow } from '../../../../dev/testing/factories';
+import {
+  createManualWorkflow,
+  createNode,
+} from '../../../../dev/testing/factories';
 import {
   getStepStatuses,
   runWorkflow,
   startApp,
 } from '../../../../dev/testing/testApp';
+import { createNotificationWorkflow } from '../../../../dev/testing/triggers';
 import type { JsonObject } from '../../../model/json';
+import { prefillNode } from '../../../workflow/edits/prefill';
 import { validateConfig } from '../../../workflow/validateConfig';
 import { promptNode } from '../prompt';
 
@@ -161,4 +166,18 @@ describe('the token picker', () => {
       { path: ['text'] },
     ]);
   });
+});
+
+it.each([
+  ['summarize', '{{T.text}}'],
+  ['custom', ''],
+])('starts a new %s node with the prompt %j', (mode, expectedPrompt) => {
+  const workflow = createNotificationWorkflow(
+    {},
+    createNode('ai.prompt', 'AI', { mode, prompt: '' }),
+  );
+
+  expect(prefillNode(workflow, 'AI').nodes[1]?.config.prompt).toBe(
+    expectedPrompt,
+  );
 });

@@ -116,6 +116,16 @@ describe('classify', () => {
 });
 
 describe('extract', () => {
+  it("resolves the tokens of a field's description", async () => {
+    const step = await extractFrom('{"due":null}', [
+      { name: 'due', type: 'date', description: 'After {{now.date}}' },
+    ]);
+
+    expect(step.input.fields).toMatchObject([
+      { description: 'After 2027-01-11' },
+    ]);
+  });
+
   it('returns typed values, and null for what the text lacks', async () => {
     const step = await extractFrom(
       '{"amount":0,"shop":" Cafe ","isPaid":false,"due":"2027-02-01T09:00:00Z","note":"","extra":1}',

@@ -136,10 +136,10 @@ describe('device.replyToNotification', () => {
   });
 
   it.each([
-    [{ canReply: false }, 'device.replyUnsupported'],
-    [{ text: ' ' }, 'device.replyEmpty'],
-    [{ text: 'x'.repeat(20_001) }, 'device.replyTooLong'],
-  ])('refuses case %# with a clear error', async (fields, errorCode) => {
+    ['device.replyUnsupported', { canReply: false }],
+    ['device.replyEmpty', { text: ' ' }],
+    ['device.replyTooLong', { text: 'x'.repeat(20_001) }],
+  ])('fails with %s', async (errorCode, fields) => {
     const { app } = await startResponder([createReply('{{T.text}}')]);
     await deliverNotification(app, fields);
     expect((await getLatestReplyStep(app)).errorCode).toBe(errorCode);

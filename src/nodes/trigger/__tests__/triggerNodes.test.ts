@@ -21,15 +21,13 @@ describe('trigger.notification', () => {
     [[], 'When an app notifies'],
     [['a'], 'When A notifies'],
     [['a', 'b'], 'When A or B notifies'],
-    [['a', 'b', 'c'], 'When A or 2 more notifies'],
+    [['a', 'b', 'c'], 'When any of 3 apps notifies'],
   ])('describes the packages %j as "%s"', (packages, expected) => {
     expect(getDescription('trigger.notification', { packages })).toBe(expected);
   });
 
   it('needs an app', () => {
-    expect(listProblems('trigger.notification', {})).toEqual([
-      'Choose at least one app',
-    ]);
+    expect(listProblems('trigger.notification', {})).toEqual(['Choose an app']);
   });
 });
 

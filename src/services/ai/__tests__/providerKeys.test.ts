@@ -90,9 +90,8 @@ describe('a key', () => {
     );
   });
 
-  it('asks to be entered again once it cannot be decrypted, and keeps its model', async () => {
+  it('asks to be entered again once it cannot be decrypted', async () => {
     const app = await startAppWithKeys();
-    await app.ai.setModel('gemini', 'gemini-helium');
     app.platform.secretStore.makeUndecryptable();
 
     expect(await runAiNode(app)).toMatchObject({
@@ -100,6 +99,13 @@ describe('a key', () => {
         'Your Gemini key can no longer be read on this phone. Enter it again in Settings.',
       recoveryAction: { kind: 'providerSettings', provider: 'gemini' },
     });
+  });
+
+  it('keeps its model when it is entered again', async () => {
+    const app = await startAppWithKeys();
+    await app.ai.setModel('gemini', 'gemini-helium');
+    app.platform.secretStore.makeUndecryptable();
+    await runAiNode(app);
     await app.ai.saveKey('gemini', 'another-fake-key');
     expect(getGeminiState(app)).toMatchObject({
       keyStatus: 'unverified',
@@ -138,13 +144,16 @@ describe('a key', () => {
     expect(getGeminiState(app).keyStatus).toBe('missing');
   });
 
-  it('is deleted by Remove key and by Clear all data', async () => {
+  it('is deleted by Remove key', async () => {
     const app = await startAppWithKeys();
     await app.ai.removeKey('gemini');
     expect(Object.values(app.platform.phone.getState().secrets)).toEqual([
       TEST_KEYS.openai,
     ]);
+  });
 
+  it('is deleted by Clear all data', async () => {
+    const app = await startAppWithKeys();
     await app.clearAllData();
     expect(app.ai.state.getState()).toMatchObject({
       gemini: { keyStatus: 'missing' },

@@ -51,7 +51,12 @@ describe('the templates', () => {
   it.each(readdirSync(FILE_DIRECTORY))('ship %s as a valid export', name => {
     const text = readFileSync(join(FILE_DIRECTORY, name), 'utf8');
     expect(parseExportFile(text)).toHaveLength(1);
-    expect(text).not.toMatch(/https?:/);
+  });
+
+  it.each(readdirSync(FILE_DIRECTORY))('name no URL in %s', name => {
+    expect(readFileSync(join(FILE_DIRECTORY, name), 'utf8')).not.toMatch(
+      /https?:/,
+    );
   });
 
   it('lack only what the user must choose, and have no warning', () => {

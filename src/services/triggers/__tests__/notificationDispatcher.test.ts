@@ -144,7 +144,7 @@ describe('deduplication', () => {
     expect(await listRuns(app)).toHaveLength(2);
   });
 
-  it('stores a bounded number of fingerprints and no text', async () => {
+  it('stores a bounded number of fingerprints', async () => {
     const { app, getSeenRecord } = await startWatching();
     for (let index = 0; index <= MAX_SEEN_NOTIFICATION_COUNT; index++) {
       await deliverNotification(app, {
@@ -155,6 +155,11 @@ describe('deduplication', () => {
     expect(JSON.parse(getSeenRecord() ?? '')).toHaveLength(
       MAX_SEEN_NOTIFICATION_COUNT,
     );
+  });
+
+  it('stores no text with the fingerprints', async () => {
+    const { app, getSeenRecord } = await startWatching();
+    await deliverNotification(app, { title: 'Private', text: 'Private' });
     expect(getSeenRecord()).not.toContain('Private');
   });
 

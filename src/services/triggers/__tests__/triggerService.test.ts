@@ -99,8 +99,26 @@ describe('the event queue', () => {
     expect(phone.getState().nativeEvents).toHaveLength(1);
     expect(phone.getState().alarmAtMs).toBeGreaterThan(clock.now());
     expect(attemptCount).toBeLessThan(15);
+  });
 
-    keyValueStore.beforeWrite = null;
+  it('tells the user once that an event cannot be stored', async () => {
+    const { app, clock, phone, keyValueStore } = await startWatching();
+    keyValueStore.setDiskFull(true);
+    await deliverNotification(app);
+    expect(phone.getState().postedNotifications).toMatchObject([
+      { title: "Workflows can't start" },
+    ]);
+
+    phone.setState({ postedNotifications: [] });
+    await clock.advance(HOUR_MS);
+    expect(phone.getState().postedNotifications).toEqual([]);
+  });
+
+  it('runs a kept event once writes succeed again', async () => {
+    const { app, clock, phone, keyValueStore } = await startWatching();
+    keyValueStore.setDiskFull(true);
+    await deliverNotification(app);
+    keyValueStore.setDiskFull(false);
     await clock.advance(HOUR_MS);
     expect(await listRuns(app)).toMatchObject([{ status: 'succeeded' }]);
     expect(phone.getState()).toMatchObject({
