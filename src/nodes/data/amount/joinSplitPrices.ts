@@ -1,9 +1,9 @@
 import { matchCurrencyPrefix, matchCurrencySuffix } from './currencies';
 
 const MAX_BARE_PRICE_LENGTH = 40;
-/** 12€99, where the symbol stands for the decimal mark. */
+/** 12€99, where the symbol stands for the decimal mark; but not the two prices `€79 €99`. */
 const SYMBOL_AS_MARK_PATTERN =
-  /(?<![.,]\d\d)(?<=\d)(?:€|\s?€\s?(?=\d\d\s?(?:$|ttc|ht|\*)))(\d\d)(?![.,]?\d|\s?[€%])/g;
+  /(?<![.,]\d\d|€\s?\d{1,6})(?<=\d)(?:€|\s?€\s?(?=\d\d\s?(?:$|ttc|ht|\*)))(\d\d)(?![.,]?\d|\s?[€%])/g;
 const BARE_PRICE_PATTERN = /^(\D*)(\d[\d.,\s]*\d)(\D*)$/;
 
 function joinDigits(digits: string, hasCurrency: boolean): string {

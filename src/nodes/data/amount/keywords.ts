@@ -65,10 +65,11 @@ export const PAYMENT_WORDS = `
 /** Directly after what was paid, before the other party. */
 export const COUNTERPARTY_WORDS = 'at to from bei an chez presso hos bij en em';
 
-/** Directly before the number of a card, an account or a document. */
+/** Directly before the number of a card, an account or a document, or a one-time code. */
 export const IDENTIFIER_WORDS = `
   card acct account acc a/c ac ending ends ending_with ref refno reference order
   invoice receipt id tid trxid utr rrn no nr number call tel sms sku visa
+  otp pin code código codice kod код 验证码 인증번호
   mastercard checking savings karte konto endziffer carte compte tarjeta cuenta
   terminada cartão final conta carta kaart kort karta kartą kartou kartica
   cardul карт* счет* счёт* κάρτα بطاقة حساب כרטיס 尾号 尾號 末四碼 账户 口座`;

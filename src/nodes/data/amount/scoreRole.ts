@@ -20,6 +20,7 @@ import {
 const SCORES = {
   payment: 2,
   unknown: 0,
+  unitPrice: -1,
   lowConfidence: -4,
   secondary: -7,
   balance: -9,
@@ -38,6 +39,10 @@ const TRAILING_PATTERN = new RegExp(
 );
 const COUNTERPARTY_PATTERN = new RegExp(
   `^ ${createWordSource(COUNTERPARTY_WORDS)}`,
+);
+// `after` ends at the next number, so the base of "/100 g" leaves the slash alone.
+const UNIT_PRICE_PATTERN = new RegExp(
+  `^ ?(?:/$|(?:/ ?|per |pro )${createWordSource('kg g l ml lb oz m кг')})`,
 );
 // A line break or an abbreviation, as in "Bal. 20", can end a label but no clause.
 const CLAUSE_END_PATTERN = new RegExp(
@@ -91,6 +96,9 @@ export function scoreRole(candidate: Candidate, previous?: Candidate): number {
   }
   if (LOW_CONFIDENCE_PATTERN.test(label)) {
     return SCORES.lowConfidence;
+  }
+  if (UNIT_PRICE_PATTERN.test(candidate.after)) {
+    return SCORES.unitPrice;
   }
   const isPayment =
     PAYMENT_PATTERN.test(label) ||

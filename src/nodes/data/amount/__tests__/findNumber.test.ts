@@ -37,6 +37,9 @@ it.each([
   ['from £9.99/month', 9.99],
   ['2 for $5', 5],
   ['Gel 500 ml 4,99 €', 4.99],
+  ['€79 €99', 79],
+  ['(2,60 €/kg) 1,30 €', 1.3],
+  ['$3.99/lb (was $4.99)', 3.99],
   ['50% off', null],
 ])('reads the price %j as %j', (text, expected) => {
   expect(findAmount(text)).toBe(expected);
@@ -56,6 +59,10 @@ it.each([
   ['a shop number beside the currency', 'Pantry 24 EUR 41', 41],
 ])('passes over %s', (_, text, expected) => {
   expect(findAmount(text)).toBe(expected);
+});
+
+it('finds no amount in a message with a one-time code', () => {
+  expect(findAmount('Your OTP is 482913')).toBeNull();
 });
 
 it('takes a balance when the text holds no other sum', () => {
