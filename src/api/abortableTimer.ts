@@ -8,7 +8,7 @@ export function assertNotAborted(signal: AbortSignal | undefined): void {
 }
 
 /** Calls `onSettle` after `delayMs` or on abort. Returns a function that prevents both. */
-function startAbortableTimer(
+export function startAbortableTimer(
   clock: Clock,
   delayMs: number,
   signal: AbortSignal | undefined,
