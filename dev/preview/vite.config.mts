@@ -64,7 +64,7 @@ const address = {
   strictPort: true,
 };
 
-export default defineConfig({
+export default defineConfig(({ mode }) => ({
   root: import.meta.dirname,
   plugins: [
     createWorkletsPlugin([SOURCE_PATH_PATTERN, LIBRARY_PATH_PATTERN]),
@@ -72,7 +72,7 @@ export default defineConfig({
   ],
   server: address,
   preview: address,
-  define: { global: 'globalThis', __DEV__: 'true' },
+  define: { global: 'globalThis', __DEV__: String(mode !== 'production') },
   oxc: { jsx: { runtime: 'automatic' } },
   resolve: {
     alias: { 'react-native': 'react-native-web' },
@@ -101,7 +101,7 @@ export default defineConfig({
       plugins: [createWorkletsPlugin([LIBRARY_PATH_PATTERN])],
     },
   },
-  // Only the end-to-end tests use the build.
+  // Only the end-to-end tests and the benchmark use the build.
   build: {
     outDir: '../../out/preview',
     emptyOutDir: true,
@@ -110,4 +110,4 @@ export default defineConfig({
     chunkSizeWarningLimit: Infinity,
     rolldownOptions: { moduleTypes: MODULE_TYPES },
   },
-});
+}));
