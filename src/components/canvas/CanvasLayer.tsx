@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { getTransform, type Viewport } from './viewport';
 
 /** Shows children that are positioned in canvas coordinates. */
 export function CanvasLayer({
   viewport,
+  children,
   ...viewProps
 }: ViewProps & { viewport: Viewport }): ReactElement {
   const transformStyle = useAnimatedStyle(() => {
@@ -13,7 +14,10 @@ export function CanvasLayer({
     return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
   });
   return (
-    <Animated.View {...viewProps} style={[styles.layer, transformStyle]} />
+    <Animated.View {...viewProps} style={[styles.layer, transformStyle]}>
+      {/* Fabric compares the direct children of a changed view, and the layer changes on every frame. */}
+      <View collapsable={false}>{children}</View>
+    </Animated.View>
   );
 }
 

@@ -1,15 +1,11 @@
-import { useDeferredValue, useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSummaryContext } from '../../hooks/useSummaryContext';
 import type { Run } from '../../model/run';
 import type { Workflow, WorkflowNode } from '../../model/workflow';
 import { useTheme } from '../../theme';
-import {
-  getCardRect,
-  type Rect,
-  type Size,
-} from '../../workflow/layout/cardLayout';
+import type { Rect, Size } from '../../workflow/layout/cardLayout';
 import type { Problem } from '../../workflow/validateWorkflow';
 import type { CanvasHandlers } from './canvasEvents';
 import { CanvasLayer } from './CanvasLayer';
@@ -20,9 +16,9 @@ import { ConnectionDrag } from './ConnectionDrag';
 import { DotGrid } from './DotGrid';
 import { EDGE_WIDTH, EdgeCurve } from './EdgeCurve';
 import { createScene, type SceneCard, type SceneEdge } from './geometry/scene';
-import { isIntersecting } from './geometry/viewportTransform';
 import { NodeCard } from './NodeCard';
 import { useCanvasGesture } from './useCanvasGesture';
+import { useMountedNodes } from './useMountedNodes';
 import type { Viewport } from './viewport';
 
 export interface CanvasContent {
@@ -74,13 +70,8 @@ export function CanvasSurface({
     viewport,
     handlers,
   );
-  // The first frame has the visible cards; the rest mount in an interruptible render.
-  const isFullyMounted = useDeferredValue(true, false);
+  const isMounted = useMountedNodes(workflow.nodes, initialRect);
   const movedNodeId = drag && !drag.port ? drag.card.nodeId : null;
-
-  function isMounted(node: WorkflowNode): boolean {
-    return isFullyMounted || isIntersecting(getCardRect(node), initialRect);
-  }
 
   function isMoved({ source, target }: SceneEdge): boolean {
     return source.id === movedNodeId || target.id === movedNodeId;
@@ -128,7 +119,7 @@ export function CanvasSurface({
     if (!drag || index < 0) {
       return null;
     }
-    const dragProps = { drag, pointer, viewport, visibleSize };
+    const dragProps = { drag, pointer, viewport, size, visibleSize };
     return drag.port ? (
       <ConnectionDrag
         {...dragProps}

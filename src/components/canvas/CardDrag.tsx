@@ -24,7 +24,7 @@ export function CardDrag({
   children,
   ...dragProps
 }: CardDragProps): ReactElement {
-  const { viewport } = dragProps;
+  const { viewport, size } = dragProps;
   const { card, startPoint } = dragProps.drag;
   const point = useDragPoint(dragProps);
   const edgeEnds = edges.map(sceneEdge => ({
@@ -52,7 +52,7 @@ export function CardDrag({
   return (
     <View aria-hidden pointerEvents="none" style={StyleSheet.absoluteFill}>
       {edges.length > 0 && (
-        <LiveRoute segments={segments} viewport={viewport} />
+        <LiveRoute segments={segments} viewport={viewport} size={size} />
       )}
       <CanvasLayer viewport={viewport}>
         <Animated.View testID="dragged-card" style={offsetStyle}>

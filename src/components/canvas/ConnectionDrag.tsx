@@ -34,7 +34,7 @@ export function ConnectionDrag({
   ...dragProps
 }: ConnectionDragProps): ReactElement {
   const { colors } = useTheme();
-  const { viewport } = dragProps;
+  const { viewport, size } = dragProps;
   const fromNodeId = dragProps.drag.card.nodeId;
   const from = getOutputPoint(getNode(workflow, fromNodeId), fromPort);
   const targetIds = new Set(
@@ -73,7 +73,7 @@ export function ConnectionDrag({
         ))}
         <CardHighlight rect={hoveredRect} />
       </CanvasLayer>
-      <LiveRoute segments={segments} viewport={viewport} />
+      <LiveRoute segments={segments} viewport={viewport} size={size} />
     </View>
   );
 }

@@ -50,7 +50,6 @@ export function useCanvasGesture(
   const touched = useSharedValue<Drag | null>(null);
   const isDragging = useSharedValue(false);
   const pointer = useSharedValue<Point>({ x: 0, y: 0 });
-  const pinchFocus = useSharedValue<Point>({ x: 0, y: 0 });
   const pressedRect = useSharedValue<Rect | null>(null);
 
   useEffect(() => {
@@ -166,21 +165,12 @@ export function useCanvasGesture(
     const pinch = Gesture.Pinch()
       .withTestId('canvas-pinch')
       .onStart(cancelDrag)
-      // The event's own focal point jumps to the remaining finger when one lifts.
-      .onTouchesMove(({ allTouches: [first, second] }) => {
-        if (first && second) {
-          pinchFocus.set({
-            x: (first.x + second.x) / 2,
-            y: (first.y + second.y) / 2,
-          });
-        }
-      })
-      .onChange(({ scaleChange }) => {
+      .onChange(({ focalX, focalY, scaleChange }) => {
         setTransform(
           viewport,
           zoomAroundPoint(
             getTransform(viewport),
-            pinchFocus.get(),
+            { x: focalX, y: focalY },
             scaleChange,
           ),
         );
@@ -211,14 +201,14 @@ export function useCanvasGesture(
         scheduleOnRN(handleTap, findTouched(event), point, transform.scale);
       });
 
-    return Gesture.Race(Gesture.Simultaneous(pan, pinch), longPress, tap);
+    // `pan` is last, so that no recognizer measures the view after a move has restyled it.
+    return Gesture.Race(tap, longPress, Gesture.Simultaneous(pinch, pan));
   }, [
     cards,
     handleDrop,
     handlers,
     handleTap,
     isDragging,
-    pinchFocus,
     pointer,
     pressedRect,
     touched,

@@ -18,6 +18,7 @@ export interface DragProps {
   drag: Drag;
   pointer: SharedValue<Point>;
   viewport: Viewport;
+  size: Size;
   /** The part of the viewport that no toolbar covers. */
   visibleSize: Size;
 }

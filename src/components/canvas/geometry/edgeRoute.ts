@@ -2,7 +2,9 @@ import {
   CARD_WIDTH,
   type Point,
   type Rect,
+  type Size,
 } from '../../../workflow/layout/cardLayout';
+import type { ViewportTransform } from './viewportTransform';
 
 /** A line, a cubic Bézier curve, or two lines that meet in a rounded right angle. */
 export type Segment = { from: Point; to: Point } & (
@@ -18,6 +20,10 @@ const MIN_CURVE_HEIGHT = 16;
 const DETOUR_MARGIN = 28;
 const CORNER_RADIUS = 20;
 const SAMPLE_COUNT = 12;
+/** Keeps the frame of a moving route unchanged for most moves. */
+const FRAME_STEP = 64;
+/** Covers half of a stroke at the largest scale. */
+const FRAME_MARGIN = 4;
 
 export function getDistance(first: Point, second: Point): number {
   'worklet';
@@ -132,7 +138,7 @@ export function getEdgeRoute(
 /** Formats `segments` as SVG path data, with each point scaled and then translated. */
 export function formatRoute(
   segments: Segment[],
-  transform: Point & { scale: number },
+  transform: ViewportTransform,
 ): string {
   'worklet';
   const formatPoint = ({ x, y }: Point): string =>
@@ -157,6 +163,34 @@ export function formatRoute(
         `M${formatPoint(segment.from)}${formatSegment(segment)}${formatPoint(segment.to)}`,
     )
     .join('');
+}
+
+/** Returns a screen rect that covers the part of `segments` inside a viewport of `size`. */
+export function getRouteFrame(
+  segments: Segment[],
+  transform: ViewportTransform,
+  size: Size,
+): Rect {
+  'worklet';
+  const points = segments.flatMap(segment => [
+    segment.from,
+    segment.to,
+    ...(segment.kind === 'curve' ? segment.controls : []),
+  ]);
+  const getRange = (axis: keyof Point, length: number): [number, number] => {
+    const values = points.map(
+      point => point[axis] * transform.scale + transform[axis],
+    );
+    const clamp = (stepCount: number): number =>
+      Math.min(Math.max(stepCount * FRAME_STEP, 0), length);
+    return [
+      clamp(Math.floor((Math.min(...values) - FRAME_MARGIN) / FRAME_STEP)),
+      clamp(Math.ceil((Math.max(...values) + FRAME_MARGIN) / FRAME_STEP)),
+    ];
+  };
+  const [left, right] = getRange('x', size.width);
+  const [top, bottom] = getRange('y', size.height);
+  return { x: left, y: top, width: right - left, height: bottom - top };
 }
 
 /** A segment of `getEdgeRoute` stays within the box of its ends. */

@@ -9,6 +9,7 @@ import { createValueNode } from '../../../../../dev/testing/sampleNodes';
 import { TOUCH_TARGET_SIZE } from '../../../../theme/tokens';
 import {
   getEdgeRoute,
+  getRouteFrame,
   getSegmentBounds,
   MAX_CURVE_HEIGHT,
   MAX_CURVE_WIDTH,
@@ -62,6 +63,27 @@ describe('getEdgeRoute', () => {
       }),
       { seed: 1, numRuns: 500 },
     );
+  });
+});
+
+describe('getRouteFrame', () => {
+  it('is a small rect around a short route', () => {
+    const route = getEdgeRoute({ x: 20, y: 40 }, { x: 40, y: 70 });
+    expect(getRouteFrame(route, { x: 100, y: 0, scale: 2 }, SIZE)).toEqual({
+      x: 128,
+      y: 64,
+      width: 64,
+      height: 128,
+    });
+  });
+
+  it('is no larger than the viewport', () => {
+    const route = getEdgeRoute({ x: -9000, y: -9000 }, { x: 9000, y: 9000 });
+    expect(getRouteFrame(route, IDENTITY, SIZE)).toEqual({
+      x: 0,
+      y: 0,
+      ...SIZE,
+    });
   });
 });
 
