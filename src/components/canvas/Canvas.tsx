@@ -6,6 +6,7 @@ import {
   type Ref,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import type { Workflow, WorkflowNode } from '../../model/workflow';
 import { isTriggerNode } from '../../nodes/registry';
 import {
@@ -19,6 +20,7 @@ import { getWorkflowBounds } from './geometry/scene';
 import {
   centerRect,
   fitRect,
+  getBounds,
   getVisibleRect,
   READABLE_SCALE,
   revealRect,
@@ -32,7 +34,7 @@ export interface CanvasControls {
   getCenter(): Point;
   fitWorkflow(workflow: Workflow): void;
   centerNode(node: WorkflowNode): void;
-  /** Pans only if the card is not fully visible. */
+  /** Moves the view only if the card is not fully visible. */
   revealNode(node: WorkflowNode): void;
 }
 
@@ -41,6 +43,11 @@ interface CanvasProps extends CanvasContent {
   bottomInset: number;
   ref: Ref<CanvasControls>;
 }
+
+/** The distance by which a selected card's error label can extend past its right side. */
+const ERROR_LABEL_OVERFLOW = 28;
+/** Below this scale, revealing a card pans instead of fitting the workflow. */
+const MIN_REVEAL_SCALE = 0.75;
 
 /** Shows the whole workflow if it stays readable, or else the selected node or the trigger. */
 function getInitialTransform(
@@ -60,6 +67,26 @@ function getInitialTransform(
   return selectedNode
     ? centerRect(getCardRect(selectedNode), size, 1)
     : fitRect(getCardRect(startNode), size);
+}
+
+/** @param workflow May lack `node`, which the same event added. */
+function getRevealTransform(
+  node: WorkflowNode,
+  workflow: Workflow,
+  size: Size,
+  transform: ViewportTransform,
+): ViewportTransform {
+  const cardRect = getCardRect(node);
+  const rect = { ...cardRect, width: cardRect.width + ERROR_LABEL_OVERFLOW };
+  const panned = revealRect(rect, size, transform);
+  if (shallow(panned, transform)) {
+    return transform;
+  }
+  const fitted = fitRect(
+    getBounds([rect, ...workflow.nodes.map(getCardRect)]),
+    size,
+  );
+  return fitted.scale >= MIN_REVEAL_SCALE ? fitted : panned;
 }
 
 function MeasuredCanvas({
@@ -99,7 +126,12 @@ function MeasuredCanvas({
     revealNode: node =>
       animateTransform(
         viewport,
-        revealRect(getCardRect(node), visibleSize, getTransform(viewport)),
+        getRevealTransform(
+          node,
+          content.workflow,
+          visibleSize,
+          getTransform(viewport),
+        ),
       ),
   }));
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSummaryContext } from '../../hooks/useSummaryContext';
 import type { Run } from '../../model/run';
-import type { Workflow, WorkflowNode } from '../../model/workflow';
+import type { Workflow } from '../../model/workflow';
 import { useTheme } from '../../theme';
 import type { Rect, Size } from '../../workflow/layout/cardLayout';
 import type { Problem } from '../../workflow/validateWorkflow';
@@ -58,6 +58,7 @@ export function CanvasSurface({
     () => createScene(workflow, selectedNodeId),
     [workflow, selectedNodeId],
   );
+  const nodesById = new Map(workflow.nodes.map(node => [node.id, node]));
   const statuses = useMemo(
     () => getCardStatuses(problems, testRun),
     [problems, testRun],
@@ -95,13 +96,19 @@ export function CanvasSurface({
     );
   }
 
-  function renderCard(index: number, isDragCopy: boolean): ReactElement {
-    const node = workflow.nodes[index] as WorkflowNode;
+  function renderCard(
+    { nodeId, ports }: SceneCard,
+    isDragCopy: boolean,
+  ): ReactElement | null {
+    const node = nodesById.get(nodeId);
+    if (!node || !(isDragCopy || isMounted(node))) {
+      return null;
+    }
     return (
       <NodeCard
         key={node.id}
         node={node}
-        ports={(scene.cards[index] as SceneCard).ports}
+        ports={ports}
         status={statuses.get(node.id)}
         isSelected={isDragCopy || node.id === selectedNodeId}
         isHidden={!isDragCopy && node.id === movedNodeId}
@@ -113,10 +120,7 @@ export function CanvasSurface({
 
   function renderDrag(): ReactElement | null {
     // Another finger can undo the dragged card's creation.
-    const index = workflow.nodes.findIndex(
-      ({ id }) => id === drag?.card.nodeId,
-    );
-    if (!drag || index < 0) {
+    if (!drag || !nodesById.has(drag.card.nodeId)) {
       return null;
     }
     const dragProps = { drag, pointer, viewport, size, visibleSize };
@@ -129,7 +133,7 @@ export function CanvasSurface({
       />
     ) : (
       <CardDrag {...dragProps} edges={scene.edges.filter(isMoved)}>
-        {renderCard(index, true)}
+        {renderCard(drag.card, true)}
       </CardDrag>
     );
   }
@@ -140,9 +144,7 @@ export function CanvasSurface({
         <DotGrid viewport={viewport} {...size} />
         <CanvasLayer testID="canvas-content" viewport={viewport}>
           {scene.edges.map(renderEdge)}
-          {workflow.nodes.map(
-            (node, index) => isMounted(node) && renderCard(index, false),
-          )}
+          {scene.cards.map(card => renderCard(card, false))}
           <CardHighlight rect={pressedRect} />
         </CanvasLayer>
         {renderDrag()}

@@ -2,11 +2,11 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import {
-  formatRoute,
   getEdgeRoute,
   getSegmentBounds,
   type Segment,
 } from './geometry/edgeRoute';
+import { formatRoute } from './geometry/routePath';
 import { getEdgeEnds, type SceneEdge } from './geometry/scene';
 
 export const EDGE_WIDTH = 2;

@@ -9,7 +9,8 @@ import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '../../theme';
 import type { Size } from '../../workflow/layout/cardLayout';
 import { EDGE_WIDTH } from './EdgeCurve';
-import { formatRoute, getRouteFrame, type Segment } from './geometry/edgeRoute';
+import type { Segment } from './geometry/edgeRoute';
+import { formatRoute, getRouteFrame } from './geometry/routePath';
 import { getTransform, type Viewport } from './viewport';
 
 interface LiveRouteProps {

@@ -34,12 +34,16 @@ interface NodeCardProps {
 const MAX_FONT_SCALE = 1.3;
 const INPUT_PORT_SIZE = 10;
 const BADGE_SIZE = 20;
-/** Android's standard actions; every other action has the name of its `NodeAction`. */
-const STANDARD_ACTIONS: Record<string, NodeAction> = {
+/** `activate` and `longpress` are Android's standard actions. */
+const NODE_ACTIONS_BY_NAME: Record<string, NodeAction> = {
   activate: 'open',
   longpress: 'menu',
+  connect: 'connect',
+  duplicate: 'duplicate',
+  delete: 'delete',
 };
 
+/** Translated once for all cards. */
 let accessibilityActions: AccessibilityActionInfo[] | undefined;
 
 function getAccessibilityActions(): AccessibilityActionInfo[] {
@@ -95,10 +99,7 @@ function NodeCardContent({
         .join(', ')}
       accessibilityActions={getAccessibilityActions()}
       onAccessibilityAction={({ nativeEvent: { actionName } }) =>
-        onAction(
-          node.id,
-          STANDARD_ACTIONS[actionName] ?? (actionName as NodeAction),
-        )
+        onAction(node.id, NODE_ACTIONS_BY_NAME[actionName] ?? 'open')
       }
       testID={`node-${node.label}`}
       style={[
@@ -146,7 +147,7 @@ function NodeCardContent({
           key={port.id}
           port={port}
           defaultTone={definition.category}
-          hasLabel={isBranching || port.id !== 'out'}
+          isBranching={isBranching}
         />
       ))}
       {status && <StatusBadge {...status} />}

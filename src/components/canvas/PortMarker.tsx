@@ -2,7 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Port } from '../../model/workflow';
-import { radii, useTheme, type Tone } from '../../theme';
+import { radii, typography, useTheme, type Tone } from '../../theme';
 import { CARD_HEIGHT, PORT_SPACING } from '../../workflow/layout/cardLayout';
 import { AppText } from '../shared';
 import { ADD_BUTTON_OFFSET_Y, type VisiblePort } from './geometry/scene';
@@ -11,7 +11,8 @@ interface PortMarkerProps {
   port: VisiblePort;
   /** The tone of a port that has no meaning of its own. */
   defaultTone: Tone;
-  hasLabel: boolean;
+  /** True when the card has several ports besides `error`. */
+  isBranching: boolean;
 }
 
 export const CARD_BORDER_WIDTH = 1;
@@ -32,7 +33,7 @@ const LABEL_OFFSET = 8;
 export function PortMarker({
   port: { id, label, offsetX, hasAddButton },
   defaultTone,
-  hasLabel,
+  isBranching,
 }: PortMarkerProps): ReactElement {
   const { colors } = useTheme();
   const tone = PORT_TONES[id] ?? defaultTone;
@@ -66,8 +67,14 @@ export function PortMarker({
           { left, backgroundColor, borderColor: colors[tone] },
         ]}
       />
-      {hasLabel && (
-        <View style={[styles.labelBox, { left }]}>
+      {(isBranching || id !== 'out') && (
+        <View
+          style={[
+            styles.labelBox,
+            { left },
+            isBranching && id === 'error' && styles.secondLine,
+          ]}
+        >
           <AppText
             variant="monoSmall"
             tone={tone}
@@ -118,5 +125,7 @@ const styles = StyleSheet.create({
     width: PORT_SPACING - LABEL_OFFSET - 3,
     flexDirection: 'row',
   },
+  // The last branch's label can extend to the error port.
+  secondLine: { marginTop: typography.monoSmall.lineHeight },
   label: { borderRadius: 4 },
 });

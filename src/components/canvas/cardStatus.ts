@@ -1,43 +1,45 @@
 import type { LucideIcon } from 'lucide-react-native';
+import Ban from 'lucide-react-native/icons/ban';
 import Check from 'lucide-react-native/icons/check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import Minus from 'lucide-react-native/icons/minus';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
 import { t } from '../../i18n';
-import type { Run, Step, StepStatus } from '../../model/run';
-import { findDefinition } from '../../nodes/registry';
+import type { Run } from '../../model/run';
 import type { Tone } from '../../theme';
 import type { Problem } from '../../workflow/validateWorkflow';
+import {
+  getDisplayStatus,
+  getStepSummary,
+  type StepDisplayStatus,
+} from '../runs/view/describeStep';
 
 /** A card's problems, or its outcome in a test run. */
 export interface CardStatus {
   tone: Tone;
   /** The badge shows an icon or a count. */
   badge: LucideIcon | number;
-  /** The badge in words. */
+  /** The badge's accessible name. */
   label: string;
   /** Replaces the card's summary. */
   message?: string;
 }
 
 const STEP_BADGES: Record<
-  Exclude<StepStatus, 'pending'>,
+  Exclude<StepDisplayStatus, 'pending'>,
   Pick<CardStatus, 'tone' | 'badge'>
 > = {
   running: { tone: 'primary', badge: Ellipsis },
+  waiting: { tone: 'primary', badge: Hourglass },
   ok: { tone: 'success', badge: Check },
   error: { tone: 'error', badge: X },
+  cancelled: { tone: 'muted', badge: Ban },
   skipped: { tone: 'muted', badge: Minus },
 };
 
-function getStepMessage(step: Step): string | undefined {
-  return step.status === 'ok'
-    ? findDefinition(step.type)?.getStepSummary(step)
-    : (step.error ?? undefined);
-}
-
-/** Maps node ids to statuses. A node's first problem words it, unless its step has run. */
+/** Maps node ids to statuses. The first problem sets the message, unless the node's step has run. */
 export function getCardStatuses(
   problems: readonly Problem[],
   testRun: Run | null,
@@ -57,15 +59,17 @@ export function getCardStatuses(
     }
   }
   for (const step of testRun?.steps ?? []) {
-    const { nodeId, status } = step;
+    const { nodeId } = step;
+    const status = getDisplayStatus(step);
     if (
       status !== 'pending' &&
       !(status === 'skipped' && statuses.has(nodeId))
     ) {
       statuses.set(nodeId, {
         ...STEP_BADGES[status],
-        label: t(`canvas.stepStatuses.${status}`),
-        message: getStepMessage(step),
+        label: t(`runs.stepStatuses.${status}`),
+        message:
+          status === 'error' ? (step.error ?? undefined) : getStepSummary(step),
       });
     }
   }

@@ -21,9 +21,9 @@ export function findLaneX(
     return undefined;
   }
   // A backward edge passes its own two cards as well.
-  const overhang = isBackward ? LANE_MARGIN : 0;
-  const top = Math.min(from.y, to.y) - overhang;
-  const bottom = Math.max(from.y, to.y) + overhang;
+  const verticalMargin = isBackward ? LANE_MARGIN : 0;
+  const top = Math.min(from.y, to.y) - verticalMargin;
+  const bottom = Math.max(from.y, to.y) + verticalMargin;
   const obstacles = cards.filter(
     ({ y, height }) => y < bottom && y + height > top,
   );

@@ -2,9 +2,7 @@ import {
   CARD_WIDTH,
   type Point,
   type Rect,
-  type Size,
 } from '../../../workflow/layout/cardLayout';
-import type { ViewportTransform } from './viewportTransform';
 
 /** A line, a cubic Bézier curve, or two lines that meet in a rounded right angle. */
 export type Segment = { from: Point; to: Point } & (
@@ -19,18 +17,17 @@ export const MAX_CURVE_HEIGHT = 100;
 const MIN_CURVE_HEIGHT = 16;
 const DETOUR_MARGIN = 28;
 const CORNER_RADIUS = 20;
-const SAMPLE_COUNT = 12;
-/** Keeps the frame of a moving route unchanged for most moves. */
-const FRAME_STEP = 64;
-/** Covers half of a stroke at the largest scale. */
-const FRAME_MARGIN = 4;
 
 export function getDistance(first: Point, second: Point): number {
   'worklet';
   return Math.hypot(second.x - first.x, second.y - first.y);
 }
 
-function interpolatePoint(from: Point, to: Point, progress: number): Point {
+export function interpolatePoint(
+  from: Point,
+  to: Point,
+  progress: number,
+): Point {
   'worklet';
   return {
     x: from.x + (to.x - from.x) * progress,
@@ -41,14 +38,17 @@ function interpolatePoint(from: Point, to: Point, progress: number): Point {
 /** Returns an S-shaped curve that leaves `from` and enters `to` downward. */
 export function createCurve(from: Point, to: Point): Segment {
   'worklet';
-  const reach = Math.min(Math.abs(to.y - from.y) * 0.75, MAX_CURVE_HEIGHT);
+  const controlOffset = Math.min(
+    Math.abs(to.y - from.y) * 0.75,
+    MAX_CURVE_HEIGHT,
+  );
   return {
     kind: 'curve',
     from,
     to,
     controls: [
-      { x: from.x, y: from.y + reach },
-      { x: to.x, y: to.y - reach },
+      { x: from.x, y: from.y + controlOffset },
+      { x: to.x, y: to.y - controlOffset },
     ],
   };
 }
@@ -135,64 +135,6 @@ export function getEdgeRoute(
   return [{ kind: 'line', from, to: curveStart }, createCurve(curveStart, to)];
 }
 
-/** Formats `segments` as SVG path data, with each point scaled and then translated. */
-export function formatRoute(
-  segments: Segment[],
-  transform: ViewportTransform,
-): string {
-  'worklet';
-  const formatPoint = ({ x, y }: Point): string =>
-    `${x * transform.scale + transform.x} ${y * transform.scale + transform.y}`;
-  const formatSegment = (segment: Segment): string => {
-    if (segment.kind === 'line') {
-      return 'L';
-    }
-    if (segment.kind === 'curve') {
-      return `C${segment.controls.map(formatPoint).join(' ')} `;
-    }
-    const { from, to, corner, radius } = segment;
-    const formatArcEnd = (end: Point): string =>
-      formatPoint(
-        interpolatePoint(corner, end, radius / (getDistance(corner, end) || 1)),
-      );
-    return `L${formatArcEnd(from)}Q${formatPoint(corner)} ${formatArcEnd(to)}L`;
-  };
-  return segments
-    .map(
-      segment =>
-        `M${formatPoint(segment.from)}${formatSegment(segment)}${formatPoint(segment.to)}`,
-    )
-    .join('');
-}
-
-/** Returns a screen rect that covers the part of `segments` inside a viewport of `size`. */
-export function getRouteFrame(
-  segments: Segment[],
-  transform: ViewportTransform,
-  size: Size,
-): Rect {
-  'worklet';
-  const points = segments.flatMap(segment => [
-    segment.from,
-    segment.to,
-    ...(segment.kind === 'curve' ? segment.controls : []),
-  ]);
-  const getRange = (axis: keyof Point, length: number): [number, number] => {
-    const values = points.map(
-      point => point[axis] * transform.scale + transform[axis],
-    );
-    const clamp = (stepCount: number): number =>
-      Math.min(Math.max(stepCount * FRAME_STEP, 0), length);
-    return [
-      clamp(Math.floor((Math.min(...values) - FRAME_MARGIN) / FRAME_STEP)),
-      clamp(Math.ceil((Math.max(...values) + FRAME_MARGIN) / FRAME_STEP)),
-    ];
-  };
-  const [left, right] = getRange('x', size.width);
-  const [top, bottom] = getRange('y', size.height);
-  return { x: left, y: top, width: right - left, height: bottom - top };
-}
-
 /** A segment of `getEdgeRoute` stays within the box of its ends. */
 export function getSegmentBounds({ from, to }: Segment, margin: number): Rect {
   return {
@@ -201,51 +143,4 @@ export function getSegmentBounds({ from, to }: Segment, margin: number): Rect {
     width: Math.abs(to.x - from.x) + 2 * margin,
     height: Math.abs(to.y - from.y) + 2 * margin,
   };
-}
-
-function getDistanceToLine(point: Point, from: Point, to: Point): number {
-  const projection =
-    ((point.x - from.x) * (to.x - from.x) +
-      (point.y - from.y) * (to.y - from.y)) /
-    (getDistance(from, to) ** 2 || 1);
-  const progress = Math.min(Math.max(projection, 0), 1);
-  return getDistance(point, interpolatePoint(from, to, progress));
-}
-
-/** Evaluates the Bézier curve through `points` by repeated interpolation. */
-function getCurvePoint(points: Point[], progress: number): Point {
-  const innerPoints = points
-    .slice(1)
-    .map((point, index) =>
-      interpolatePoint(points[index] as Point, point, progress),
-    );
-  return innerPoints.length > 0
-    ? getCurvePoint(innerPoints, progress)
-    : (points[0] as Point);
-}
-
-/** Approximates `segment` with a polyline. */
-function listSegmentPoints(segment: Segment): Point[] {
-  const { from, to } = segment;
-  switch (segment.kind) {
-    case 'line':
-      return [from, to];
-    case 'elbow':
-      return [from, segment.corner, to];
-    case 'curve':
-      return Array.from({ length: SAMPLE_COUNT + 1 }, (_, index) =>
-        getCurvePoint([from, ...segment.controls, to], index / SAMPLE_COUNT),
-      );
-  }
-}
-
-export function getDistanceToRoute(point: Point, segments: Segment[]): number {
-  const points = segments.flatMap(listSegmentPoints);
-  return Math.min(
-    ...points
-      .slice(1)
-      .map((end, index) =>
-        getDistanceToLine(point, points[index] as Point, end),
-      ),
-  );
 }

@@ -1,7 +1,8 @@
 import type { Edge, Port } from '../../../model/workflow';
 import { TOUCH_TARGET_SIZE } from '../../../theme/tokens';
 import type { Point } from '../../../workflow/layout/cardLayout';
-import { getDistance, getDistanceToRoute, getEdgeRoute } from './edgeRoute';
+import { getDistance, getEdgeRoute } from './edgeRoute';
+import { getDistanceToRoute } from './routeDistance';
 import {
   ADD_BUTTON_OFFSET_Y,
   getEdgeEnds,
@@ -44,7 +45,7 @@ export function findCardAt(
   return null;
 }
 
-/** Returns the nearest port or add button in reach of `point`, or else the card under it. */
+/** Returns the nearest port or add button within the hit radius of `point`, or else the card under it. */
 export function findHit(
   cards: SceneCard[],
   point: Point,
@@ -73,7 +74,7 @@ export function findHit(
   return hit;
 }
 
-/** Returns the nearest edge in reach of the canvas point `point`. */
+/** Returns the nearest edge within the hit radius of the canvas point `point`. */
 export function findEdgeAt(
   edges: SceneEdge[],
   point: Point,

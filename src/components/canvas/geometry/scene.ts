@@ -101,9 +101,12 @@ export function createScene(
   }));
   return {
     cards,
-    edges: edges.map(edge => {
-      const source = nodesById.get(edge.fromNodeId) as WorkflowNode;
-      const target = nodesById.get(edge.toNodeId) as WorkflowNode;
+    edges: edges.flatMap(edge => {
+      const source = nodesById.get(edge.fromNodeId);
+      const target = nodesById.get(edge.toNodeId);
+      if (!source || !target) {
+        return [];
+      }
       const { from, to } = getEdgeEnds({ edge, source, target });
       return { edge, source, target, laneX: findLaneX(from, to, cards) };
     }),

@@ -102,7 +102,7 @@ export function fitRect(rect: Rect, size: Size): ViewportTransform {
   return { ...centerRect(rect, size, scale), y: PADDING_TOP - rect.y * scale };
 }
 
-/** Pans as little as shows `rect`; where it cannot fit, its top left corner wins. */
+/** Applies the smallest pan that shows `rect`, and aligns its top left corner if it does not fit. */
 export function revealRect(
   rect: Rect,
   size: Size,

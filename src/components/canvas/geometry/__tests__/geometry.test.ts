@@ -9,12 +9,12 @@ import { createValueNode } from '../../../../../dev/testing/sampleNodes';
 import { TOUCH_TARGET_SIZE } from '../../../../theme/tokens';
 import {
   getEdgeRoute,
-  getRouteFrame,
   getSegmentBounds,
   MAX_CURVE_HEIGHT,
   MAX_CURVE_WIDTH,
 } from '../edgeRoute';
 import { findEdgeAt, findHit } from '../hitTest';
+import { getRouteFrame } from '../routePath';
 import { createScene, getOutputPoint, getWorkflowBounds } from '../scene';
 import {
   fitRect,
@@ -160,11 +160,11 @@ describe('hit-testing', () => {
   it("gives each of a full switch's eight ports a whole touch target", () => {
     const node = createNode('logic.switch', 'S', { cases: [...'abcdef'] });
     const { cards } = createScene(createWorkflow([node]), 'S');
-    const reach = TOUCH_TARGET_SIZE / 2 - 4;
+    const hitRadius = TOUCH_TARGET_SIZE / 2 - 4;
     expect(cards[0]?.ports).toHaveLength(8);
     for (const { id } of cards[0]!.ports) {
       const { x, y } = getOutputPoint(node, id);
-      for (const offsetX of [-reach, reach]) {
+      for (const offsetX of [-hitRadius, hitRadius]) {
         expect(findHit(cards, { x: x + offsetX, y: y + 2 }, 1)?.port).toBe(id);
       }
     }
