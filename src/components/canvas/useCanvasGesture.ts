@@ -50,6 +50,7 @@ export function useCanvasGesture(
   const touched = useSharedValue<Drag | null>(null);
   const isDragging = useSharedValue(false);
   const pointer = useSharedValue<Point>({ x: 0, y: 0 });
+  const pinchFocus = useSharedValue<Point>({ x: 0, y: 0 });
   const pressedRect = useSharedValue<Rect | null>(null);
 
   useEffect(() => {
@@ -165,12 +166,21 @@ export function useCanvasGesture(
     const pinch = Gesture.Pinch()
       .withTestId('canvas-pinch')
       .onStart(cancelDrag)
-      .onChange(({ focalX, focalY, scaleChange }) => {
+      // The event's own focal point jumps to the remaining finger when one lifts.
+      .onTouchesMove(({ allTouches: [first, second] }) => {
+        if (first && second) {
+          pinchFocus.set({
+            x: (first.x + second.x) / 2,
+            y: (first.y + second.y) / 2,
+          });
+        }
+      })
+      .onChange(({ scaleChange }) => {
         setTransform(
           viewport,
           zoomAroundPoint(
             getTransform(viewport),
-            { x: focalX, y: focalY },
+            pinchFocus.get(),
             scaleChange,
           ),
         );
@@ -209,6 +219,7 @@ export function useCanvasGesture(
     handlers,
     handleTap,
     isDragging,
+    pinchFocus,
     pointer,
     pressedRect,
     touched,
