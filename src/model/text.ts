@@ -1,7 +1,9 @@
 const MAX_BYTES_PER_CODE_UNIT = 3;
-const ONE_BYTE_PATTERN = /[^\u0080-\uFFFF]+/g;
+// Runs are bounded, so that the regex engine's backtracking stack stays small.
+const ONE_BYTE_PATTERN = /[^\u0080-\uFFFF]{1,4096}/g;
 // Up to 2 bytes per code unit: a surrogate pair takes 4.
-const SHORT_SEQUENCE_PATTERN = /[^\u0800-\uFFFF]+|[\uD800-\uDBFF][\uDC00-\uDFFF]/g;
+const SHORT_SEQUENCE_PATTERN =
+  /[^\u0800-\uFFFF]{1,4096}|[\uD800-\uDBFF][\uDC00-\uDFFF]/g;
 
 /** Measures `text` as UTF-8. The `buffer` package would build an array of every byte. */
 export function getByteCount(text: string): number {

@@ -17,7 +17,7 @@ export interface StorageHealth {
 /** JSON records of any size over a `KeyValueStore`. */
 export interface RecordStore {
   health: StoreApi<StorageHealth>;
-  /** Resolves to `null` when the record is absent, or corrupt and reported. */
+  /** Resolves to `null` when the record is absent, or corrupt and reported. Rejects with `engine.readFailed`. */
   readRecord<Value>(
     key: string,
     schema: z.ZodType<Value>,
@@ -81,6 +81,12 @@ export function createRecordStore(store: KeyValueStore): RecordStore {
   /** Copied to another key by the write that would replace them. */
   const corruptTextsByKey = new Map<string, string>();
 
+  function readTexts(keys: string[]): ReturnType<KeyValueStore['getMany']> {
+    return store.getMany(keys).catch(error => {
+      throw new AppError('engine.readFailed', { detail: String(error) });
+    });
+  }
+
   async function applyChange(change: Promise<void>): Promise<void> {
     try {
       await change;
@@ -110,14 +116,14 @@ export function createRecordStore(store: KeyValueStore): RecordStore {
     keys: string[],
     schema: z.ZodType<Value>,
   ): Promise<(Value | null)[]> {
-    const texts = await store.getMany(keys);
+    const texts = await readTexts(keys);
     const values: (Value | null)[] = [];
     for (const key of keys) {
       let text = texts[key] ?? null;
       const chunkKeys = listChunkKeys(key, text);
       if (chunkKeys.length > 0) {
         chunkKeysByKey.set(key, chunkKeys);
-        const chunks = await store.getMany(chunkKeys);
+        const chunks = await readTexts(chunkKeys);
         text = chunkKeys.map(chunkKey => chunks[chunkKey]).join('');
       }
       values.push(text === null ? null : parseRecord(key, text, schema));
@@ -160,7 +166,7 @@ export function createRecordStore(store: KeyValueStore): RecordStore {
   }
 
   async function removeRecords(keys: string[]): Promise<void> {
-    const texts = await store.getMany(keys);
+    const texts = await readTexts(keys);
     const chunkKeys = keys.flatMap(
       key => chunkKeysByKey.get(key) ?? listChunkKeys(key, texts[key]),
     );

@@ -75,3 +75,13 @@ describe('ensureFormatVersion', () => {
     );
   });
 });
+
+it('reports a failed read with a typed error', async () => {
+  const records = createRecordStore({
+    ...createFakeKeyValueStore(),
+    getMany: () => Promise.reject(new Error('SQLITE_IOERR')),
+  });
+  await expect(records.readRecord('key', z.string())).rejects.toMatchObject({
+    code: 'engine.readFailed',
+  });
+});
