@@ -1,3 +1,6 @@
+/* global afterEach */
+const { format } = require('node:util');
+
 require('react-native-reanimated').setUpTests();
 jest.mock(
   'react-native-safe-area-context',
@@ -16,12 +19,36 @@ jest.mock('react-native/Libraries/Utilities/BackHandler', () =>
 // hooks, and looks up a native node, which the test renderer does not have.
 const LIBRARY_WARNING_PATTERN =
   /Dependencies should only be used on the web|find the scrollable node handle/;
-const logWarning = console.warn;
-console.warn = (...args) => {
+const consoleMessages = [];
+console.error = console.warn = (...args) => {
   if (!LIBRARY_WARNING_PATTERN.test(args[0])) {
-    logWarning(...args);
+    consoleMessages.push(format(...args));
   }
 };
+// A test that expects a message replaces the method with `jest.spyOn`.
+afterEach(() => {
+  const messages = consoleMessages.splice(0);
+  if (messages.length > 0) {
+    throw new Error(`Unexpected console output:\n${messages.join('\n')}`);
+  }
+});
+
+// Android throws on a string outside `Text`; the test renderer accepts it.
+function assertNoBareText(element) {
+  for (const child of element.children ?? []) {
+    if (typeof child !== 'string') {
+      assertNoBareText(child);
+    } else if (element.type !== 'Text') {
+      throw new Error(`"${child}" is a child of ${element.type}, not of Text`);
+    }
+  }
+}
+afterEach(() => {
+  const { screen } = require('@testing-library/react-native/pure');
+  if (!screen.isDetached) {
+    assertNoBareText({ children: [screen.toJSON() ?? []].flat() });
+  }
+});
 
 // Metro bundles the library's source. In its CommonJS build, worklets capture all of react-native.
 jest.mock('@gorhom/bottom-sheet', () =>
