@@ -11,12 +11,12 @@ import { createTriggerService } from '../services/triggers/triggerService';
 import { createValidationContext } from '../services/validationContext';
 import { createWebhookService } from '../services/webhooks/webhookService';
 import { createWorkflowService } from '../services/workflowService';
-import { ensureFormatVersion } from '../storage/formatVersion';
 import { createRecordStore } from '../storage/recordStore';
 import { createReplyRepository } from '../storage/replyRepository';
 import { createSecretRepository } from '../storage/secretRepository';
 import { createSettingsRepository } from '../storage/settingsRepository';
 import { createTableRepository } from '../storage/tables/tableRepository';
+import { createAppLifecycle } from './appLifecycle';
 
 /** The composition root. It touches no storage until `start` is called. */
 export function createAppServices(platform: Platform): AppServices {
@@ -78,41 +78,7 @@ export function createAppServices(platform: Platform): AppServices {
     workflows,
     runs,
   });
-  let startup: Promise<void> | null = null;
-
-  async function startServices(): Promise<void> {
-    await ensureFormatVersion(records);
-    await Promise.all(
-      [settings, secrets, replies, tables, ai, workflows, permissions].map(
-        service => service.load(),
-      ),
-    );
-    await installedApps.load();
-    await runs.start(workflows.state.getState());
-    await Promise.all([triggers.start(), webhooks.start()]);
-  }
-
-  function start(): Promise<void> {
-    startup ??= startServices().catch(error => {
-      startup = null;
-      throw error;
-    });
-    return startup;
-  }
-
-  async function clearAllData(): Promise<void> {
-    try {
-      await Promise.all([triggers.stop(), webhooks.stop()]);
-      await runs.cancelAllRuns();
-      // Secrets go first: without their records, nothing would show that they remain.
-      await platform.secretStore.deleteAllSecrets();
-      await records.clearRecords();
-    } finally {
-      await startServices();
-    }
-  }
-
-  return {
+  const services = {
     platform,
     nodeServices,
     storageHealth: records.health,
@@ -126,14 +92,7 @@ export function createAppServices(platform: Platform): AppServices {
     installedApps,
     triggers,
     webhooks,
-    start,
-    clearAllData,
-    async runInBackground() {
-      await start();
-      await triggers.drainEvents();
-      await runs.waitUntilIdle();
-      // The ended runs may have left a failure notification to post or an alarm to set.
-      await triggers.drainEvents();
-    },
   };
+
+  return { ...services, ...createAppLifecycle(services, records) };
 }

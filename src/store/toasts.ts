@@ -1,6 +1,6 @@
 import Toast from 'react-native-toast-message';
 
-export type ToastTone = 'success' | 'error' | 'warning' | 'primary';
+type ToastTone = 'success' | 'error' | 'warning' | 'primary';
 
 export interface ToastOptions {
   message: string;

@@ -17,7 +17,9 @@ const HISTORY_DAY_COUNT = 3;
 let app: TestApp;
 
 function getWorkflow() {
-  return app.workflows.state.getState().find(({ name }) => /spend/i.test(name))!;
+  return app.workflows.state
+    .getState()
+    .find(({ name }) => /spend/i.test(name))!;
 }
 
 async function openRoute(name: string, params?: object) {

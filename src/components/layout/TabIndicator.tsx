@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
-  Easing,
   useAnimatedStyle,
   withTiming,
 } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
-import { MOTION_DURATION_MS, radii, useTheme } from '../../theme';
+import { radii, useTheme } from '../../theme';
+import { SLIDE_TIMING } from '../../theme/motion';
 
 /** How far the bar's top edge rises above the active tab. */
 export const CURVE_HEIGHT = 18;
@@ -15,10 +15,6 @@ const CIRCLE_SIZE = 42;
 // Both ends meet the center of the bar's 1 dp top border.
 const CURVE_PATH = 'M0 18.5 C20 18.5 21 1 44 1 C67 1 68 18.5 88 18.5';
 const CURVE_FILL_PATH = `${CURVE_PATH} V20 H0 Z`;
-const SLIDE_CONFIG = {
-  duration: MOTION_DURATION_MS,
-  easing: Easing.out(Easing.cubic),
-};
 
 interface TabIndicatorProps {
   activeIndex: number;
@@ -36,7 +32,7 @@ export function TabIndicator({
   const { colors } = useTheme();
   const slideStyle = useAnimatedStyle(() => ({
     transform: [
-      { translateX: withTiming(activeIndex * tabWidth, SLIDE_CONFIG) },
+      { translateX: withTiming(activeIndex * tabWidth, SLIDE_TIMING) },
     ],
   }));
   return (

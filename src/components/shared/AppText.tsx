@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 import { typography, useTheme, type TextVariant, type Tone } from '../../theme';
 
-export interface AppTextProps extends TextProps {
+interface AppTextProps extends TextProps {
   /** React Native's `Text` ignores this prop, unlike its `View`. */
   'aria-live'?: 'polite';
   variant?: TextVariant;

@@ -20,10 +20,7 @@ import {
 } from '../../theme';
 import { AppText } from './AppText';
 
-export interface ButtonProps extends Pick<
-  PressableProps,
-  'aria-label' | 'testID'
-> {
+export interface ButtonProps extends Pick<PressableProps, 'aria-label'> {
   label: string;
   onPress: () => void;
   variant?: 'primary' | 'outline' | 'text' | 'destructive';

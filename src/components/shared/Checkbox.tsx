@@ -2,7 +2,6 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import {
-  DISABLED_OPACITY,
   PRESSED_OPACITY,
   spacing,
   TOUCH_TARGET_SIZE,
@@ -14,7 +13,6 @@ interface CheckboxProps {
   label: string;
   value: boolean;
   onValueChange: (value: boolean) => void;
-  isDisabled?: boolean;
 }
 
 /** The box alone, for a `ListRow` with `role="checkbox"`. */
@@ -44,19 +42,13 @@ export function Checkbox({
   label,
   value,
   onValueChange,
-  isDisabled = false,
 }: CheckboxProps): ReactElement {
   return (
     <Pressable
       role="checkbox"
       aria-checked={value}
-      disabled={isDisabled}
       onPress={() => onValueChange(!value)}
-      style={({ pressed }) => [
-        styles.row,
-        pressed && styles.pressed,
-        isDisabled && styles.disabled,
-      ]}
+      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
       <CheckboxIndicator isChecked={value} />
       <AppText style={styles.label}>{label}</AppText>
@@ -81,5 +73,4 @@ const styles = StyleSheet.create({
   },
   label: { flex: 1 },
   pressed: { opacity: PRESSED_OPACITY },
-  disabled: { opacity: DISABLED_OPACITY },
 });

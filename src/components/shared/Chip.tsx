@@ -5,7 +5,6 @@ import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { t } from '../../i18n';
 import {
-  DISABLED_OPACITY,
   getTint,
   radii,
   spacing,
@@ -15,7 +14,7 @@ import {
 } from '../../theme';
 import { AppText } from './AppText';
 
-export interface ChipProps {
+interface ChipProps {
   label: string;
   onPress: () => void;
   /** `removable` shows a cross, and `onPress` removes; `dropdown` shows a chevron; `token` is tinted mono text. */
@@ -23,7 +22,6 @@ export interface ChipProps {
   /** Use `radio` or `checkbox` for a choice, so that `isSelected` is announced. */
   role?: 'button' | 'radio' | 'checkbox';
   isSelected?: boolean;
-  isDisabled?: boolean;
   icon?: LucideIcon;
   tone?: Tone;
   'aria-label'?: string;
@@ -35,7 +33,6 @@ export function Chip({
   variant = 'plain',
   role = 'button',
   isSelected = false,
-  isDisabled = false,
   icon: Icon,
   tone,
   'aria-label': accessibleName = variant === 'removable'
@@ -53,9 +50,8 @@ export function Chip({
       role={role}
       aria-label={accessibleName}
       aria-checked={role === 'button' ? undefined : isSelected}
-      disabled={isDisabled}
       onPress={() => onPress()}
-      style={[styles.target, isDisabled && styles.disabled]}
+      style={styles.target}
     >
       {({ pressed }) => (
         <View
@@ -108,5 +104,4 @@ const styles = StyleSheet.create({
     borderWidth: 0,
   },
   label: { flexShrink: 1 },
-  disabled: { opacity: DISABLED_OPACITY },
 });

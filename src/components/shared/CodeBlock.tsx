@@ -1,7 +1,6 @@
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { t } from '../../i18n';
 import { radii, spacing } from '../../theme';
 import { AppText } from './AppText';
 import { Card } from './Card';
@@ -9,41 +8,40 @@ import { IconButton } from './IconButton';
 
 interface CodeBlockProps {
   code: string;
-  /** Adds a copy button. The caller writes to the clipboard and confirms. */
-  onCopy?: (code: string) => void;
+  /** The caller writes to the clipboard and confirms. */
+  onCopy: (code: string) => void;
   /** The copy button's accessible name. */
-  copyLabel?: string;
+  copyLabel: string;
 }
 
 export function CodeBlock({
   code,
   onCopy,
-  copyLabel = t('common.copy'),
+  copyLabel,
 }: CodeBlockProps): ReactElement {
   return (
     <Card variant="inset" style={styles.block}>
-      <AppText
-        variant="mono"
-        selectable
-        style={[styles.code, onCopy && styles.codeBesideButton]}
-      >
+      <AppText variant="mono" selectable style={styles.code}>
         {code}
       </AppText>
-      {onCopy && (
-        <IconButton
-          variant="plain"
-          tone="muted"
-          icon={Copy}
-          label={copyLabel}
-          onPress={() => onCopy(code)}
-        />
-      )}
+      <IconButton
+        variant="plain"
+        tone="muted"
+        icon={Copy}
+        label={copyLabel}
+        onPress={() => onCopy(code)}
+      />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   block: { flexDirection: 'row', padding: 0, borderRadius: radii.control },
-  code: { flex: 1, minWidth: 0, alignSelf: 'center', padding: spacing.md },
-  codeBesideButton: { paddingRight: 0 },
+  code: {
+    flex: 1,
+    minWidth: 0,
+    alignSelf: 'center',
+    padding: spacing.md,
+    paddingRight: 0,
+  },
 });

@@ -4,7 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { spacing, useTheme } from '../../theme';
 import { AppText } from './AppText';
 
-export interface FieldProps {
+export interface FieldLayoutProps {
   label?: string;
   hint?: string;
   /** Replaces the hint while set. */
@@ -20,7 +20,7 @@ export function Field({
   error,
   children,
   style,
-}: FieldProps): ReactElement {
+}: FieldLayoutProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View style={[styles.field, style]}>

@@ -1,12 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import {
-  Pressable,
-  StyleSheet,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import {
   DISABLED_OPACITY,
   radii,
@@ -15,7 +9,7 @@ import {
   type Tone,
 } from '../../theme';
 
-export interface IconButtonProps {
+interface IconButtonProps {
   icon: LucideIcon;
   /** The accessible name. */
   label: string;
@@ -24,8 +18,6 @@ export interface IconButtonProps {
   variant?: 'outline' | 'plain';
   tone?: Tone | 'text';
   isDisabled?: boolean;
-  style?: StyleProp<ViewStyle>;
-  testID?: string;
 }
 
 export function IconButton({
@@ -35,8 +27,6 @@ export function IconButton({
   variant = 'outline',
   tone = 'text',
   isDisabled = false,
-  style,
-  testID,
 }: IconButtonProps): ReactElement {
   const { colors } = useTheme();
   return (
@@ -45,8 +35,7 @@ export function IconButton({
       aria-label={label}
       disabled={isDisabled}
       onPress={() => onPress()}
-      testID={testID}
-      style={[styles.target, isDisabled && styles.disabled, style]}
+      style={[styles.target, isDisabled && styles.disabled]}
     >
       {({ pressed }) => (
         <View

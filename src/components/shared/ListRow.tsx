@@ -21,9 +21,9 @@ import { IconBadge } from './IconBadge';
 
 export type RowPosition = 'first' | 'middle' | 'last' | 'only';
 
-export interface ListRowProps extends Pick<
+interface ListRowProps extends Pick<
   PressableProps,
-  'role' | 'aria-label' | 'aria-checked' | 'aria-expanded' | 'testID'
+  'role' | 'aria-label' | 'aria-checked' | 'testID'
 > {
   title: string;
   subtitle?: string;

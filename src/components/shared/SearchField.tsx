@@ -5,10 +5,7 @@ import { t } from '../../i18n';
 import { IconButton } from './IconButton';
 import { TextField, type TextFieldProps } from './TextField';
 
-interface SearchFieldProps extends Pick<
-  TextFieldProps,
-  'autoFocus' | 'style' | 'ref' | 'testID'
-> {
+interface SearchFieldProps extends Pick<TextFieldProps, 'autoFocus' | 'style'> {
   /** Also the accessible name. */
   placeholder: string;
   value: string;

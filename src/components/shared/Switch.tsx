@@ -5,7 +5,6 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import {
-  DISABLED_OPACITY,
   MOTION_DURATION_MS,
   PRESSED_OPACITY,
   radii,
@@ -23,14 +22,12 @@ interface SwitchProps {
   label: string;
   value: boolean;
   onValueChange: (value: boolean) => void;
-  isDisabled?: boolean;
 }
 
 export function Switch({
   label,
   value,
   onValueChange,
-  isDisabled = false,
 }: SwitchProps): ReactElement {
   const { colors } = useTheme();
   const thumbStyle = useAnimatedStyle(() => ({
@@ -48,13 +45,8 @@ export function Switch({
       role="switch"
       aria-label={label}
       aria-checked={value}
-      disabled={isDisabled}
       onPress={() => onValueChange(!value)}
-      style={({ pressed }) => [
-        styles.target,
-        pressed && styles.pressed,
-        isDisabled && styles.disabled,
-      ]}
+      style={({ pressed }) => [styles.target, pressed && styles.pressed]}
     >
       <View
         style={[
@@ -88,5 +80,4 @@ const styles = StyleSheet.create({
   },
   thumb: { width: THUMB_SIZE, height: THUMB_SIZE, borderRadius: radii.pill },
   pressed: { opacity: PRESSED_OPACITY },
-  disabled: { opacity: DISABLED_OPACITY },
 });

@@ -13,14 +13,14 @@ import {
   useTheme,
 } from '../../theme';
 import { BaseTextInput, type BaseTextInputProps } from './BaseTextInput';
-import { Field, type FieldProps } from './Field';
+import { Field, type FieldLayoutProps } from './Field';
 import { IsInputTextVisibleContext } from './Highlight';
 import { IconButton } from './IconButton';
 
 export interface TextFieldProps
   extends
     Omit<BaseTextInputProps, 'style' | 'children' | 'secureTextEntry'>,
-    Omit<FieldProps, 'children'> {
+    Omit<FieldLayoutProps, 'children'> {
   /** Monospace, without autocorrection or capitalization: for code, URLs and keys. */
   isMono?: boolean;
   /** Masks the text and adds a button that reveals it. */

@@ -7,15 +7,15 @@ export function createClock(timerModule: TimerModule): Clock {
     now: () => Date.now(),
     startTimer(delayMs, onExpire) {
       const timerId = nextTimerId++;
-      let isCanceled = false;
+      let isCancelled = false;
       // The native timer counts whole milliseconds, and must not expire early.
       void timerModule.startTimer(timerId, Math.ceil(delayMs)).then(() => {
-        if (!isCanceled) {
+        if (!isCancelled) {
           onExpire();
         }
       });
       return () => {
-        isCanceled = true;
+        isCancelled = true;
         timerModule.cancelTimer(timerId);
       };
     },

@@ -72,7 +72,7 @@ function toIncomingNotification(stored: StoredNotification): IncomingNotificatio
   };
 }
 
-/** Parses the JSON text that EventQueue.kt stores. */
+/** Parses a stored event without validation, because only EventQueue.kt writes one. */
 export function parseStoredEvent(json: string): NativeEvent {
   const event: StoredEvent = JSON.parse(json);
   return event.type === 'notification'

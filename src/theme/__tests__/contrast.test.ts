@@ -15,7 +15,7 @@ const TONES: Tone[] = [
   'data',
   'device',
 ];
-const GROUNDS = ['background', 'bar', 'surface', 'input'] as const;
+const BACKGROUND_NAMES = ['background', 'bar', 'surface', 'input'] as const;
 
 function parseColor(color: string) {
   return [1, 3, 5].map(
@@ -23,11 +23,11 @@ function parseColor(color: string) {
   );
 }
 
-function blendTint(color: string, ground: string) {
-  const groundChannels = parseColor(ground);
+function blendTint(color: string, background: string) {
+  const backgroundChannels = parseColor(background);
   return parseColor(color).map(
     (channel, index) =>
-      channel * TINT_OPACITY + groundChannels[index] * (1 - TINT_OPACITY),
+      channel * TINT_OPACITY + backgroundChannels[index] * (1 - TINT_OPACITY),
   );
 }
 
@@ -49,23 +49,31 @@ describe.each([
   ['dark', darkTheme.colors],
   ['light', lightTheme.colors],
 ])('the %s theme', (_name, colors) => {
-  it.each(GROUNDS)('keeps text and every tone readable on %s', ground => {
-    const failingColors = (['text', ...TONES] as const).filter(
-      name =>
-        getContrast(colors[name], parseColor(colors[ground])) <
-        MIN_TEXT_CONTRAST,
-    );
-    expect(failingColors).toEqual([]);
-  });
+  it.each(BACKGROUND_NAMES)(
+    'keeps text and every tone readable on %s',
+    background => {
+      const failingColors = (['text', ...TONES] as const).filter(
+        name =>
+          getContrast(colors[name], parseColor(colors[background])) <
+          MIN_TEXT_CONTRAST,
+      );
+      expect(failingColors).toEqual([]);
+    },
+  );
 
-  it.each(GROUNDS)('keeps every tone readable on its tint over %s', ground => {
-    const failingTones = TONES.filter(
-      tone =>
-        getContrast(colors[tone], blendTint(colors[tone], colors[ground])) <
-        MIN_TEXT_CONTRAST,
-    );
-    expect(failingTones).toEqual([]);
-  });
+  it.each(BACKGROUND_NAMES)(
+    'keeps every tone readable on its tint over %s',
+    background => {
+      const failingTones = TONES.filter(
+        tone =>
+          getContrast(
+            colors[tone],
+            blendTint(colors[tone], colors[background]),
+          ) < MIN_TEXT_CONTRAST,
+      );
+      expect(failingTones).toEqual([]);
+    },
+  );
 
   it('keeps onPrimary readable on a solid fill of every tone', () => {
     const failingTones = TONES.filter(

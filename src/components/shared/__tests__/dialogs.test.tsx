@@ -113,6 +113,12 @@ describe('a prompt', () => {
   });
 });
 
+it('dismisses an open dialog when the activity is destroyed', async () => {
+  const result = openUnsavedDialog();
+  screen.unmount();
+  await expect(result).resolves.toBeNull();
+});
+
 describe('a toast', () => {
   it('disappears by itself', () => {
     act(() => showToast({ message: 'Saved' }));

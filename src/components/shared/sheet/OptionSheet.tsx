@@ -18,14 +18,7 @@ export interface SheetOption<Value extends OptionValue> {
 
 interface OptionSheetProps<Value extends OptionValue> extends Pick<
   SheetProps,
-  | 'isOpen'
-  | 'onRequestClose'
-  | 'title'
-  | 'subtitle'
-  | 'icon'
-  | 'tone'
-  | 'toolbar'
-  | 'footer'
+  'isOpen' | 'onRequestClose' | 'title' | 'subtitle'
 > {
   options: readonly SheetOption<Value>[];
   value: Value | undefined;

@@ -5,22 +5,18 @@ import BottomSheet, {
 import { memo, useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import Animated, { Easing, useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import {
   useSafeAreaFrame,
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
-import { MOTION_DURATION_MS, radii, spacing, useTheme } from '../../../theme';
+import { radii, spacing, useTheme } from '../../../theme';
+import { SLIDE_TIMING } from '../../../theme/motion';
 import { Backdrop } from '../Backdrop';
 import { SheetContext } from './SheetContext';
 import { SheetHeader } from './SheetHeader';
 import type { SheetEntry } from './sheetStore';
 import { useSheetTransition } from './useSheetTransition';
-
-const ANIMATION_CONFIG = {
-  duration: MOTION_DURATION_MS,
-  easing: Easing.out(Easing.cubic),
-};
 
 /** Replaces the library's background, which screen readers announce as a slider. */
 function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
@@ -98,7 +94,7 @@ export const SheetPanel = memo(function SheetPanelContent(
           keyboardBehavior="interactive"
           keyboardBlurBehavior="restore"
           android_keyboardInputMode="adjustPan"
-          animationConfigs={ANIMATION_CONFIG}
+          animationConfigs={SLIDE_TIMING}
           accessible={false}
           accessibilityRole={null}
           accessibilityLabel={null}

@@ -13,11 +13,11 @@ function createTimerModule() {
 }
 
 describe('createClock', () => {
-  it('calls only the timers that were not canceled', async () => {
+  it('calls only the timers that were not cancelled', async () => {
     const { timerModule, expireTimers } = createTimerModule();
     const clock = createClock(timerModule);
     const expiredNames: string[] = [];
-    clock.startTimer(10, () => expiredNames.push('canceled'))();
+    clock.startTimer(10, () => expiredNames.push('cancelled'))();
     clock.startTimer(10, () => expiredNames.push('active'));
 
     expireTimers();
@@ -26,7 +26,7 @@ describe('createClock', () => {
     expect(expiredNames).toEqual(['active']);
   });
 
-  it('ignores an expiry that was already in transit when the timer was canceled', async () => {
+  it('ignores an expiry that was already in transit when the timer was cancelled', async () => {
     const { timerModule, expireTimers } = createTimerModule();
     const onExpire = jest.fn();
     const cancelTimer = createClock(timerModule).startTimer(10, onExpire);
