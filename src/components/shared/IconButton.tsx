@@ -39,6 +39,8 @@ export function IconButton({
     >
       {({ pressed }) => (
         <View
+          // Android drops the radius of a flattened view that gains a background (react-native#52415).
+          collapsable={false}
           style={[
             styles.circle,
             variant === 'outline' && [

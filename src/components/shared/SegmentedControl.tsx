@@ -55,6 +55,8 @@ export function SegmentedControl<Value extends string>({
           >
             {({ pressed }) => (
               <View
+                // Android drops the radius of a flattened view that gains a background (react-native#52415).
+                collapsable={false}
                 style={[
                   styles.segment,
                   pressed && { backgroundColor: colors.pressed },
