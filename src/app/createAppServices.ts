@@ -74,6 +74,7 @@ export function createAppServices(platform: Platform): AppServices {
   });
   const webhooks = createWebhookService({
     platform,
+    records,
     settings,
     workflows,
     runs,

@@ -2,6 +2,7 @@ import type { z } from 'zod';
 import type { JsonObject, JsonValue } from '../model/json';
 import type { Path } from '../model/path';
 import type { Step } from '../model/run';
+import type { Secret } from '../model/secret';
 import type { Port } from '../model/workflow';
 import type { Permission } from '../platform/device';
 import type { ExecutionContext, NodeResult, NodeServices } from './execution';
@@ -54,7 +55,7 @@ export interface ConfigProblem {
 }
 
 export interface ValidationContext {
-  secretNames: ReadonlySet<string>;
+  secrets: readonly Secret[];
 }
 
 export interface SummaryContext {

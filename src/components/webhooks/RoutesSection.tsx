@@ -4,7 +4,7 @@ import { openEditor } from '../../hooks/editorNavigation';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
-import { listWebhookRoutes } from '../../services/webhooks/requestHandler';
+import { listWebhookRoutes } from '../../services/webhooks/routes';
 import { AppText, ListGroup, ListRow, Section, StatusChip } from '../shared';
 
 /** Lists the workflows that a webhook can start. */

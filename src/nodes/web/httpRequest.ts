@@ -1,4 +1,6 @@
+import type { URL } from 'whatwg-url-minimum';
 import { t } from '../../i18n';
+import { canSendSecret, type Secret } from '../../model/secret';
 import { listConfigProblems } from '../configProblems';
 import {
   defineNode,
@@ -23,7 +25,12 @@ import {
   getCredentialOverrides,
   moveCredentialsToSecrets,
 } from './typedCredentials';
-import { getDisplayUrl, getFixedHost, isValidUrlTemplate } from './urlTemplate';
+import {
+  getDisplayUrl,
+  getFixedHost,
+  getFixedOrigin,
+  isValidUrlTemplate,
+} from './urlTemplate';
 
 function listSyntaxProblems(config: HttpConfig): ConfigProblem[] {
   const bodyTemplate = getBodyTemplate(config);
@@ -34,18 +41,37 @@ function listSyntaxProblems(config: HttpConfig): ConfigProblem[] {
   });
 }
 
+/** @param url `null` when only a run can tell the host. */
+function getSecretProblem(
+  name: string,
+  secrets: readonly Secret[],
+  url: URL | null,
+): string | null {
+  const secret = secrets.find(other => other.name === name);
+  if (!secret) {
+    return t('web.errors.secretMissing', { name });
+  }
+  return url && !canSendSecret(secret, url)
+    ? t('web.request.secretHostMismatch', {
+        name,
+        secretHost: secret.host,
+        host: url.host,
+      })
+    : null;
+}
+
 function listSecretProblems(
   config: HttpConfig,
-  { secretNames }: ValidationContext,
+  { secrets }: ValidationContext,
 ): ConfigProblem[] {
+  const url = getFixedOrigin(config.url);
   return Object.entries(getSentTemplates(config)).flatMap(
     ([fieldName, templates]) =>
-      listSecretNames(templates)
-        .filter(name => !secretNames.has(name))
-        .map(name => ({
-          fieldName,
-          message: t('web.errors.secretMissing', { name }),
-        })),
+      listSecretNames(templates).flatMap(name =>
+        listConfigProblems({
+          [fieldName]: getSecretProblem(name, secrets, url),
+        }),
+      ),
   );
 }
 

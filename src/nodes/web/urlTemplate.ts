@@ -1,3 +1,4 @@
+import { URL } from 'whatwg-url-minimum';
 import { AppError } from '../../model/appError';
 import { formatValue, type JsonValue } from '../../model/json';
 import { parseTemplate, replaceTokens, type Token } from '../../model/template';
@@ -50,24 +51,29 @@ export function getLeadingToken(template: string): Token | null {
 }
 
 /** Parses the URL with a digit, then a letter, for each token: a port and a domain need different ones. */
-function listSampleHosts(template: string): (string | undefined)[] {
-  return ['1', 'a'].map(
-    sample => parseHttpUrl(replaceTokens(template.trim(), () => sample))?.host,
+function listSampleUrls(template: string): (URL | null)[] {
+  return ['1', 'a'].map(sample =>
+    parseHttpUrl(replaceTokens(template.trim(), () => sample)),
   );
 }
 
 /** False when no values of its tokens can make `template` an http or https URL. */
 export function isValidUrlTemplate(template: string): boolean {
   return (
-    getLeadingToken(template) !== null ||
-    listSampleHosts(template).some(Boolean)
+    getLeadingToken(template) !== null || listSampleUrls(template).some(Boolean)
   );
 }
 
 /** Returns `null` when the host depends on a token, or the URL is invalid. */
+export function getFixedOrigin(template: string): URL | null {
+  const [firstUrl, secondUrl] = listSampleUrls(template);
+  return firstUrl && firstUrl.host === secondUrl?.host
+    ? new URL(firstUrl.origin)
+    : null;
+}
+
 export function getFixedHost(template: string): string | null {
-  const [firstHost, secondHost] = listSampleHosts(template);
-  return firstHost !== undefined && firstHost === secondHost ? firstHost : null;
+  return getFixedOrigin(template)?.host ?? null;
 }
 
 /** Returns the host and path as typed, without the parts that can hold a credential. */

@@ -1,43 +1,12 @@
 import { PROCESS_HEADER } from '../../api/http/loopback';
 import { AppError } from '../../model/appError';
-import { memoizeByIdentity } from '../../model/memoize';
 import type { Workflow } from '../../model/workflow';
-import { getConfig } from '../../nodes/registry';
-import {
-  normalizeWebhookPath,
-  WEBHOOK_TRIGGER_TYPE,
-  webhookConfigSchema,
-} from '../../nodes/trigger/webhook';
 import type { RunService } from '../runs/runService';
 import type { WorkflowService } from '../workflowService';
 import type { RequestHandler } from './connection';
 import { createWebhookPayload, TOKEN_PARAMETER } from './payload';
 import { getBearerToken, parseTarget, type RequestHead } from './requestHead';
-
-interface WebhookRoute {
-  path: string;
-  workflow: Workflow;
-}
-
-/** Lists the workflows with a webhook trigger, enabled or not. */
-export const listWebhookRoutes = memoizeByIdentity(
-  (workflows: readonly Workflow[]): WebhookRoute[] =>
-    workflows.flatMap(workflow => {
-      const trigger = workflow.nodes.find(
-        ({ type }) => type === WEBHOOK_TRIGGER_TYPE,
-      );
-      return trigger
-        ? [
-            {
-              path: normalizeWebhookPath(
-                webhookConfigSchema.parse(getConfig(trigger)).path,
-              ),
-              workflow,
-            },
-          ]
-        : [];
-    }),
-);
+import { listWebhookRoutes } from './routes';
 
 /** Takes the same time wherever `candidate` first differs from `token`. */
 function matchesToken(candidate: string, token: string): boolean {

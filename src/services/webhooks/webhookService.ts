@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { t } from '../../i18n';
 import { AppError } from '../../model/appError';
@@ -5,6 +6,8 @@ import { isJsonObject } from '../../model/json';
 import type { TcpListener } from '../../platform/network';
 import type { Platform } from '../../platform/platform';
 import { createMutex } from '../../storage/mutex';
+import { createPersistedState } from '../../storage/persistedState';
+import type { RecordStore } from '../../storage/recordStore';
 import { applyKeystoreChange } from '../../storage/secretRepository';
 import type {
   Settings,
@@ -27,7 +30,7 @@ export interface WebhookState {
   status: 'off' | 'starting' | 'listening' | 'portInUse' | 'failed';
   /** `null` until the listener or `loadToken` needs it. */
   token: string | null;
-  /** True when the token of a running setup could not be decrypted, and was replaced. */
+  /** True when the token of a running setup could not be decrypted, and was replaced. Stored until the next `setEnabled` or `regenerateToken`. */
   wasTokenLost: boolean;
 }
 
@@ -48,6 +51,7 @@ export interface WebhookService {
 
 interface WebhookServiceDependencies {
   platform: Platform;
+  records: RecordStore;
   settings: SettingsRepository;
   workflows: WorkflowService;
   runs: RunService;
@@ -72,6 +76,7 @@ function isPortInUseError(error: unknown): boolean {
 
 export function createWebhookService({
   platform,
+  records,
   settings,
   workflows,
   runs,
@@ -83,6 +88,13 @@ export function createWebhookService({
     runs,
     () => state.getState().token,
   );
+  const tokenLoss = createPersistedState(
+    records,
+    'webhook-token-lost',
+    z.boolean(),
+    false,
+  );
+  tokenLoss.state.subscribe(wasTokenLost => state.setState({ wasTokenLost }));
   const runExclusively = createMutex();
   let listener: TcpListener | null = null;
   let cancelRetry: (() => void) | null = null;
@@ -91,18 +103,16 @@ export function createWebhookService({
   async function createToken(): Promise<void> {
     const token = await secureRandom.getRandomHex(TOKEN_BYTE_COUNT);
     await applyKeystoreChange(secretStore.setSecret(TOKEN_KEY, token));
-    state.setState({ token, wasTokenLost: false });
+    state.setState({ token });
   }
 
   async function loadToken(): Promise<void> {
     const token =
       state.getState().token ?? (await secretStore.getSecret(TOKEN_KEY));
     if (token === null) {
-      await createToken();
       // `setEnabled` creates the token first, so an enabled listener has had one.
-      state.setState({
-        wasTokenLost: settings.state.getState().webhookEnabled,
-      });
+      await tokenLoss.update(() => settings.state.getState().webhookEnabled);
+      await createToken();
     } else {
       state.setState({ token });
     }
@@ -154,6 +164,9 @@ export function createWebhookService({
 
   async function updateSettings(changes: Partial<Settings>): Promise<void> {
     await runExclusively(async () => {
+      if (changes.webhookEnabled !== undefined) {
+        await tokenLoss.update(() => false);
+      }
       if (changes.webhookEnabled) {
         await loadToken();
       }
@@ -166,10 +179,18 @@ export function createWebhookService({
   return {
     state,
     loadToken: () => runExclusively(loadToken),
-    regenerateToken: () => runExclusively(createToken),
-    start() {
+    regenerateToken: () =>
+      runExclusively(async () => {
+        await createToken();
+        await tokenLoss.update(() => false);
+      }),
+    async start() {
+      await tokenLoss.load();
       unsubscribe ??= settings.state.subscribe(handleSettingsChange);
-      state.setState(INITIAL_STATE);
+      state.setState({
+        ...INITIAL_STATE,
+        wasTokenLost: tokenLoss.state.getState(),
+      });
       return restartListener();
     },
     stop() {

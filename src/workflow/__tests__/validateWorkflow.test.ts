@@ -10,7 +10,7 @@ import {
 } from '../../../dev/testing/sampleNodes';
 import { getRunRefusal, validateWorkflow } from '../validateWorkflow';
 
-const context = { secretNames: new Set<string>() };
+const context = { secrets: [] };
 const trigger = createNode('trigger.manual', 'T');
 
 describe('getRunRefusal', () => {

@@ -18,7 +18,7 @@ import { Canvas } from '../Canvas';
 import { EdgeCurve } from '../EdgeCurve';
 import { NodeCard } from '../NodeCard';
 
-const CONTEXT = { secretNames: new Set<string>() };
+const CONTEXT = { secrets: [] };
 /** The screen point of the card N1; the canvas opens with the trigger at the top. */
 const CARD_POINT = { x: 200, y: 300 };
 const EMPTY_POINT = { x: 50, y: 300 };

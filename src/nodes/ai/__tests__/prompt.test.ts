@@ -132,7 +132,7 @@ describe('the form', () => {
     [{ maxTokens: 4001 }, '4000'],
   ])('refuses %j', (config, message) => {
     const problems = validateConfig(promptNode, parseConfig(config), {
-      secretNames: new Set(),
+      secrets: [],
     });
 
     expect(problems.map(problem => problem.message)).toEqual([

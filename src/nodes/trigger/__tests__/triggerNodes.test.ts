@@ -12,7 +12,7 @@ function getDescription(type: string, config: JsonObject) {
 function listProblems(type: string, config: JsonObject) {
   const definition = getDefinition(type);
   return validateConfig(definition, definition.configSchema.parse(config), {
-    secretNames: new Set(),
+    secrets: [],
   }).map(({ message }) => message);
 }
 

@@ -23,11 +23,21 @@ function createConfig(config: JsonObject) {
 
 function listInvalidFields(config: JsonObject) {
   return validateConfig(httpRequestNode, createConfig(config), {
-    secretNames: new Set(['key']),
+    secrets: [{ name: 'key', host: 'api.example.com' }],
   }).map(({ fieldName }) => fieldName);
 }
 
 describe('validation', () => {
+  it.each([
+    ['https://other.example.com/{{T.path}}', ['headers']],
+    ['https://api.example.com:8443/', []],
+    ['https://{{T.host}}/', []],
+  ])('checks the host of a secret against %s', (url, expectedFields) => {
+    expect(
+      listInvalidFields({ url, headers: { 'X-Id': '{{secrets.key}}' } }),
+    ).toEqual(expectedFields);
+  });
+
   it.each<JsonObject>([
     { url: '{{T.url}}' },
     { url: 'https://{{T.host}}:{{T.port}}/' },

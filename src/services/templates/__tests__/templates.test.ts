@@ -63,7 +63,7 @@ describe('the templates', () => {
     const labelsById = TEMPLATE_IDS.map(templateId => {
       const workflow = getTemplateWorkflow(templateId);
       const labels = validateWorkflow(workflow, {
-        secretNames: new Set(),
+        secrets: [],
       }).map(
         ({ nodeId }) => workflow.nodes.find(({ id }) => id === nodeId)?.label,
       );

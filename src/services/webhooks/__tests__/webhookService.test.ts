@@ -155,6 +155,13 @@ describe('the token', () => {
     ]).toEqual([true, 202]);
   });
 
+  it('keeps the notice of its replacement through a restart', async () => {
+    await enableWebhook(app);
+    app.platform.secretStore.makeUndecryptable();
+    app = await restartApp(await restartApp(app));
+    expect(getState().wasTokenLost).toBe(true);
+  });
+
   it('is a new one after Clear all data', async () => {
     const { token } = await enableWebhook(app);
     await app.clearAllData();
