@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import type { JsonObject } from '../model/json';
 
-/** Text, for which a file may hold a bare number or boolean. */
+/** Text, for which a file may hold a bare number, a boolean or `null`. */
 export const textSchema = z.preprocess(
   value =>
-    typeof value === 'number' || typeof value === 'boolean'
-      ? String(value)
+    value === null || typeof value === 'number' || typeof value === 'boolean'
+      ? String(value ?? '')
       : value,
   z.string(),
 );

@@ -20,6 +20,7 @@ it.each<[string, JsonObject, JsonObject]>([
     { body: '{\n  "a": "{{T["b.c"]}}"\n}' },
   ],
   ['json.parse', { source: [7], path: 0 }, { source: '[\n  7\n]', path: '0' }],
+  ['store.query', { filter: [{ value: null }] }, { filter: [{ value: '' }] }],
   ['store.insert', { values: { note: null } }, { values: { note: null } }],
 ])('imports a hand-written %s config %j', (type, config, expectedConfig) => {
   const { nodes } = workflowSchema.parse(

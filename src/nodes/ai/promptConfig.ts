@@ -36,7 +36,7 @@ export const promptConfigSchema = z.object({
       z.object({
         name: z.string(),
         type: z.enum(EXTRACTION_TYPES).default('text'),
-        description: z.string().default(''),
+        description: textSchema.default(''),
       }),
     )
     .default([]),

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { t } from '../../i18n';
-import { formatValue } from '../../model/json';
+import { formatValue, type JsonValue } from '../../model/json';
+import { truncateText } from '../../model/text';
 import { defineNode } from '../definition';
 import type { FieldDescriptor } from '../fields';
 import { textSchema } from '../configSchemas';
@@ -15,6 +16,17 @@ import {
   type Operator,
 } from './comparison';
 import { isValidRegexTemplate } from './regex';
+
+/** Leaves room for the outcome, which ends the step's summary. */
+const MAX_OPERAND_LENGTH = 24;
+/** A card shows the pattern `\b(spent|paid)` as "spent|paid". */
+const WORD_LIST_PATTERN = /^\\b\((.*)\)$/;
+
+function formatOperand(value: JsonValue | undefined): string {
+  return (
+    truncateText(formatLine(formatValue(value)), MAX_OPERAND_LENGTH) || '“”'
+  );
+}
 
 function getRightFields(operator: Operator): FieldDescriptor[] {
   if (operator === 'isEmpty') {
@@ -109,25 +121,24 @@ export const ifNode = defineNode({
   getOutputFields: () => [
     { path: ['result'], valueType: 'boolean', example: true },
   ],
-  // A card's line has room for the pattern only.
   getSummary: ({ left, operator, right }) =>
-    operator === 'matchesRegex'
-      ? t('logic.if.patternSummary', {
-          pattern: formatTemplateSummary(right).replace(/^\\b\((.*)\)$/, '$1'),
-        })
-      : formatCondition(
-          formatTemplateSummary(left),
-          operator,
-          formatTemplateSummary(right) || '“”',
-        ),
-  getStepSummary: ({ input, output }) =>
-    t(output.result ? 'logic.if.resultTrue' : 'logic.if.resultFalse', {
-      condition: formatCondition(
-        formatLine(formatValue(input.left)) || '“”',
-        input.operator as Operator,
-        formatLine(formatValue(input.right)) || '“”',
-      ),
-    }),
+    formatCondition(
+      formatTemplateSummary(left),
+      operator,
+      formatTemplateSummary(right).replace(WORD_LIST_PATTERN, '$1') || '“”',
+    ),
+  getStepSummary({ input, output }) {
+    const outcome = output.result ? 'True' : 'False';
+    return input.operator === 'matchesRegex'
+      ? t(`logic.if.pattern${outcome}`)
+      : t(`logic.if.result${outcome}`, {
+          condition: formatCondition(
+            formatOperand(input.left),
+            input.operator as Operator,
+            formatOperand(input.right),
+          ),
+        });
+  },
   executeNode(config, context) {
     const { operator } = config;
     const left = context.resolveValue(config.left);

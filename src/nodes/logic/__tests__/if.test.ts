@@ -1,6 +1,7 @@
 import { createNode } from '../../../../dev/testing/factories';
 import { runNode, startApp } from '../../../../dev/testing/testApp';
 import type { JsonValue } from '../../../model/json';
+import { ifNode } from '../if';
 
 async function runCondition(
   left: JsonValue,
@@ -73,6 +74,17 @@ describe('logic.if', () => {
   ])('fails on %j < %j, naming the value', async (left, right, message) => {
     expect((await runCondition(left, '<', right)).error).toContain(message);
   });
+
+  it.each([
+    ['matchesRegex', "False: the text doesn't match the pattern"],
+    ['contains', `${'a'.repeat(23)}… contains b is false`],
+  ])(
+    'keeps the outcome of %s in a short summary',
+    async (operator, expectedSummary) => {
+      const step = await runCondition('a'.repeat(200), operator, 'b');
+      expect(ifNode.getStepSummary(step)).toBe(expectedSummary);
+    },
+  );
 
   it('finishes a pattern on which a backtracking matcher would hang', async () => {
     expect(
