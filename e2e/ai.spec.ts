@@ -82,7 +82,6 @@ test(
     await editor.addNode('Manual');
     await editor.addNodeAfter('Manual', 'Flashlight');
     await editor.addNodeAfter('Flashlight', 'Custom prompt');
-    await editor.openNode('Answer');
     await fillField(page, 'Your prompt', 'Suggest a quick dinner');
     await saveForm(page);
 

@@ -124,7 +124,6 @@ test('picks a path from the response of a tried request', async ({
   await tryRequestWithKey(page, editor);
   await saveForm(page);
   await editor.addNodeAfter('Request', 'Parse JSON');
-  await editor.openNode('JSON');
   await tapFormButton(page, 'Pick from the sample');
   await expect(getForm(page)).toContainText('isKnown: true');
   await expect(getForm(page)).toContainText('[redacted]');
@@ -146,7 +145,6 @@ test("starts a workflow with the curl command from the trigger's form", async ({
   await app.setPhoneState({ grants: createGrants(true) });
   await editor.createWorkflow();
   await editor.addNode('Webhook');
-  await editor.openNode('Webhook');
   await fillField(page, 'Path', 'doorbell');
   await tapFormButton(page, 'Turn on');
   await tapFormButton(page, 'Copy curl command');

@@ -74,3 +74,8 @@ body > div:not([id]) {
     overflow: auto;
   }
 }
+
+/* Android grows a multiline input with its text. */
+#screen textarea {
+  field-sizing: content;
+}
