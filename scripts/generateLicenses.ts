@@ -8,6 +8,25 @@ const OUTPUT_PATH = 'src/screens/settings/licenses.json';
 const FONT_DIRECTORY = 'assets/fonts';
 const FONT_NAMES = ['Inter', 'JetBrains Mono', 'Space Grotesk'];
 const PACKAGE_DIRECTORY_PATTERN = /^.*node_modules\/(?:@[^/]+\/)?[^/]+/;
+const APACHE_LICENSE_PATH = 'scripts/Apache-2.0.txt';
+/** What Gradle adds through React Native and the native packages. */
+const ANDROID_LIBRARIES_BY_LICENSE = {
+  'Apache-2.0': [
+    'AndroidX',
+    'EventBus',
+    'fbjni',
+    'Folly',
+    'Guava',
+    'Kotlin',
+    'Material Components for Android',
+    'OkHttp',
+    'Okio',
+    'SoLoader',
+  ],
+  MIT: ['Bouncy Castle', 'fast_float', 'fmt', 'Fresco', 'Hermes', 'Yoga'],
+  'BSD-3-Clause': ['double-conversion', 'glog'],
+  'BSL-1.0': ['Boost'],
+};
 
 interface Notice {
   name: string;
@@ -60,10 +79,21 @@ function readFontNotice(name: string): Notice {
   };
 }
 
+function listAndroidNotices(): Notice[] {
+  return Object.entries(ANDROID_LIBRARIES_BY_LICENSE).flatMap(
+    ([license, names]) => {
+      const text =
+        license === 'Apache-2.0' ? readLicenseText(APACHE_LICENSE_PATH) : null;
+      return names.map(name => ({ name, license, text }));
+    },
+  );
+}
+
 const noticesByName = new Map(
   [
     ...[...new Set(listPackageDirectories())].map(readPackageNotice),
     ...FONT_NAMES.map(readFontNotice),
+    ...listAndroidNotices(),
   ].map(notice => [notice.name, notice]),
 );
 const notices = [...noticesByName.values()].sort((first, second) =>
