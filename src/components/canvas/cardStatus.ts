@@ -14,7 +14,7 @@ import {
   getDisplayStatus,
   getStepSummary,
   type StepDisplayStatus,
-} from '../runs/view/describeStep';
+} from '../runs/describeStep';
 
 /** A card's problems, or its outcome in a test run. */
 export interface CardStatus {
