@@ -1,6 +1,7 @@
 import { t } from '../i18n';
 import type { AppError } from '../model/appError';
 import type { JsonObject } from '../model/json';
+import { memoizeByIdentity } from '../model/memoize';
 import type { Step, StepStatus } from '../model/run';
 import { getErrorMessage } from '../nodes/getErrorMessage';
 import type { PlannedNode } from './executionPlan';
@@ -27,6 +28,11 @@ export function createStep(
     takenPort: null,
   };
 }
+
+/** A pending step never changes, so the runs of a workflow share it. */
+export const getPendingStep = memoizeByIdentity((node: PlannedNode) =>
+  createStep(node, 'pending'),
+);
 
 export function markStepFailed(step: Step, error: AppError): void {
   step.status = 'error';
