@@ -5,7 +5,12 @@ import type { Step } from '../model/run';
 import type { Port } from '../model/workflow';
 import type { ExecutionPlan, PlannedNode } from './executionPlan';
 import type { TokenValues } from './stepContext';
-import { createStep, formatStepMessage, getPendingStep, markStepFailed } from './steps';
+import {
+  createStep,
+  formatStepMessage,
+  getPendingStep,
+  markStepFailed,
+} from './steps';
 
 const suspensionSchema = z.object({
   nodeIndex: z.int(),
@@ -184,7 +189,11 @@ export class RunProgress {
       ...this.startedSteps.map(step =>
         step.status === 'running' ? { ...step } : step,
       ),
-      ...remainingNodes.map(node => remainingStatus === 'pending' ? getPendingStep(node) : createStep(node, remainingStatus)),
+      ...remainingNodes.map(node =>
+        remainingStatus === 'pending'
+          ? getPendingStep(node)
+          : createStep(node, remainingStatus),
+      ),
     ];
   }
 
