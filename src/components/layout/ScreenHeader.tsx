@@ -1,7 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../../i18n';
 import {
@@ -33,12 +33,15 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  // Enlarged text beside a control would leave room for only a word or two.
+  const isTitleCompact =
+    useWindowDimensions().fontScale > 1 && Boolean(onBack && trailing);
   const titleText = (
     <>
       <View style={styles.titleRow}>
         <AppText
           role="heading"
-          variant="title"
+          variant={isTitleCompact ? 'heading' : 'title'}
           numberOfLines={1}
           style={styles.titleText}
         >

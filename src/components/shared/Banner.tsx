@@ -4,6 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { getTint, radii, spacing, useTheme, type Tone } from '../../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { FirstLineIcon } from './FirstLineIcon';
 import { getStatusIcon } from './statusIcons';
 
 interface BannerProps {
@@ -20,7 +21,7 @@ export function Banner({
   tone,
   title,
   text,
-  icon: Icon = getStatusIcon(tone),
+  icon = getStatusIcon(tone),
   action,
   style,
 }: BannerProps): ReactElement {
@@ -42,9 +43,7 @@ export function Banner({
         aria-live="polite"
         style={styles.message}
       >
-        <View style={styles.icon}>
-          <Icon size={18} color={color} />
-        </View>
+        <FirstLineIcon icon={icon} size={18} color={color} textVariant="body" />
         <View style={styles.text}>
           {title ? <AppText variant="button">{title}</AppText> : null}
           <AppText>{text}</AppText>
@@ -60,7 +59,6 @@ export function Banner({
 const styles = StyleSheet.create({
   banner: { borderRadius: radii.card, borderWidth: 1, overflow: 'hidden' },
   message: { flexDirection: 'row', gap: 10, padding: spacing.md },
-  icon: { paddingTop: 1 },
   text: { flex: 1, gap: 2 },
   action: {
     alignSelf: 'flex-end',

@@ -55,5 +55,5 @@ const styles = StyleSheet.create({
   },
   text: { maxWidth: 320, gap: 6 },
   centered: { textAlign: 'center' },
-  action: { paddingHorizontal: 20 },
+  action: { marginTop: spacing.xs, paddingHorizontal: 20 },
 });

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { spacing, useTheme } from '../../theme';
 import { AppText } from './AppText';
+import { FirstLineIcon } from './FirstLineIcon';
 
 export interface FieldLayoutProps {
   label?: string;
@@ -32,9 +33,12 @@ export function Field({
       {children}
       {error ? (
         <View accessible role="alert" aria-live="polite" style={styles.error}>
-          <View>
-            <CircleAlert size={14} color={colors.error} />
-          </View>
+          <FirstLineIcon
+            icon={CircleAlert}
+            size={14}
+            color={colors.error}
+            textVariant="caption"
+          />
           <AppText variant="caption" tone="error" style={styles.errorText}>
             {error}
           </AppText>
@@ -51,6 +55,6 @@ export function Field({
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
-  error: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  error: { flexDirection: 'row', gap: spacing.xs },
   errorText: { flex: 1 },
 });
