@@ -27,6 +27,11 @@ interface ChipProps {
   'aria-label'?: string;
 }
 
+const TRAILING_ICONS: Record<string, LucideIcon | undefined> = {
+  removable: X,
+  dropdown: ChevronDown,
+};
+
 export function Chip({
   label,
   onPress,
@@ -40,6 +45,7 @@ export function Chip({
     : label,
 }: ChipProps): ReactElement {
   const { colors } = useTheme();
+  const TrailingIcon = TRAILING_ICONS[variant];
   const isToken = variant === 'token';
   const contentTone = tone ?? (isSelected || isToken ? 'primary' : 'text');
   const color = colors[contentTone];
@@ -63,7 +69,11 @@ export function Chip({
             pressed && { backgroundColor: colors.border },
           ]}
         >
-          {Icon && <Icon size={15} color={color} />}
+          {Icon && (
+            <View>
+              <Icon size={15} color={color} />
+            </View>
+          )}
           <AppText
             variant={isToken ? 'mono' : 'label'}
             tone={contentTone}
@@ -72,8 +82,11 @@ export function Chip({
           >
             {label}
           </AppText>
-          {variant === 'removable' && <X size={14} color={color} />}
-          {variant === 'dropdown' && <ChevronDown size={14} color={color} />}
+          {TrailingIcon && (
+            <View>
+              <TrailingIcon size={14} color={color} />
+            </View>
+          )}
         </View>
       )}
     </Pressable>

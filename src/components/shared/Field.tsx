@@ -56,5 +56,5 @@ export function Field({
 const styles = StyleSheet.create({
   field: { gap: 6 },
   error: { flexDirection: 'row', gap: spacing.xs },
-  errorText: { flex: 1 },
+  errorText: { flex: 1, minWidth: 0 },
 });

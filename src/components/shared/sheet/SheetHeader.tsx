@@ -15,7 +15,8 @@ export function SheetHeader(): ReactElement | null {
   if (!sheet) {
     return null;
   }
-  const { title, subtitle, icon, tone, onRequestClose } = sheet.options;
+  const { title, subtitle, icon, tone, headerTrailing, onRequestClose } =
+    sheet.options;
 
   return (
     <View
@@ -43,6 +44,7 @@ export function SheetHeader(): ReactElement | null {
             </AppText>
           ) : null}
         </View>
+        {headerTrailing}
         <IconButton
           icon={X}
           label={t('common.close')}
