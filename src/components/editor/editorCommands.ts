@@ -1,12 +1,10 @@
 import type { RefObject } from 'react';
-import { t } from '../../i18n';
 import { createId } from '../../model/id';
 import type { Workflow, WorkflowNode } from '../../model/workflow';
 import type { ValidationContext } from '../../nodes/definition';
 import { getConfig, getDefinition, isTriggerNode } from '../../nodes/registry';
 import type { AppServices } from '../../services/appServices';
 import { createValidationContext } from '../../services/validationContext';
-import { showPrompt } from '../../store/dialogs';
 import type { EditorStore, NodePlacement } from '../../store/editorStore';
 import { showErrorToast } from '../../store/showErrorToast';
 import { showToast } from '../../store/toasts';
@@ -28,11 +26,11 @@ import {
 import { updateNode } from '../../workflow/edits/updateNode';
 import { autoLayout } from '../../workflow/layout/autoLayout';
 import { CARD_HEIGHT } from '../../workflow/layout/cardLayout';
-import { getWorkflowNameProblem } from '../../workflow/names';
 import { validateConfig } from '../../workflow/validateConfig';
 import { validateWorkflow } from '../../workflow/validateWorkflow';
 import type { CanvasControls } from '../canvas/Canvas';
 import type { CanvasHandlers, NodeAction } from '../canvas/canvasEvents';
+import { promptForWorkflowName } from '../workflows/workflowDialogs';
 import { listMostSevereProblems } from './listMostSevereProblems';
 import { askErrorPortQuestion, needsInput } from './nodeSetup';
 
@@ -249,13 +247,7 @@ export function createEditorCommands(
       fitToScreen();
     },
     async renameWorkflow() {
-      const name = await showPrompt({
-        title: t('canvas.rename.title'),
-        label: t('canvas.rename.label'),
-        initialValue: getDraft().name,
-        confirmLabel: t('common.rename'),
-        validate: getWorkflowNameProblem,
-      });
+      const name = await promptForWorkflowName(getDraft().name);
       if (name !== null) {
         applyEdit(draft => ({ ...draft, name }));
       }

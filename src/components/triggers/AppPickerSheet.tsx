@@ -1,5 +1,6 @@
-import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { useAsyncResult } from '../../hooks/useAsyncResult';
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import {
@@ -22,24 +23,19 @@ export function AppPickerSheet({
 }: AppPickerSheetProps): ReactNode {
   const { installedApps } = useServices();
   const apps = useStore(installedApps.state, state => state.apps);
-  const [hasLoadFailed, setHasLoadFailed] = useState(false);
   const [query, setQuery] = useState('');
   const isMultiple = selectionProps.rowRole === 'checkbox';
 
-  const loadApps = useCallback(() => {
-    setHasLoadFailed(false);
-    installedApps.loadApps().catch(() => setHasLoadFailed(true));
-  }, [installedApps]);
-  useEffect(loadApps, [loadApps]);
+  const { errorMessage, retry } = useAsyncResult(useCallback(() => installedApps.loadApps(), [installedApps]));
 
   function renderBody(): ReactNode {
     if (apps) {
       return <AppList {...selectionProps} apps={apps} query={query.trim()} />;
     }
-    return hasLoadFailed ? (
+    return errorMessage !== null ? (
       <ErrorState
         title={t('triggers.appPicker.loadFailed')}
-        onRetry={loadApps}
+        onRetry={retry}
       />
     ) : (
       <LoadingState />

@@ -4,7 +4,7 @@ import {
   type JsonObject,
   type JsonValue,
 } from '../../model/json';
-import { formatPathSuffix, type Path } from '../../model/path';
+import { formatPath, type Path } from '../../model/path';
 import { NOW_KEY, SECRETS_KEY, type Token } from '../../model/template';
 import type { WorkflowNode } from '../../model/workflow';
 import { listNodeTokens } from '../validateTokens';
@@ -14,7 +14,7 @@ import { writePath } from './writePath';
 /** The value that one of a node's tokens has in Try it. */
 export interface TrySample {
   id: string;
-  /** The token without its braces. */
+  /** The source's name and the path, such as "Alert · text". */
   label: string;
   key: string;
   path: Path;
@@ -45,7 +45,7 @@ export function listTrySamples(
       const path = getSamplePath(sources, token);
       return {
         id: JSON.stringify([key, ...path]),
-        label: name + formatPathSuffix(path),
+        label: [name, formatPath(path)].filter(Boolean).join(' · '),
         key,
         path,
         value: readSample(sources, { key, path }),

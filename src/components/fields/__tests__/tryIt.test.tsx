@@ -43,7 +43,7 @@ describe('Try it', () => {
   it('shows the resolved prompt, the answer and the token count', async () => {
     await renderClassifyForm();
     await pressControl(/^Sample values/);
-    fillInput('Sample for Alert.text', 'Travel card');
+    fillInput('Sample for Alert · text', 'Travel card');
     await tryAndAcknowledgeCost();
     const result = await findResult();
     expect(result.getByText('Payment: Travel card')).toBeOnTheScreen();

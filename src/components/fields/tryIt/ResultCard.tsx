@@ -11,6 +11,7 @@ import { getConfig, getDefinition } from '../../../nodes/registry';
 import { spacing } from '../../../theme';
 import { sortOutput } from '../../../workflow/samples/sortOutput';
 import { JsonTree } from '../../json/JsonTree';
+import { getStepSummary } from '../../runs/describeStep';
 import { RecoveryActionButton } from '../../runs/RecoveryActionButton';
 import { AppText, Banner, Card, Divider, StatusChip } from '../../shared';
 
@@ -60,7 +61,7 @@ function StepAnswer({ node, step }: StepResultProps): ReactElement {
   return (
     <>
       <AppText variant="bodyStrong" numberOfLines={1}>
-        {definition.getStepSummary(step)}
+        {getStepSummary(step)}
       </AppText>
       <Divider />
       <JsonTree value={sortOutput(output, fields)} />

@@ -20,7 +20,6 @@ export function TryItPanel({ tryIt }: { tryIt: TryIt }): ReactElement {
         <CollapsibleSection
           title={t('forms.tryIt.samples')}
           summary={samples.map(({ label }) => label).join(', ')}
-          shouldExpand={outcome.status !== 'idle'}
         >
           {samples.map((sample, index) => (
             <SampleInput
