@@ -26,17 +26,16 @@ export function AppPickerSheet({
   const [query, setQuery] = useState('');
   const isMultiple = selectionProps.rowRole === 'checkbox';
 
-  const { errorMessage, retry } = useAsyncResult(useCallback(() => installedApps.loadApps(), [installedApps]));
+  const { errorMessage, retry } = useAsyncResult(
+    useCallback(() => installedApps.loadApps(), [installedApps]),
+  );
 
   function renderBody(): ReactNode {
     if (apps) {
       return <AppList {...selectionProps} apps={apps} query={query.trim()} />;
     }
     return errorMessage !== null ? (
-      <ErrorState
-        title={t('triggers.appPicker.loadFailed')}
-        onRetry={retry}
-      />
+      <ErrorState title={t('triggers.appPicker.loadFailed')} onRetry={retry} />
     ) : (
       <LoadingState />
     );
