@@ -137,25 +137,38 @@ export function NodeFormSheet({
       {saveError && (
         <Banner tone="error" title={t('forms.saveFailed')} text={saveError} />
       )}
-      <ButtonRow>
-        {canTry && (
-          <Button
-            variant="outline"
-            icon={tryIt.isRunning ? X : Play}
-            label={t(tryIt.isRunning ? 'common.cancel' : 'forms.tryIt.action')}
-            isDisabled={isSaving}
-            onPress={
-              tryIt.isRunning ? tryIt.cancel : () => submitForm(tryIt.start)
-            }
+      <View style={styles.footer}>
+        {onOpenMenu && (
+          <IconButton
+            icon={EllipsisVertical}
+            label={t('forms.nodeActions', { label: title })}
+            onPress={() => requestClose(() => onOpenMenu(node.id))}
           />
         )}
-        <Button
-          icon={Check}
-          label={t('common.save')}
-          isLoading={isSaving}
-          onPress={() => submitForm(saveNode)}
-        />
-      </ButtonRow>
+        <View style={styles.buttons}>
+          <ButtonRow>
+            {canTry && (
+              <Button
+                variant="outline"
+                icon={tryIt.isRunning ? X : Play}
+                label={t(
+                  tryIt.isRunning ? 'common.cancel' : 'forms.tryIt.action',
+                )}
+                isDisabled={isSaving}
+                onPress={
+                  tryIt.isRunning ? tryIt.cancel : () => submitForm(tryIt.start)
+                }
+              />
+            )}
+            <Button
+              icon={Check}
+              label={t('common.save')}
+              isLoading={isSaving}
+              onPress={() => submitForm(saveNode)}
+            />
+          </ButtonRow>
+        </View>
+      </View>
     </>
   );
 
@@ -177,16 +190,6 @@ export function NodeFormSheet({
       size={canTry ? 'tall' : 'content'}
       scrollRef={scroll.scrollRef}
       footer={footer}
-      headerTrailing={
-        onOpenMenu && (
-          <IconButton
-            variant="plain"
-            icon={EllipsisVertical}
-            label={t('forms.nodeActions', { label: title })}
-            onPress={() => requestClose(() => onOpenMenu(node.id))}
-          />
-        )
-      }
       onRequestClose={() => requestClose(onClose)}
     >
       <TokenScopeContext value={scope}>
@@ -204,4 +207,8 @@ export function NodeFormSheet({
   );
 }
 
-const styles = StyleSheet.create({ form: { gap: spacing.lg } });
+const styles = StyleSheet.create({
+  form: { gap: spacing.lg },
+  footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  buttons: { flex: 1 },
+});
