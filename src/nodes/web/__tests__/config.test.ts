@@ -211,3 +211,17 @@ describe('a typed credential that arrived by import', () => {
     );
   });
 });
+
+it.each<JsonObject>([
+  { body: '{"password": "hunter2"}' },
+  { body: { password: 'hunter2' } },
+  { body: 'password=hunter2', bodyType: 'form' },
+  { headers: { Cookie: 'sid=hunter2; lang={{T.lang}}' } },
+])('exports %j without its credential', config => {
+  const workflow = createManualWorkflow(
+    createNode('http.request', 'Request', { url: ORIGIN, ...config }),
+  );
+  const text = formatExportFile([{ ...workflow, lastRunStatus: null }], 0);
+  expect(text).toContain('{{secrets.example_');
+  expect(text).not.toContain('hunter2');
+});
