@@ -10,8 +10,6 @@ export interface SheetOptions {
   subtitle?: string;
   icon?: LucideIcon;
   tone?: Tone;
-  /** Controls before the close button. */
-  headerTrailing?: ReactNode;
   /** Fixed below the header, such as a `SearchField`. */
   toolbar?: ReactNode;
   /** Fixed at the bottom and above the keyboard, such as a `ButtonRow`. */

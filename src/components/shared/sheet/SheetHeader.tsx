@@ -15,8 +15,7 @@ export function SheetHeader(): ReactElement | null {
   if (!sheet) {
     return null;
   }
-  const { title, subtitle, icon, tone, headerTrailing, onRequestClose } =
-    sheet.options;
+  const { title, subtitle, icon, tone, onRequestClose } = sheet.options;
 
   return (
     <View
@@ -44,7 +43,6 @@ export function SheetHeader(): ReactElement | null {
             </AppText>
           ) : null}
         </View>
-        {headerTrailing}
         <IconButton
           icon={X}
           label={t('common.close')}
