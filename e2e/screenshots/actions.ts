@@ -1,12 +1,10 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import type { FakeAiMode } from '../../dev/fakes/ai/createFakeAiProviders';
 import type { PhoneState } from '../../dev/fakes/phoneState';
-import type { Action, SceneContext } from './scene';
+import type { Action, SceneContext, SceneFunction } from './scene';
 
 type Role = Parameters<Page['getByRole']>[0];
 type ReadMode = 'pending' | 'rejected' | 'normal';
-
-const TRANSITION_MS = 150;
 
 /** The top dialog or sheet, or else the whole screen. */
 async function getTopLayer(page: Page): Promise<Locator> {
@@ -18,22 +16,24 @@ function createPrefixPattern(prefix: string): RegExp {
   return new RegExp(`^${prefix.replace(/[.*+?()[\]]/g, '\\$&')}`);
 }
 
-export async function performAction(
-  action: Action,
-  context: SceneContext,
-): Promise<void> {
-  await (typeof action === 'string'
-    ? performAction(tapRole('button', action), context)
-    : action(context).then(() => context.page.waitForTimeout(TRANSITION_MS)));
+/** Waits until the top layer has rendered and entered the viewport. */
+async function waitForLayout(page: Page): Promise<void> {
+  await page.evaluate(() => new Promise(resolve => requestIdleCallback(resolve, { timeout: 500 })));
+  await expect(async () => {
+    const layer = await getTopLayer(page);
+    await expect(layer).toBeInViewport({ timeout: 1000 });
+  }).toPass({ timeout: 15_000 });
 }
 
-export function tapRole(role: Role, namePrefix: string): Action {
+export async function performAction(action: Action, context: SceneContext): Promise<void> {
+  await (typeof action === 'string' ? tapRole('button', action) : action)(context);
+  await waitForLayout(context.page);
+}
+
+export function tapRole(role: Role, namePrefix: string): SceneFunction {
   const name = createPrefixPattern(namePrefix);
   return ({ page }) =>
-    expect(async () => {
-      const layer = await getTopLayer(page);
-      await layer.getByRole(role, { name }).first().tap({ timeout: 3000 });
-    }).toPass({ timeout: 10_000 });
+page.getByRole(role, { name }).first().tap();
 }
 
 export function openTab(name: string): Action {
@@ -65,9 +65,6 @@ export function waitForText(text: string): Action {
 }
 
 export const pressBack: Action = ({ app }) => app.pressBackButton();
-
-export const waitForToastEnd: Action = ({ page }) =>
-  expect(page.getByRole('alert').filter({ visible: true })).toHaveCount(0);
 
 /** Scrolls the top layer's content by `screenCount` times its visible height. */
 export function scrollBy(screenCount: number): Action {

@@ -11,8 +11,10 @@ export interface SceneContext {
   editor: EditorDriver;
 }
 
-/** A string taps the topmost button whose name starts with it. */
-export type Action = string | ((context: SceneContext) => Promise<unknown>);
+export type SceneFunction = (context: SceneContext) => Promise<unknown>;
+
+/** A string taps the first reachable button whose name starts with it. */
+export type Action = string | SceneFunction;
 
 export interface Scene {
   /** Without one, the scene starts on a fresh install. */

@@ -11,7 +11,7 @@ import { SETTINGS_SCENES } from './scenes/settings';
 import { WORKFLOW_SCENES } from './scenes/workflows';
 
 const OUTPUT_DIRECTORY = 'out/screenshots';
-const LAYOUT_SETTLE_MS = 250;
+const LAYOUT_SETTLE_MS = 200;
 const SCENES = {
   ...WORKFLOW_SCENES,
   ...EDITOR_SCENES,
@@ -19,6 +19,12 @@ const SCENES = {
   ...DATA_SCENES,
   ...SETTINGS_SCENES,
 };
+
+/** Runs in the page, and leaves its timers alone. */
+function shiftClock(offsetMs: number): void {
+  const getRealTime = Date.now;
+  Date.now = () => getRealTime() + offsetMs;
+}
 
 async function captureThemes(page: Page, pathPrefix: string): Promise<void> {
   for (const colorScheme of ['dark', 'light'] as const) {
@@ -30,11 +36,11 @@ async function captureThemes(page: Page, pathPrefix: string): Promise<void> {
 
 for (const [sceneName, { dataset, views }] of Object.entries(SCENES)) {
   test(sceneName, async ({ page, app, touch, launchPath }, { project }) => {
-    await page.clock.setSystemTime(SCENE_TIME_MS);
+    await page.addInitScript(shiftClock, SCENE_TIME_MS - Date.now());
     if (dataset) {
       await loadDataset(page, dataset);
-      await app.launch(launchPath);
     }
+    await app.launch(launchPath);
     await page.getByRole('tab', { name: 'Workflows' }).waitFor();
     const context = { page, app, touch, editor: new EditorDriver(page, touch) };
     for (const [viewName, actions] of Object.entries(views)) {
