@@ -74,7 +74,7 @@ export function ProgressCard({ run }: { run: Run }): ReactElement {
         <AppText variant="bodyStrong" style={styles.title}>
           {getTitle(run)}
         </AppText>
-        <AppText variant="mono" tone="muted" style={styles.totals}>
+        <AppText variant="mono" tone="muted">
           {joinDetails([formatRunDuration(run, nowMs), formatTokenTotal(run)])}
         </AppText>
       </View>
@@ -102,9 +102,10 @@ const styles = StyleSheet.create({
   card: { gap: spacing.sm },
   titleRow: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+ justifyContent: 'space-between',
     columnGap: spacing.md,
   },
-  title: { flex: 1 },
-  totals: { maxWidth: '65%', textAlign: 'right' },
+  title: { flexShrink: 1 },
 });
