@@ -73,7 +73,7 @@ export async function createSamplePhone(
   });
   const services = createAppServices(platform);
   await services.start();
-  await services.ai.saveKey('gemini', 'sample-key-4f2a');
+  await services.ai.testKey('gemini', 'sample-key-4f2a');
   await services.settings.update(settings => ({
     ...settings,
     webhookEnabled: true,

@@ -18,22 +18,29 @@ function createPrefixPattern(prefix: string): RegExp {
 
 /** Waits until the top layer has rendered and entered the viewport. */
 async function waitForLayout(page: Page): Promise<void> {
-  await page.evaluate(() => new Promise(resolve => requestIdleCallback(resolve, { timeout: 500 })));
+  await page.evaluate(
+    () =>
+      new Promise(resolve => requestIdleCallback(resolve, { timeout: 500 })),
+  );
   await expect(async () => {
     const layer = await getTopLayer(page);
     await expect(layer).toBeInViewport({ timeout: 1000 });
   }).toPass({ timeout: 15_000 });
 }
 
-export async function performAction(action: Action, context: SceneContext): Promise<void> {
-  await (typeof action === 'string' ? tapRole('button', action) : action)(context);
+export async function performAction(
+  action: Action,
+  context: SceneContext,
+): Promise<void> {
+  await (typeof action === 'string' ? tapRole('button', action) : action)(
+    context,
+  );
   await waitForLayout(context.page);
 }
 
 export function tapRole(role: Role, namePrefix: string): SceneFunction {
   const name = createPrefixPattern(namePrefix);
-  return ({ page }) =>
-page.getByRole(role, { name }).first().tap();
+  return ({ page }) => page.getByRole(role, { name }).first().tap();
 }
 
 export function openTab(name: string): Action {

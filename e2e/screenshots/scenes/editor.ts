@@ -100,7 +100,7 @@ export const EDITOR_SCENES: Scenes = {
       triggers: ['Add a trigger'],
       palette: ['Manual', 'Add node'],
       noResults: [fillInput('Search nodes', 'teleport')],
-      problem: [fillInput('Search nodes', 'torch'), 'Flashlight'],
+      added: [fillInput('Search nodes', 'torch'), 'Flashlight'],
       leave: [pressBack],
     },
   },

@@ -79,7 +79,10 @@ export const RUN_SCENES: Scenes = {
         'Start test',
         waitForText('tokens'),
       ],
-      running: [setAiMode('noResponse'), 'Run again'],
+      output: [tapTestId('run-step-header', 'Urgency')],
+      guide: [pressBack],
+      canvas: ['Close the guide', 'Fit to screen'],
+      running: [setAiMode('noResponse'), 'Test run', 'Start test'],
       keyRefused: [
         'Cancel',
         setAiMode('401'),

@@ -1,3 +1,4 @@
+import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import Table2 from 'lucide-react-native/icons/table-2';
 import { useState, type ReactElement } from 'react';
@@ -86,7 +87,7 @@ export function AddRowSheet({
       <View key={index} style={styles.newCell}>
         <TextField
           label={t('data.addRow.columnName')}
-          placeholder={t('data.columnExample')}
+          placeholder={t('forms.example', { example: t('data.columnExample') })}
           autoCapitalize="none"
           value={cell.name}
           onChangeText={name => updateCell(index, { name })}
@@ -95,7 +96,7 @@ export function AddRowSheet({
         />
         <TextField
           label={t('data.addRow.value')}
-          placeholder="42.50"
+          placeholder={t('forms.example', { example: '42.50' })}
           style={styles.half}
           {...valueProps}
         />
@@ -115,6 +116,7 @@ export function AddRowSheet({
         <View style={styles.footer}>
           {error && <Banner tone="error" text={error} />}
           <Button
+            icon={Check}
             label={t('common.save')}
             isLoading={isSaving}
             onPress={saveRow}

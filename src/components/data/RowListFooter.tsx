@@ -8,8 +8,8 @@ import type { RowListState } from '../../services/tables/rowList';
 import { spacing } from '../../theme';
 import {
   AppText,
+  Banner,
   EmptyState,
-  ErrorState,
   LoadingState,
   ProgressBar,
 } from '../shared';
@@ -27,7 +27,14 @@ export function RowListFooter({
   onRetry,
 }: RowListFooterProps): ReactNode {
   if (status === 'failed') {
-    return <ErrorState message={getErrorMessage(error)} onRetry={onRetry} />;
+    return (
+      <Banner
+        tone="error"
+        text={getErrorMessage(error)}
+        action={{ label: t('common.retry'), onPress: onRetry }}
+        style={styles.error}
+      />
+    );
   }
   if (searchText === '') {
     return status === 'loading' && rows.length === 0 && <LoadingState />;
@@ -61,5 +68,6 @@ export function RowListFooter({
 }
 
 const styles = StyleSheet.create({
+  error: { marginTop: spacing.md },
   progress: { gap: spacing.sm, paddingVertical: spacing.lg },
 });

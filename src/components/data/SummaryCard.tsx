@@ -35,6 +35,9 @@ export function SummaryCard({
   const day = dayIndex === null ? undefined : days[dayIndex];
   const periodSum =
     day?.sum ?? days.reduce((total, { sum }) => total.plus(sum), new Big(0));
+  const period = day
+    ? formatDayHeading(day.timeMs, nowMs)
+    : t('data.summary.lastDays', { count: CHART_DAY_COUNT });
   const hasChoice = numericColumns.length > 1;
 
   return (
@@ -58,19 +61,23 @@ export function SummaryCard({
             >
               {t('data.summary.sumOf', { name: column.name })}
             </AppText>
-            {hasChoice && <ChevronDown size={14} color={colors.muted} />}
+            {hasChoice && (
+              <View>
+                <ChevronDown size={14} color={colors.muted} />
+              </View>
+            )}
           </View>
           <AppText variant="display" testID="table-sum">
             {formatSum(new Big(column.sum))}
           </AppText>
         </Pressable>
         <AppText variant="caption" tone="muted" aria-live="polite">
-          {t('data.summary.periodSum', {
-            period: day
-              ? formatDayHeading(day.timeMs, nowMs)
-              : t('data.summary.lastDays', { count: CHART_DAY_COUNT }),
-            sum: formatSum(periodSum),
-          })}
+          {!day && periodSum.eq(column.sum)
+            ? period
+            : t('data.summary.periodSum', {
+                period,
+                sum: formatSum(periodSum),
+              })}
         </AppText>
       </View>
       <DailyChart

@@ -25,7 +25,7 @@ export async function promptToCreateTable(
   const name = await showPrompt({
     title: t('data.table.new'),
     label: t('data.table.name'),
-    placeholder: t('data.table.nameExample'),
+    placeholder: t('forms.example', { example: t('data.table.nameExample') }),
     confirmLabel: t('common.create'),
     validate: text => getTableNameProblem(text, tables.state.getState()),
   });

@@ -89,7 +89,7 @@ export function SecretFormSheet({
           control={control}
           name="name"
           label={t('web.secrets.name')}
-          placeholder="weather_key"
+          placeholder={t('forms.example', { example: 'weather_key' })}
         />
       )}
       <SecretInput
@@ -106,7 +106,7 @@ export function SecretFormSheet({
         name="host"
         label={t('web.secrets.host')}
         hint={t('web.secrets.hostHint')}
-        placeholder="api.example.com"
+        placeholder={t('forms.example', { example: 'api.example.com' })}
         keyboardType="url"
       />
     </Sheet>

@@ -2,7 +2,7 @@ import { t } from '../../i18n';
 
 const MAX_LISTED_NAME_COUNT = 4;
 
-/** Quotes the first workflow or step names, and counts the others. */
+/** Quotes the first names, and counts the others. */
 export function formatNameList(allNames: string[]): string {
   const names = allNames
     .slice(0, MAX_LISTED_NAME_COUNT)

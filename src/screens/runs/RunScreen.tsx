@@ -2,15 +2,12 @@ import History from 'lucide-react-native/icons/history';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Screen, ScreenHeader } from '../../components/layout';
-import { joinDetails } from '../../components/runs/describeRun';
 import { RunStatusChip } from '../../components/runs/RunStatusChip';
 import { RunView } from '../../components/runs/view/RunView';
 import { EmptyState, ErrorState, LoadingState } from '../../components/shared';
 import { useAppNavigation, useRouteParams } from '../../hooks/useAppNavigation';
-import { useNow } from '../../hooks/useNow';
 import { useRun } from '../../hooks/useRun';
 import { t } from '../../i18n';
-import { formatRelativeTime } from '../../i18n/formatTime';
 import type { Run } from '../../model/run';
 import { getErrorMessage } from '../../nodes/getErrorMessage';
 import { spacing } from '../../theme';
@@ -22,14 +19,10 @@ function RunHeader({
   run: Run;
   onBack(): void;
 }): ReactElement {
-  const nowMs = useNow();
   return (
     <ScreenHeader
       title={run.workflowName}
-      subtitle={joinDetails([
-        t(`runs.origins.${run.origin}`),
-        formatRelativeTime(run.startedAt, nowMs),
-      ])}
+      subtitle={t(`runs.origins.${run.origin}`)}
       onBack={onBack}
       trailing={
         <View testID="run-status" aria-live="polite" style={styles.status}>

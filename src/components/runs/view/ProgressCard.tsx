@@ -104,7 +104,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
- justifyContent: 'space-between',
+    justifyContent: 'space-between',
     columnGap: spacing.md,
   },
   title: { flexShrink: 1 },

@@ -10,6 +10,12 @@ import { getDisplayStatus, hasStepStarted } from '../describeStep';
 import { STEP_BADGE_SIZE, StepHeader } from './StepHeader';
 import { StepValues } from './StepValues';
 
+/** Errors that no edit of the workflow resolves. */
+const EXTERNAL_ERROR_CODES = new Set<Step['errorCode']>([
+  'engine.interrupted',
+  'engine.noConnection',
+]);
+
 interface StepItemProps {
   step: Step;
   isLast: boolean;
@@ -65,7 +71,7 @@ export function StepItem({
             {step.recoveryAction && (
               <RecoveryActionButton action={step.recoveryAction} />
             )}
-            {error !== null && step.errorCode !== 'engine.interrupted' && (
+            {error !== null && !EXTERNAL_ERROR_CODES.has(step.errorCode) && (
               <Button
                 variant={step.recoveryAction ? 'text' : 'outline'}
                 label={t('runs.step.fix')}

@@ -15,12 +15,17 @@ const WORKFLOW = createManualWorkflow(
   }),
 );
 
-async function renderBanner(origin: RunOrigin) {
+async function runInsert(origin: RunOrigin) {
   const app = await startApp();
   await app.tables.insertRow('expenses', { amount: 1 });
   const run = await app.runs.waitForRun(
     await app.runs.startRun({ workflow: WORKFLOW, triggerPayload: {}, origin }),
   );
+  return { app, run };
+}
+
+async function renderBanner(origin: RunOrigin) {
+  const { app, run } = await runInsert(origin);
   return renderInApp(<TestRowsBanner run={run} />, app);
 }
 
@@ -34,6 +39,16 @@ describe('TestRowsBanner', () => {
       rowCount: 1,
       columns: [{ name: 'amount', sum: '1' }],
     });
+    expect(screen.queryByText('Delete test row')).toBeNull();
+  });
+
+  it('offers nothing for a row that is already deleted', async () => {
+    const { app, run } = await runInsert('test');
+    await app.tables.deleteRow(
+      app.tables.findTable('expenses')!.id,
+      String(run.steps[1]!.output.id),
+    );
+    await renderInApp(<TestRowsBanner run={run} />, app);
     expect(screen.queryByText('Delete test row')).toBeNull();
   });
 

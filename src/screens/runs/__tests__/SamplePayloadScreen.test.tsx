@@ -107,6 +107,18 @@ describe('the sample form', () => {
     expect(screen.getByLabelText('Text')).toHaveDisplayValue('Real');
   });
 
+  test('refuses to fill from a run whose input is over 32 KB', async () => {
+    const app = await renderWorkflow(NOTIFICATION_WORKFLOW);
+    await act(() =>
+      runWorkflow(app, NOTIFICATION_WORKFLOW, { text: 'x'.repeat(40_000) }),
+    );
+    await pressControl(app, RUN_NOW);
+    await pressControl(app, 'Fill from the latest run');
+    expect(screen.getByLabelText('Text')).toHaveDisplayValue(
+      'Spent 42.50 at Cafe',
+    );
+  });
+
   test('asks before discarding edits', async () => {
     const app = await renderWorkflow(NOTIFICATION_WORKFLOW);
     await pressControl(app, RUN_NOW);

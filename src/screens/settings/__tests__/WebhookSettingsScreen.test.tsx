@@ -1,6 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { renderInApp } from '../../../../dev/testing/renderApp';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createNode, createWorkflow } from '../../../../dev/testing/factories';
+import { renderApp, renderInApp } from '../../../../dev/testing/renderApp';
+import {
+  listRouteNames,
+  pressControl,
+} from '../../../../dev/testing/runScreens';
 import { startApp } from '../../../../dev/testing/testApp';
+import { navigationRef } from '../../../app/navigationRef';
 import { WebhookSettingsScreen } from '../WebhookSettingsScreen';
 
 async function pressButton(name: string | RegExp) {
@@ -40,6 +46,19 @@ it('refuses a port below 1024', async () => {
   expect(
     await screen.findByText('Enter a whole number from 1024 to 65535'),
   ).toBeVisible();
+});
+
+it("returns to a workflow's open editor from the list of routes", async () => {
+  const workflow = createWorkflow([createNode('trigger.webhook', 'Hook')]);
+  const app = await startApp();
+  await app.workflows.saveWorkflow(workflow);
+  await renderApp(app);
+  await act(async () =>
+    navigationRef.navigate('Editor', { workflowId: workflow.id }),
+  );
+  await act(async () => navigationRef.navigate('WebhookSettings'));
+  await pressControl(app, /^Test workflow/);
+  expect(listRouteNames()).toEqual(['Tabs', 'Editor']);
 });
 
 it('copies the token without showing it', async () => {
