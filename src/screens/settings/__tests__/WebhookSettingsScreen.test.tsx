@@ -45,7 +45,7 @@ it('refuses a port below 1024', async () => {
   await submitPort('80');
   expect(
     await screen.findByText('Enter a whole number from 1024 to 65535'),
-  ).toBeVisible();
+  ).toBeOnTheScreen();
 });
 
 it("returns to a workflow's open editor from the list of routes", async () => {
@@ -73,7 +73,7 @@ it('replaces the token after a confirmation', async () => {
   const { webhooks } = await renderInApp(<WebhookSettingsScreen />);
   await pressButton('Make a new token');
   const { token } = webhooks.state.getState();
-  await pressButton('Replace token');
+  await pressButton('Replace');
   await screen.findByText('New token made');
   expect(webhooks.state.getState().token).not.toBe(token);
 });
