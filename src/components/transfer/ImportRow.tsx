@@ -7,7 +7,7 @@ import {
   pickImportFile,
   type ImportReview,
 } from '../../services/transfer/importWorkflows';
-import { showDialog } from '../../store/dialogs';
+import { showNotice } from '../../store/dialogs';
 import { ListRow } from '../shared';
 import { ImportReviewSheet } from './ImportReviewSheet';
 
@@ -15,19 +15,21 @@ export function ImportRow(): ReactElement {
   const services = useServices();
   const [review, setReview] = useState<ImportReview | null>(null);
   const [isReading, setIsReading] = useState(false);
+  const [checkedPercent, setCheckedPercent] = useState<number | null>(null);
 
   async function reviewFile(): Promise<void> {
     setIsReading(true);
     try {
-      setReview(await pickImportFile(services));
+      setReview(
+        await pickImportFile(services, fraction =>
+          setCheckedPercent(Math.floor(fraction * 100)),
+        ),
+      );
     } catch (error) {
-      void showDialog({
-        title: t('transfer.import.refused'),
-        message: getErrorMessage(error),
-        actions: [{ id: 'ok', label: t('common.ok'), variant: 'primary' }],
-      });
+      void showNotice(t('transfer.import.refused'), getErrorMessage(error));
     }
     setIsReading(false);
+    setCheckedPercent(null);
   }
 
   return (
@@ -36,7 +38,11 @@ export function ImportRow(): ReactElement {
         icon={Download}
         tone="data"
         title={t('transfer.import.row')}
-        subtitle={t('transfer.import.rowDescription')}
+        subtitle={
+          checkedPercent === null
+            ? t('transfer.import.rowDescription')
+            : t('transfer.import.progress', { percent: checkedPercent })
+        }
         hasChevron
         isDisabled={isReading}
         onPress={reviewFile}
