@@ -208,7 +208,7 @@ test('builds a branching workflow by roles and labels, with no gesture but a tap
   await saveForm(page);
 
   await editor.addNode('If');
-  await tapButton(page, 'Connect after Variable');
+  await tapButton(page, 'Connect after Set variable');
   await expect(getField(page, 'Value to check')).not.toBeEmpty();
   await getForm(page)
     .getByRole('textbox', { name: 'Compare with' })

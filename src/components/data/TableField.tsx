@@ -34,7 +34,7 @@ export function TableField({
       onChange={onChange}
       otherLabel={t('data.table.new')}
       example={t('data.table.nameExample')}
-      hint={getHint(table)}
+      hint={value === '' ? undefined : getHint(table)}
       error={error}
     />
   );

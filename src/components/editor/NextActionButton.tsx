@@ -22,5 +22,5 @@ export function NextActionButton(
 }
 
 const styles = StyleSheet.create({
-  frame: { alignSelf: 'center', maxWidth: '100%', borderRadius: radii.control },
+  frame: { borderRadius: radii.control },
 });

@@ -43,21 +43,14 @@ export function useDraftSaving(store: EditorStore): DraftSaving {
     );
   }
 
-  async function reportSave({
-    workflow,
-    disabledReason,
-  }: SaveResult): Promise<void> {
+  async function reportSave({ disabledReason }: SaveResult): Promise<void> {
     if (disabledReason !== null) {
       await showNotice(
         t('canvas.save.switchedOff'),
         t('canvas.save.switchedOffReason', { reason: disabledReason }),
       );
     } else {
-      showToast({
-        message: t(
-          canSwitchOn(workflow) ? 'canvas.save.doneButOff' : 'canvas.save.done',
-        ),
-      });
+      showToast({ message: t('canvas.save.done') });
     }
   }
 

@@ -1,8 +1,7 @@
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useServices } from '../../hooks/useServices';
 import type { Workflow, WorkflowNode } from '../../model/workflow';
-import { getConfig } from '../../nodes/registry';
-import { isSameConfig } from './nodeFormRules';
+import { hasSameBasicValues } from './nodeFormRules';
 import { NodeFormSheet, type SetupProgress } from './NodeFormSheet';
 import type { TryResult } from './tryIt/useTryIt';
 
@@ -58,7 +57,7 @@ export function NodeConfigSheet({
       new Map(
         workflow.nodes.flatMap(triedNode => {
           const result = tryResults.get(triedNode.id);
-          return result && isSameConfig(result.config, getConfig(triedNode))
+          return result && hasSameBasicValues(triedNode, result.config)
             ? [[triedNode.id, result.output] as const]
             : [];
         }),

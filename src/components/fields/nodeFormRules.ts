@@ -7,7 +7,7 @@ import type {
   NodeVariant,
   ValidationContext,
 } from '../../nodes/definition';
-import { getDefinition, getVariant } from '../../nodes/registry';
+import { getConfig, getDefinition, getVariant } from '../../nodes/registry';
 import {
   createUniqueName,
   getLabelProblem,
@@ -21,6 +21,21 @@ export const LABEL_FIELD_NAME = '$label';
 
 export function isSameConfig(first: JsonObject, second: JsonObject): boolean {
   return JSON.stringify(first) === JSON.stringify(second);
+}
+
+/** Ignores the advanced fields, such as a time limit, which do not change the output's shape. */
+export function hasSameBasicValues(
+  node: WorkflowNode,
+  otherConfig: JsonObject,
+): boolean {
+  const config = getConfig(node);
+  return getDefinition(node.type)
+    .getFields(config)
+    .every(
+      ({ name, isAdvanced }) =>
+        isAdvanced ||
+        JSON.stringify(config[name]) === JSON.stringify(otherConfig[name]),
+    );
 }
 
 /** Unlike `getVariantId`, accepts a `config` that does not pass its schema yet. */

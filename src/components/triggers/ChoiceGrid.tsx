@@ -10,6 +10,8 @@ import { AppText } from '../shared';
 
 /** The grid overhangs by this much on each side, which gives seven columns 48 dp at a width of 360. */
 const CELL_PADDING = 4;
+/** Keeps three letters inside a cell. */
+const MAX_FONT_SCALE = 1.15;
 
 interface ChoiceGridProps<Value extends number> {
   'aria-label': string;
@@ -63,7 +65,7 @@ function ChoiceCell({
             variant="label"
             tone={isSelected ? 'onPrimary' : 'text'}
             numberOfLines={1}
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
           >
             {label}
           </AppText>
