@@ -1,6 +1,7 @@
 import { createGrants } from '../../../dev/fakes/phoneState';
 import { createNode, createWorkflow } from '../../../dev/testing/factories';
 import type { JsonObject } from '../../../src/model/json';
+import { getCenter } from '../../support/touch';
 import {
   fillInput,
   openNode,
@@ -83,6 +84,13 @@ function longPressNode(label: string): Action {
   };
 }
 
+const tapFirstEdge: Action = async ({ editor, touch }) => {
+  await editor.fitToScreen();
+  const port = await getCenter(editor.getPort('Bank alert'));
+  const card = await editor.getCard('Spending words').boundingBox();
+  await touch.tap({ x: port.x, y: (port.y + card!.y) / 2 });
+};
+
 function setAppListMode(mode: 'pending' | 'rejected'): Action {
   return ({ page }) =>
     page.evaluate(isPending => {
@@ -111,6 +119,7 @@ export const EDITOR_SCENES: Scenes = {
       nodeMenu: [longPressNode('Find amount')],
       connect: ['Connect to'],
       disconnect: [pressBack, longPressNode('Find amount'), 'Disconnect'],
+      edgeMenu: [pressBack, tapFirstEdge],
       rename: [pressBack, 'Rename'],
       tested: [
         'Cancel',

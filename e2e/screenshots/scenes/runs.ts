@@ -62,6 +62,13 @@ export const RUN_SCENES: Scenes = {
       permissionDenied: ['Not now', 'Start test', waitForText('Failed at')],
     },
   },
+  payload: {
+    dataset: 'sample',
+    views: {
+      error: [setReadMode('rejected'), 'Run now: Log my spending'],
+      loading: [setReadMode('pending'), 'Try again'],
+    },
+  },
   aiRun: {
     dataset: 'sample',
     views: {
