@@ -106,6 +106,19 @@ function parseField<Value>(
   return data;
 }
 
+/** Finds a misspelled config property, which would otherwise give way to a default unnoticed. */
+function findUnknownConfigPath({ nodes }: Workflow): string[] | null {
+  for (const [index, node] of nodes.entries()) {
+    const name = Object.keys(node.config).find(
+      key => !Object.hasOwn(getConfig(node), key),
+    );
+    if (name !== undefined) {
+      return ['nodes', String(index), 'config', name];
+    }
+  }
+  return null;
+}
+
 /**
  * Checks one workflow per iteration, so that the caller can let the UI run.
  * Throws an `AppError` that names the first defect.
@@ -125,6 +138,14 @@ export function* parseWorkflows(
   for (let index = 0; index < totalCount; index++) {
     const path = ['workflows', String(index)];
     const workflow = parseField(file, path, workflowSchema);
+    const unknownPath = findUnknownConfigPath(workflow);
+    if (unknownPath) {
+      throw createFieldError(
+        file,
+        [...path, ...unknownPath],
+        t('validation.file.unknownSetting'),
+      );
+    }
     if (seenIds.has(workflow.id)) {
       const reason = t('validation.file.duplicateId', { id: workflow.id });
       throw createFieldError(file, [...path, 'id'], reason);

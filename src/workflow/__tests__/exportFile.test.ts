@@ -52,6 +52,11 @@ describe('parseExportFile', () => {
       'nodes[2].config.operator: this should be one of',
     ],
     [
+      'a misspelled config property',
+      edited => (edited.nodes[2].config.operater = '>'),
+      'nodes[2].config.operater: this node has no such setting',
+    ],
+    [
       'a missing position',
       edited => delete edited.nodes[0].x,
       'nodes[0].x: this is missing',
