@@ -5,7 +5,7 @@ import { renderInApp } from '../../../../dev/testing/renderApp';
 import { startApp } from '../../../../dev/testing/testApp';
 import { PermissionExplainer } from '../PermissionExplainer';
 
-const RESTRICTED = 'Is the switch greyed out?';
+const RESTRICTED = 'Is the switch grayed out?';
 const HIDDEN_TEXT = 'Android may hide some text';
 
 async function renderExplainer(apiLevel: number) {

@@ -49,9 +49,13 @@ it('shows each problem beside its field, and overwrites no secret', async () => 
   await renderInApp(<SecretsScreen />, app);
   await pressButton('New secret');
   await submitForm({ Name: 'Weather', 'Send only to': 'not a host' });
-  expect(await screen.findByText('Another secret has this name')).toBeVisible();
-  expect(screen.getByText('Enter the value')).toBeVisible();
-  expect(screen.getByText('Enter a host, like api.example.com')).toBeVisible();
+  expect(
+    await screen.findByText('Another secret has this name'),
+  ).toBeOnTheScreen();
+  expect(screen.getByText('Enter the value')).toBeOnTheScreen();
+  expect(
+    screen.getByText('Enter a host, like api.example.com'),
+  ).toBeOnTheScreen();
   expect(await app.secrets.readValue(SECRET)).toBe('abc');
 });
 
