@@ -187,11 +187,11 @@ it('shows the statuses of a test run until the next edit', async () => {
       await app.runs.startRun({ workflow, triggerPayload: {}, origin: 'test' }),
     ),
   );
-  expect(getCard('T')).toHaveAccessibleName(/Succeeded/);
-  expect(getCard('A')).toHaveAccessibleName(/Failed/);
+  expect(getCard('T')).toHaveAccessibleName(/OK/);
+  expect(getCard('A')).toHaveAccessibleName(/Error/);
   expect(getCard('B')).toHaveAccessibleName(/Skipped/);
   performAction('B', 'delete');
-  expect(getCard('A')).not.toHaveAccessibleName(/Failed/);
+  expect(getCard('A')).not.toHaveAccessibleName(/Error/);
 });
 
 it("leads through a template's incomplete nodes to a test run", async () => {
