@@ -16,8 +16,6 @@ import {
   rebuildTable,
 } from './tableRecovery';
 
-const MAX_REMOVED_KEY_COUNT = 500;
-
 export type WriteEntries = (entries: RecordEntries) => Promise<void>;
 
 /** The table records and their index. Callers run one change at a time. */
@@ -48,9 +46,7 @@ export function createTableCatalog(
     );
     const otherEntries = indexEntries.filter(({ id }) => id !== tableId);
     try {
-      while (keys.length > 0) {
-        await records.removeRecords(keys.splice(-MAX_REMOVED_KEY_COUNT));
-      }
+      await records.removeRecords(keys);
       await records.writeRecords({ [TABLE_INDEX_KEY]: otherEntries });
       indexEntries = otherEntries;
     } catch {
