@@ -10,10 +10,6 @@ require('@shopify/flash-list/jestSetup');
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
-// The preset resolves iOS files, where BackHandler does nothing.
-jest.mock('react-native/Libraries/Utilities/BackHandler', () =>
-  jest.requireActual('react-native/Libraries/Utilities/BackHandler.android'),
-);
 
 // Caused by @gorhom/bottom-sheet: it passes dependency arrays to Reanimated's
 // hooks, and looks up a native node, which the test renderer does not have.
