@@ -2,6 +2,13 @@ const reactNativeConfig = require('@react-native/eslint-config/flat');
 
 const TEST_FILES = ['**/__tests__/**', 'dev/testing/**', 'e2e/**'];
 
+/** React Native's TypeScript rules match .ts and .tsx only. */
+function includeMtsFiles(config) {
+  return config.files?.includes('**/*.ts')
+    ? { ...config, files: [...config.files, '**/*.mts'] }
+    : config;
+}
+
 function restrictGlobals(names, message) {
   return names.map(name => ({ name, message }));
 }
@@ -46,7 +53,7 @@ const RESTRICTED_PROPERTIES = [
 
 module.exports = [
   { ignores: ['out/', 'coverage/', 'android/'] },
-  ...reactNativeConfig,
+  ...reactNativeConfig.map(includeMtsFiles),
   {
     rules: {
       'no-void': ['error', { allowAsStatement: true }],
@@ -59,7 +66,7 @@ module.exports = [
     languageOptions: { globals: { jest: 'readonly' } },
   },
   {
-    files: ['**/*.{ts,tsx}'],
+    files: ['**/*.{ts,tsx,mts}'],
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-unused-vars': [
@@ -69,7 +76,7 @@ module.exports = [
     },
   },
   {
-    files: ['**/*.{ts,tsx}'],
+    files: ['**/*.{ts,tsx,mts}'],
     ignores: TEST_FILES,
     rules: {
       '@typescript-eslint/explicit-function-return-type': [
