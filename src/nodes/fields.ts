@@ -51,6 +51,8 @@ interface TextListField extends BaseField {
   kind: 'textList';
   example: string;
   maxCount: number;
+  /** Splits the typed text into items at each comma. */
+  isCommaSeparated?: boolean;
   /** Offers the `options` of upstream outputs, such as classification labels. */
   shouldOfferUpstreamOptions?: boolean;
 }

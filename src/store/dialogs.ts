@@ -11,7 +11,7 @@ export interface DialogAction<ActionId extends string = string> {
 export interface DialogOptions<ActionId extends string = string> {
   title: string;
   message?: string;
-  /** In reading order: up to two share a row, more are stacked. */
+  /** In reading order: more than two are stacked; two share a row, with the confirming one last. */
   actions: readonly DialogAction<ActionId>[];
 }
 

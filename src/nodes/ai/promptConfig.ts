@@ -63,6 +63,7 @@ function listModeFields({ mode }: PromptConfig): FieldDescriptor[] {
         kind: 'textList',
         name: 'labels',
         maxCount: MAX_LABEL_COUNT,
+        isCommaSeparated: true,
         ...t('ai.form.labels', { returnObjects: true }),
       },
       instructionsField,

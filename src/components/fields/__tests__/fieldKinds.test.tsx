@@ -91,6 +91,28 @@ describe('a text list field', () => {
     expect(await saveConfig()).toMatchObject({ cases: ['A', 'B', 'C'] });
   });
 
+  it('splits classification labels at commas', async () => {
+    const { label, saveConfig } = await renderField(
+      'textList',
+      createNode('ai.prompt', 'Category', {
+        mode: 'classify',
+        prompt: 'Coffee',
+        labels: [],
+      }),
+    );
+    fillInput(label, 'Food, Bills,, food,Travel ');
+    fireEvent(getInput(label), 'submitEditing');
+    expect(await saveConfig()).toMatchObject({
+      labels: ['Food', 'Bills', 'Travel'],
+    });
+  });
+
+  it('keeps a comma inside a Switch case', async () => {
+    const { label, saveConfig } = await renderCases(['A']);
+    fillInput(label, '1,000');
+    expect(await saveConfig()).toMatchObject({ cases: ['A', '1,000'] });
+  });
+
   it('removes an item', async () => {
     const { saveConfig } = await renderCases(['A', 'B']);
     await pressControl('Remove A');

@@ -14,7 +14,7 @@ function hasItem(items: string[], text: string): boolean {
   return items.some(item => normalizeText(item) === normalizeText(text));
 }
 
-/** Chips and an input. The typed text is already the value's last item, so saving keeps it. */
+/** Chips and an input. The typed text is already part of the value, so saving keeps it. */
 export function TextListField({
   field,
   value,
@@ -31,21 +31,30 @@ export function TextListField({
       ? listUpstreamOptions(sources, items)
       : [];
 
+  /** Returns `baseItems`, followed by the items of `typedText` that it lacks. */
+  function appendItems(baseItems: string[], typedText: string): string[] {
+    const newItems = [...baseItems];
+    const parts = field.isCommaSeparated ? typedText.split(',') : [typedText];
+    for (const part of parts) {
+      if (part.trim() !== '' && !hasItem(newItems, part)) {
+        newItems.push(part.trim());
+      }
+    }
+    return newItems;
+  }
+
   function updateList(newItems: string[], newText: string): void {
-    const item = newText.trim();
     setItems(newItems);
     setText(newText);
     setIsDuplicateReported(false);
-    onChange(
-      item === '' || hasItem(newItems, item) ? newItems : [...newItems, item],
-    );
+    onChange(appendItems(newItems, newText));
   }
 
   function commitText(): void {
     if (hasItem(items, text)) {
       setIsDuplicateReported(true);
-    } else if (text.trim() !== '') {
-      updateList([...items, text.trim()], '');
+    } else {
+      updateList(appendItems(items, text), '');
     }
   }
 
