@@ -34,9 +34,9 @@ export async function runAiNode(
   config: JsonObject = {},
   triggerPayload: JsonObject = {},
 ): Promise<Step> {
-  const step = runNode(app, createAiNode(config), triggerPayload);
+  const pendingStep = runNode(app, createAiNode(config), triggerPayload);
   await app.platform.clock.advance(2000);
-  return step;
+  return pendingStep;
 }
 
 /** Runs one AI node against a provider that gives `response`, also to the retry. */

@@ -3,7 +3,7 @@ import { act, render } from '@testing-library/react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { App } from '../../src/app/App';
 import { ServicesContext } from '../../src/hooks/useServices';
-import { Shell } from './renderInShell';
+import { TestProviders } from './renderInShell';
 import { startApp, type TestApp } from './testApp';
 
 const Stack = createNativeStackNavigator();
@@ -26,11 +26,11 @@ export async function renderInApp(
   function Providers({ children }: { children: ReactNode }) {
     return (
       <ServicesContext value={services}>
-        <Shell>
+        <TestProviders>
           <Stack.Navigator screenOptions={{ headerShown: false }}>
             <Stack.Screen name="Test">{() => children}</Stack.Screen>
           </Stack.Navigator>
-        </Shell>
+        </TestProviders>
       </ServicesContext>
     );
   }

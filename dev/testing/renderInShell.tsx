@@ -4,7 +4,7 @@ import { DeviceEventEmitter } from 'react-native';
 import { AppProviders } from '../../src/app/AppProviders';
 import { ThemedNavigationContainer } from '../../src/app/navigation/ThemedNavigationContainer';
 
-export function Shell({ children }: { children: ReactNode }) {
+export function TestProviders({ children }: { children: ReactNode }) {
   return (
     <AppProviders themePreference="light">
       <ThemedNavigationContainer>{children}</ThemedNavigationContainer>
@@ -14,7 +14,7 @@ export function Shell({ children }: { children: ReactNode }) {
 
 /** Renders `element` with the theme and the sheet, dialog and toast hosts. */
 export function renderInShell(element: ReactElement) {
-  return render(element, { wrapper: Shell });
+  return render(element, { wrapper: TestProviders });
 }
 
 export function pressBackButton() {

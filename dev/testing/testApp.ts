@@ -13,9 +13,13 @@ import { createManualWorkflow } from './factories';
 export type TestApp<AppPlatform extends Platform = FakePlatform> =
   AppServices & { platform: AppPlatform };
 
-export async function startApp<AppPlatform extends Platform = FakePlatform>(
-  platform: AppPlatform = createFakePlatform() as unknown as AppPlatform,
-): Promise<TestApp<AppPlatform>> {
+export function startApp(): Promise<TestApp>;
+export function startApp<AppPlatform extends Platform>(
+  platform: AppPlatform,
+): Promise<TestApp<AppPlatform>>;
+export async function startApp(
+  platform: Platform = createFakePlatform({}),
+): Promise<TestApp<Platform>> {
   const services = createAppServices(platform);
   await services.start();
   return { ...services, platform };

@@ -32,8 +32,8 @@ export function createScheduleWorkflow(
   ]);
 }
 
-/** Saves and enables `workflow`, and waits until its trigger is armed. */
-export async function armWorkflow(
+/** Saves and enables `workflow`, and waits until its trigger is registered. */
+export async function enableWorkflowTrigger(
   app: TestApp,
   workflow: Workflow,
 ): Promise<Workflow> {

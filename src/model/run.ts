@@ -30,6 +30,10 @@ export interface ModelUsage {
   outputTokenCount: number;
 }
 
+export function getTokenCount(usage: ModelUsage): number {
+  return usage.inputTokenCount + usage.outputTokenCount;
+}
+
 export interface Step {
   nodeId: string;
   label: string;

@@ -88,14 +88,12 @@ export function replaceTokens(
   return text;
 }
 
-/** Rewrites the tokens that name `oldName`, and no other text. */
+/** Rewrites the tokens whose key is in `newNamesByKey`, and no other text. */
 export function renameTokens(
   template: string,
-  oldName: string,
-  newName: string,
+  newNamesByKey: ReadonlyMap<string, string>,
 ): string {
-  const oldKey = normalizeText(oldName);
-  return replaceTokens(template, ({ key, name, source }) =>
-    key === oldKey ? source.replace(name, () => newName) : source,
+  return replaceTokens(template, ({ source, key, name }) =>
+    source.replace(name, () => newNamesByKey.get(key) ?? name),
   );
 }

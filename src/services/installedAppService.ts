@@ -1,8 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { Workflow } from '../model/workflow';
-import { getConfig, getDefinition } from '../nodes/registry';
 import type { InstalledApp } from '../platform/device';
 import type { Platform } from '../platform/platform';
+import { listResourceNames } from '../workflow/externalResources';
 import type { WorkflowService } from './workflowService';
 
 export interface InstalledAppState {
@@ -20,17 +19,6 @@ export interface InstalledAppService {
   loadLabels(packageNames: string[]): Promise<void>;
   /** Lists every launchable app with its icon, which is too slow for launch. */
   loadApps(): Promise<void>;
-}
-
-function listPackageNames(workflows: readonly Workflow[]): string[] {
-  return workflows
-    .flatMap(({ nodes }) => nodes)
-    .flatMap(
-      node =>
-        getDefinition(node.type).listExternalResources?.(getConfig(node)) ?? [],
-    )
-    .filter(({ kind }) => kind === 'app')
-    .map(({ name }) => name);
 }
 
 export function createInstalledAppService(
@@ -72,7 +60,7 @@ export function createInstalledAppService(
     loadLabels,
     load() {
       requestedPackages.clear();
-      return loadLabels(listPackageNames(workflows.state.getState()));
+      return loadLabels(listResourceNames(workflows.state.getState(), 'app'));
     },
     async loadApps() {
       const apps = await installedApps.listApps();

@@ -25,7 +25,7 @@ export const PRESSED_OPACITY = 0.6;
 export const MOTION_DURATION_MS = 220;
 
 /** Base names of the files in assets/fonts. Setting `fontWeight` makes Android fall back to the system font. */
-export const fonts = {
+const fonts = {
   regular: 'Inter_400Regular',
   medium: 'Inter_500Medium',
   semibold: 'Inter_600SemiBold',

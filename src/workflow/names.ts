@@ -4,6 +4,7 @@ import { normalizeText, truncateText } from '../model/text';
 import type { WorkflowNode } from '../model/workflow';
 import { getTokenNameProblem } from '../nodes/tokenName';
 import { getConfig, getDefinition } from '../nodes/registry';
+import { getNameLengthProblem } from '../storage/nameLength';
 
 /** Returns the name of the variable that `node` sets, or empty text. */
 export function getVariableName(node: WorkflowNode): string {
@@ -35,13 +36,7 @@ export function getLabelProblem(
 
 /** Returns why a workflow cannot have `name`, or `null` if it can. */
 export function getWorkflowNameProblem(name: string): string | null {
-  const { length } = name.trim();
-  if (length === 0) {
-    return t('validation.nameRequired');
-  }
-  return length > MAX_NAME_LENGTH
-    ? t('validation.nameTooLong', { limit: MAX_NAME_LENGTH })
-    : null;
+  return getNameLengthProblem(name);
 }
 
 /** Returns `baseName`, numbered if `usedNames` holds it: "Price", "Price 2". */

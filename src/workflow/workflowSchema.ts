@@ -43,7 +43,7 @@ export function describeIssue(issue: z.core.$ZodRawIssue): string {
 }
 
 /** Returns the index of the first repeated key, or -1. */
-export function findDuplicateIndex(keys: string[]): number {
+function findDuplicateIndex(keys: string[]): number {
   const seenKeys = new Set<string>();
   for (const [index, key] of keys.entries()) {
     if (seenKeys.has(key)) {

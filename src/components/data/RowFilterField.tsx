@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { t } from '../../i18n';
 import { createId } from '../../model/id';
 import {
+  conditionSchema,
   getConditionProblem,
   type FilterCondition,
 } from '../../nodes/data/queryTable';
@@ -18,7 +19,7 @@ export function RowFilterField({
   error,
   config,
 }: FieldProps): ReactElement {
-  const conditions = value as FilterCondition[];
+  const conditions = conditionSchema.array().parse(value);
   // A card holds state, which must not pass to its successor on removal.
   const [rowIds, setRowIds] = useState(() => conditions.map(() => createId()));
   const table = useNamedTable(config.table);

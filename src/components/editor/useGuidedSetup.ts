@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useValidationContext } from '../../hooks/useValidationContext';
-import { sortTopologically } from '../../model/graph';
 import type { EditorStore } from '../../store/editorStore';
+import { sortNodes } from '../../workflow/sortNodes';
 import { validateWorkflow } from '../../workflow/validateWorkflow';
 import type { SetupProgress } from '../fields/NodeFormSheet';
 import type { EditorCommands } from './editorCommands';
@@ -29,10 +29,9 @@ export function useGuidedSetup(
         .filter(({ severity }) => severity === 'error')
         .map(({ nodeId }) => nodeId),
     );
-    return sortTopologically(
-      draft.nodes.map(({ id }) => id),
-      draft.edges,
-    ).filter(nodeId => errorNodeIds.has(nodeId));
+    return sortNodes(draft)
+      .map(({ id }) => id)
+      .filter(nodeId => errorNodeIds.has(nodeId));
   }
 
   const [initialStepCount, setInitialStepCount] = useState(() =>

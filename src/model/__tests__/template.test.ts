@@ -79,12 +79,14 @@ describe('renameTokens', () => {
   it('rewrites only the tokens of the renamed node', () => {
     const template =
       'Price {{Price.value}} {{price}} {{Price 2.value}} {{Other.Price}}';
-    expect(renameTokens(template, 'Price', "Today's price")).toBe(
+    expect(renameTokens(template, new Map([['price', "Today's price"]]))).toBe(
       "Price {{Today's price.value}} {{Today's price}} {{Price 2.value}} {{Other.Price}}",
     );
   });
 
   it('inserts a name with dollar signs literally', () => {
-    expect(renameTokens('{{A.b}}', 'A', '$& $1')).toBe('{{$& $1.b}}');
+    expect(renameTokens('{{A.b}}', new Map([['a', '$& $1']]))).toBe(
+      '{{$& $1.b}}',
+    );
   });
 });

@@ -22,7 +22,7 @@ import { getTableField, validateTableName } from './tableConfig';
 
 const MAX_LIMIT = 10_000;
 
-const conditionSchema = z.object({
+export const conditionSchema = z.object({
   field: z.string().default(''),
   operator: z.enum(OPERATORS).default('equals'),
   value: textSchema.default(''),

@@ -18,6 +18,7 @@ import {
 } from '../../model/aiProvider';
 import { AppError, type ErrorCode } from '../../model/appError';
 import type { JsonObject } from '../../model/json';
+import { getTokenCount } from '../../model/run';
 import type { Platform } from '../../platform/platform';
 import {
   createProviderKeyRepository,
@@ -150,9 +151,10 @@ export function createAiService({
         : error;
     });
     const { inputTokenCount, outputTokenCount } = completion;
-    request.onUsage?.({ model, inputTokenCount, outputTokenCount });
+    const modelUsage = { model, inputTokenCount, outputTokenCount };
+    request.onUsage?.(modelUsage);
     await usage
-      .addTokens(provider, inputTokenCount + outputTokenCount)
+      .addTokens(provider, getTokenCount(modelUsage))
       .catch(ignoreWriteFailure);
     return task.parseResult(completion, getProviderName(provider));
   }

@@ -2,10 +2,9 @@ import { AppError } from '../../model/appError';
 import { MAX_IMPORT_BYTES } from '../../model/limits';
 import { normalizeText } from '../../model/text';
 import type { Workflow } from '../../model/workflow';
-import type { ExternalResource } from '../../nodes/definition';
-import { getConfig, getDefinition } from '../../nodes/registry';
 import { createYielder } from '../../storage/yielder';
 import { parseWorkflows } from '../../workflow/exportFile';
+import { listResourceNames } from '../../workflow/externalResources';
 import { createUniqueName } from '../../workflow/names';
 import type { AppServices } from '../appServices';
 
@@ -23,21 +22,6 @@ export interface ImportReview {
   apps: ImportedApp[];
   hosts: string[];
   providers: string[];
-}
-
-function listResourceNames(
-  workflows: Workflow[],
-  kind: ExternalResource['kind'],
-): string[] {
-  const names = workflows
-    .flatMap(({ nodes }) => nodes)
-    .flatMap(
-      node =>
-        getDefinition(node.type).listExternalResources?.(getConfig(node)) ?? [],
-    )
-    .filter(resource => resource.kind === kind)
-    .map(({ name }) => name);
-  return [...new Set(names)];
 }
 
 function numberNamesInUse(

@@ -1,6 +1,6 @@
 import { t } from '../../i18n';
-import { MAX_NAME_LENGTH } from '../../model/limits';
 import { normalizeText } from '../../model/text';
+import { getNameLengthProblem } from '../nameLength';
 import type { DataTable } from './tableRecords';
 
 const MAX_FORMER_NAME_COUNT = 20;
@@ -14,11 +14,9 @@ export function getTableNameProblem(
   name: string,
   otherTables: readonly DataTable[] = [],
 ): string | null {
-  if (name.trim() === '') {
-    return t('validation.nameRequired');
-  }
-  if (name.trim().length > MAX_NAME_LENGTH) {
-    return t('validation.nameTooLong', { limit: MAX_NAME_LENGTH });
+  const lengthProblem = getNameLengthProblem(name);
+  if (lengthProblem) {
+    return lengthProblem;
   }
   // A node would read the name as a token.
   if (name.includes('{{')) {

@@ -1,6 +1,6 @@
 import { AppError } from '../../model/appError';
 import { mapStrings } from '../../model/json';
-import { replaceTokens } from '../../model/template';
+import { renameTokens } from '../../model/template';
 import { normalizeText } from '../../model/text';
 import type { Edge, Workflow, WorkflowNode } from '../../model/workflow';
 import { getConfig, getDefinition } from '../../nodes/registry';
@@ -44,11 +44,7 @@ function findRenames(
 function rewriteTokens(node: WorkflowNode, renames: Renames): WorkflowNode {
   const changedEntries = Object.entries(node.config).flatMap(
     ([fieldName, value]) => {
-      const newValue = mapStrings(value, text =>
-        replaceTokens(text, ({ source, key, name }) =>
-          source.replace(name, () => renames.get(key) ?? name),
-        ),
-      );
+      const newValue = mapStrings(value, text => renameTokens(text, renames));
       const isChanged = JSON.stringify(newValue) !== JSON.stringify(value);
       return isChanged && !isPlainTextField(node, fieldName)
         ? [[fieldName, newValue] as const]

@@ -5,8 +5,8 @@ import {
 } from '../../../../dev/testing/sampleNodes';
 import { startApp } from '../../../../dev/testing/testApp';
 import {
-  armWorkflow,
   createNotificationWorkflow,
+  enableWorkflowTrigger,
 } from '../../../../dev/testing/triggers';
 
 const EVENT_COUNT_PER_KIND = 1000;
@@ -23,8 +23,8 @@ async function sendBurst() {
     text: 'text',
   });
   delayNotifySteps(app.platform, STEP_DURATION_MS);
-  await armWorkflow(app, createNotificationWorkflow({}, notifyNode));
-  await armWorkflow(
+  await enableWorkflowTrigger(app, createNotificationWorkflow({}, notifyNode));
+  await enableWorkflowTrigger(
     app,
     createWorkflow([
       createNode('trigger.webhook', 'T', { path: 'burst' }),

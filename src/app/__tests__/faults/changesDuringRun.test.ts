@@ -8,9 +8,9 @@ import {
 } from '../../../../dev/testing/faults';
 import { getTable } from '../../../../dev/testing/tables';
 import {
-  armWorkflow,
   createNotificationWorkflow,
   deliverNotification,
+  enableWorkflowTrigger,
   listRuns,
 } from '../../../../dev/testing/triggers';
 
@@ -18,7 +18,7 @@ const workflow = createLoggingWorkflow();
 const scenario = {
   async prepare(app) {
     await app.tables.createTable(TABLE_NAME);
-    await armWorkflow(app, workflow);
+    await enableWorkflowTrigger(app, workflow);
   },
   act: app => deliverNotification(app),
 };

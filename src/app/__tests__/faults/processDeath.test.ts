@@ -17,9 +17,9 @@ import {
 } from '../../../../dev/testing/faults';
 import { getTable } from '../../../../dev/testing/tables';
 import {
-  armWorkflow,
   createNotificationWorkflow,
   deliverNotification,
+  enableWorkflowTrigger,
   listRuns,
 } from '../../../../dev/testing/triggers';
 
@@ -55,7 +55,7 @@ describe('process death at each write', () => {
 
   describe('of a triggered run with inserts', () => {
     const scenario = {
-      prepare: app => armWorkflow(app, createLoggingWorkflow()),
+      prepare: app => enableWorkflowTrigger(app, createLoggingWorkflow()),
       act: app => deliverNotification(app),
     };
 
@@ -97,7 +97,7 @@ describe('process death at each write', () => {
   it('before a delay ends leaves a run that resumes once', async () => {
     const outcomes = await killAtEachWrite({
       prepare: app =>
-        armWorkflow(
+        enableWorkflowTrigger(
           app,
           createNotificationWorkflow(
             {},
@@ -116,7 +116,7 @@ describe('process death at each write', () => {
   it('after a delay ends repeats no effect from before or after it', async () => {
     const outcomes = await killAtEachWrite({
       async prepare(app) {
-        await armWorkflow(
+        await enableWorkflowTrigger(
           app,
           createNotificationWorkflow(
             {},
@@ -185,7 +185,7 @@ describe('process death at each write', () => {
     const scenario = {
       async prepare(app) {
         await app.ai.saveKey('openai', 'test-key');
-        await armWorkflow(
+        await enableWorkflowTrigger(
           app,
           createNotificationWorkflow(
             {},

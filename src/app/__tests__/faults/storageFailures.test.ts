@@ -12,15 +12,15 @@ import {
   listInsertedLabels,
 } from '../../../../dev/testing/faults';
 import {
-  armWorkflow,
   createNotificationWorkflow,
   deliverNotification,
+  enableWorkflowTrigger,
   listRuns,
 } from '../../../../dev/testing/triggers';
 
 describe('a disk that fills up at each write of a run', () => {
   const scenario = {
-    prepare: app => armWorkflow(app, createLoggingWorkflow()),
+    prepare: app => enableWorkflowTrigger(app, createLoggingWorkflow()),
     act: app => deliverNotification(app),
   };
 
@@ -55,8 +55,8 @@ describe('one corrupt record', () => {
     const app = await startApp();
     await app.settings.update(settings => ({ ...settings, theme: 'dark' }));
     await app.ai.saveKey('openai', 'test-key');
-    await armWorkflow(app, createLoggingWorkflow());
-    await armWorkflow(
+    await enableWorkflowTrigger(app, createLoggingWorkflow());
+    await enableWorkflowTrigger(
       app,
       createNotificationWorkflow(
         {},

@@ -4,7 +4,7 @@ import { t } from '../../../i18n';
 import { formatDuration } from '../../../i18n/formatTime';
 import { formatValue } from '../../../model/json';
 import { readPath } from '../../../model/path';
-import type { Step } from '../../../model/run';
+import { getTokenCount, type Step } from '../../../model/run';
 import { truncateText } from '../../../model/text';
 import type { WorkflowNode } from '../../../model/workflow';
 import { getConfig, getDefinition } from '../../../nodes/registry';
@@ -33,7 +33,7 @@ function getResolvedInput({ node, step }: StepResultProps): string {
 }
 
 function formatStepUsage({ ms, usage }: Step): string {
-  const tokenCount = usage && usage.inputTokenCount + usage.outputTokenCount;
+  const tokenCount = usage && getTokenCount(usage);
   return tokenCount
     ? `${formatDuration(ms)} · ${t('forms.tryIt.tokenCount', { value: tokenCount.toLocaleString() })}`
     : formatDuration(ms);

@@ -1,11 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { pressControl } from '../../../../dev/testing/controls';
 import { renderInShell } from '../../../../dev/testing/renderInShell';
 import type { JsonValue } from '../../../model/json';
 import { JsonTree } from '../JsonTree';
-
-function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
 
 function createNestedObject(width: number, depth: number): JsonValue {
   const child = depth === 0 ? 'leaf' : createNestedObject(width, depth - 1);
@@ -31,26 +28,26 @@ describe('JsonTree', () => {
     }
   });
 
-  it('collapses and expands a nested object', () => {
+  it('collapses and expands a nested object', async () => {
     renderInShell(<JsonTree value={{ body: { total: 7 } }} />);
-    pressButton('body, 1 field');
+    await pressControl('body, 1 field');
     expect(screen.queryByText('total: 7')).toBeNull();
-    pressButton('body, 1 field');
+    await pressControl('body, 1 field');
     expect(screen.getByText('total: 7')).toBeOnTheScreen();
   });
 
-  it('pages a long list', () => {
+  it('pages a long list', async () => {
     const items = Array.from({ length: 100_000 }, (_, index) => index);
     renderInShell(<JsonTree value={items} />);
     expect(screen.queryByText('20: 20')).toBeNull();
-    pressButton('Show more (99,980 left)');
+    await pressControl('Show more (99,980 left)');
     expect(screen.getByText('20: 20')).toBeOnTheScreen();
   });
 
-  it('clips a long text until asked for more', () => {
+  it('clips a long text until asked for more', async () => {
     renderInShell(<JsonTree value={{ text: `${'a'.repeat(1000)}END` }} />);
     expect(screen.queryByText(/END/)).toBeNull();
-    pressButton(/^Show more/);
+    await pressControl(/^Show more/);
     expect(screen.getByText(/END"$/)).toBeOnTheScreen();
   });
 
@@ -63,7 +60,7 @@ describe('JsonTree', () => {
     ['items[0].price', ['items', '0', 'price']],
     ['items', ['items']],
     ['["a.b"]', ['a.b']],
-  ])('selects %s', (label, path) => {
+  ])('selects %s', async (label, path) => {
     const onSelectPath = jest.fn();
     renderInShell(
       <JsonTree
@@ -71,7 +68,7 @@ describe('JsonTree', () => {
         onSelectPath={onSelectPath}
       />,
     );
-    pressButton(`Use ${label}`);
+    await pressControl(`Use ${label}`);
     expect(onSelectPath).toHaveBeenCalledWith(path);
   });
 });

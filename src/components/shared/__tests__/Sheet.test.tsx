@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
+import { pressControl } from '../../../../dev/testing/controls';
 import {
   ActionMenuSheet,
   AppText,
@@ -55,12 +56,6 @@ function FormScreen() {
   );
 }
 
-function pressButton(name: string) {
-  return act(async () => {
-    fireEvent.press(screen.getByRole('button', { name }));
-  });
-}
-
 beforeEach(() => jest.useFakeTimers());
 
 it('hides the screen behind it from screen readers', () => {
@@ -71,7 +66,7 @@ it('hides the screen behind it from screen readers', () => {
 
 it('unmounts its content after the close button is pressed', async () => {
   renderInShell(<FormScreen />);
-  await pressButton('Close');
+  await pressControl('Close');
   await act(() => jest.advanceTimersByTimeAsync(1000));
   expect(screen.getByText('Canvas')).toBeOnTheScreen();
   expect(
@@ -81,7 +76,7 @@ it('unmounts its content after the close button is pressed', async () => {
 
 it('closes only the top sheet on the back button', async () => {
   renderInShell(<FormScreen />);
-  await pressButton('Method: GET');
+  await pressControl('Method: GET');
   pressBackButton();
   expect(screen.queryByText('Choose a method')).toBeNull();
   expect(screen.getByText('Request')).toBeOnTheScreen();
@@ -91,14 +86,14 @@ it('keeps its edits when the owner declines to close', async () => {
   renderInShell(<FormScreen />);
   fireEvent.changeText(screen.getByLabelText('Name'), 'Weather');
   pressBackButton();
-  await pressButton('Keep editing');
+  await pressControl('Keep editing');
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Weather');
 });
 
 it('leaves the back button to a dialog above it', async () => {
   renderInShell(<FormScreen />);
   fireEvent.changeText(screen.getByLabelText('Name'), 'Weather');
-  await pressButton('Close');
+  await pressControl('Close');
   pressBackButton();
   expect(screen.queryByText('Discard changes?')).toBeNull();
   expect(screen.getByText('Request')).toBeOnTheScreen();
@@ -112,7 +107,7 @@ it("shows the owner's value in a field when it differs from the typed text", () 
 
 it('returns the chosen option to the sheet below', async () => {
   renderInShell(<FormScreen />);
-  await pressButton('Method: GET');
+  await pressControl('Method: GET');
   fireEvent.press(screen.getByRole('radio', { name: 'POST', checked: false }));
   expect(screen.getByText('Method: POST')).toBeOnTheScreen();
 });
@@ -136,7 +131,7 @@ it('closes an action menu before it runs the action', async () => {
       ]}
     />,
   );
-  await pressButton('Delete');
+  await pressControl('Delete');
   expect(calls).toEqual(['close', 'delete']);
 });
 
@@ -194,14 +189,14 @@ describe('a sheet that links to another screen', () => {
   });
 
   it('hides while the other screen has the focus', async () => {
-    await pressButton('Add a key');
+    await pressControl('Add a key');
     expect(screen.getByText('API key')).toBeOnTheScreen();
     expect(screen.queryByText('Summarize')).toBeNull();
   });
 
   it('returns with its edits after the back button', async () => {
     fireEvent.changeText(screen.getByLabelText('Prompt'), 'In one line');
-    await pressButton('Add a key');
+    await pressControl('Add a key');
     pressBackButton();
     expect(screen.getByLabelText('Prompt')).toHaveDisplayValue('In one line');
   });

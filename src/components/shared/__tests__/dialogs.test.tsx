@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { pressControl } from '../../../../dev/testing/controls';
 import { AppText } from '..';
 import {
   pressBackButton,
@@ -43,10 +44,6 @@ function openRenamePrompt() {
   );
 }
 
-function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
 function pressBackdrop() {
   fireEvent.press(
     screen.getByTestId('backdrop', { includeHiddenElements: true }),
@@ -62,7 +59,7 @@ beforeEach(() => {
 describe('a dialog', () => {
   it('resolves to the id of the chosen action', async () => {
     const result = openUnsavedDialog();
-    pressButton('Discard');
+    await pressControl('Discard');
     await expect(result).resolves.toBe('discard');
   });
 
@@ -72,10 +69,10 @@ describe('a dialog', () => {
     await expect(result).resolves.toBeNull();
   });
 
-  it('hides the screen from screen readers until it closes', () => {
+  it('hides the screen from screen readers until it closes', async () => {
     openUnsavedDialog();
     expect(screen.queryByText('Workflows')).toBeNull();
-    pressButton('Save');
+    await pressControl('Save');
     expect(screen.getByText('Workflows')).toBeOnTheScreen();
   });
 
@@ -92,14 +89,14 @@ describe('a prompt', () => {
   it('resolves to the trimmed text', async () => {
     const result = openRenamePrompt();
     fireEvent.changeText(screen.getByLabelText('Name'), ' Forecast ');
-    pressButton('Save');
+    await pressControl('Save');
     await expect(result).resolves.toBe('Forecast');
   });
 
-  it('stays open with an inline error while the text is invalid', () => {
+  it('stays open with an inline error while the text is invalid', async () => {
     openRenamePrompt();
     fireEvent.changeText(screen.getByLabelText('Name'), '  ');
-    pressButton('Save');
+    await pressControl('Save');
     expect(screen.getByRole('alert')).toHaveTextContent('Enter a name');
   });
 
@@ -127,12 +124,12 @@ describe('a toast', () => {
     expect(screen.queryByText('Saved')).toBeNull();
   });
 
-  it('runs its action', () => {
+  it('runs its action', async () => {
     const onPress = jest.fn();
     act(() =>
       showToast({ message: 'Deleted', action: { label: 'Undo', onPress } }),
     );
-    pressButton('Undo');
+    await pressControl('Undo');
     expect(onPress).toHaveBeenCalledTimes(1);
   });
 });

@@ -1,4 +1,5 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
+import { pressControl } from '../../../../dev/testing/controls';
 import { createNode, createWorkflow } from '../../../../dev/testing/factories';
 import { renderNodeForm } from '../../../../dev/testing/nodeForm';
 import { startApp, type TestApp } from '../../../../dev/testing/testApp';
@@ -13,14 +14,9 @@ async function renderForm(type: string, config: JsonObject, app?: TestApp) {
     { app },
   );
   return async () => {
-    await pressControl('button', 'Save');
+    await pressControl('Save');
     return savedNodes[0]?.config;
   };
-}
-
-async function pressControl(role: string, name: string | RegExp) {
-  await userEvent.press(await screen.findByRole(role, { name }));
-  await act(async () => {});
 }
 
 describe('AppsField', () => {
@@ -28,7 +24,7 @@ describe('AppsField', () => {
     await renderForm('trigger.notification', {
       packages: [MAIL, 'com.example.gone'],
     });
-    await pressControl('button', 'Choose apps');
+    await pressControl('Choose apps');
     const [first, second, third] = await screen.findAllByRole('checkbox');
     expect(first).toHaveTextContent('Mail');
     expect(second).toHaveTextContent(/Not installed/);
@@ -40,11 +36,11 @@ describe('AppsField', () => {
     const saveConfig = await renderForm('trigger.notification', {
       packages: [MAIL],
     });
-    await pressControl('button', 'Choose apps');
+    await pressControl('Choose apps');
     await userEvent.paste(screen.getByLabelText('Search apps'), 'nortbank');
     expect(screen.getAllByRole('checkbox')).toHaveLength(1);
-    await pressControl('checkbox', 'Northbank');
-    await pressControl('button', 'Done');
+    await pressControl('Northbank', 'checkbox');
+    await pressControl('Done');
     expect(await saveConfig()).toMatchObject({
       packages: [MAIL, 'com.example.northbank'],
     });
@@ -55,9 +51,9 @@ describe('AppsField', () => {
     app.platform.permissions.setGranted('notificationAccess', false);
     await app.permissions.load();
     await renderForm('trigger.notification', { packages: [] }, app);
-    await pressControl('button', 'Choose apps');
+    await pressControl('Choose apps');
     expect(screen.queryByRole('checkbox')).toBeNull();
-    await pressControl('button', 'Open settings');
+    await pressControl('Open settings');
     expect(await screen.findByRole('checkbox', { name: 'Mail' })).toBeTruthy();
   });
 
@@ -67,8 +63,8 @@ describe('AppsField', () => {
       .spyOn(app.platform.installedApps, 'listApps')
       .mockRejectedValueOnce(new Error('Package manager has died'));
     await renderForm('trigger.notification', { packages: [] }, app);
-    await pressControl('button', 'Choose apps');
-    await pressControl('button', 'Try again');
+    await pressControl('Choose apps');
+    await pressControl('Try again');
     expect(await screen.findByRole('checkbox', { name: 'Mail' })).toBeTruthy();
   });
 });
@@ -76,8 +72,8 @@ describe('AppsField', () => {
 describe('AppField', () => {
   it('takes the pressed app', async () => {
     const saveConfig = await renderForm('device.launchApp', {});
-    await pressControl('button', 'Choose an app');
-    await pressControl('radio', 'Mail');
+    await pressControl('Choose an app');
+    await pressControl('Mail', 'radio');
     expect(await saveConfig()).toMatchObject({ package: MAIL });
   });
 });
@@ -85,18 +81,18 @@ describe('AppField', () => {
 describe('TimeField', () => {
   it('combines the picked hour and minute', async () => {
     const saveConfig = await renderForm('trigger.schedule', { time: '08:00' });
-    await pressControl('button', /: 08:00$/);
-    await pressControl('radio', 'Hour 07');
-    await pressControl('radio', 'Minute 05');
-    await pressControl('button', 'Done');
+    await pressControl(/: 08:00$/);
+    await pressControl('Hour 07', 'radio');
+    await pressControl('Minute 05', 'radio');
+    await pressControl('Done');
     expect(await saveConfig()).toMatchObject({ time: '07:05' });
   });
 
   it('steps by one minute across midnight', async () => {
     const saveConfig = await renderForm('trigger.schedule', { time: '00:00' });
-    await pressControl('button', /: 00:00$/);
-    await pressControl('button', 'One minute earlier');
-    await pressControl('button', 'Done');
+    await pressControl(/: 00:00$/);
+    await pressControl('One minute earlier');
+    await pressControl('Done');
     expect(await saveConfig()).toMatchObject({ time: '23:59' });
   });
 });
@@ -104,9 +100,9 @@ describe('TimeField', () => {
 describe('WeekdaysField', () => {
   it('toggles a day after a preset, with Sunday as 0', async () => {
     const saveConfig = await renderForm('trigger.schedule', { days: [] });
-    await pressControl('radio', 'Weekends');
-    await pressControl('checkbox', 'Saturday');
-    await pressControl('checkbox', 'Monday');
+    await pressControl('Weekends', 'radio');
+    await pressControl('Saturday', 'checkbox');
+    await pressControl('Monday', 'checkbox');
     expect(await saveConfig()).toMatchObject({ days: [0, 1] });
   });
 });

@@ -10,9 +10,9 @@ import {
   type TestApp,
 } from '../../../../dev/testing/testApp';
 import {
-  armWorkflow,
   createNotificationWorkflow,
   deliverNotification,
+  enableWorkflowTrigger,
   listRuns,
 } from '../../../../dev/testing/triggers';
 import type { WorkflowNode } from '../../../model/workflow';
@@ -26,7 +26,7 @@ function createReply(text = 'Driving') {
 
 async function startResponder(nodes: WorkflowNode[] = [createReply()]) {
   const app = await startApp();
-  const workflow = await armWorkflow(
+  const workflow = await enableWorkflowTrigger(
     app,
     createNotificationWorkflow({}, ...nodes),
   );
@@ -65,7 +65,10 @@ describe('device.replyToNotification', () => {
 
   it('shares the cooldown between workflows that run at once', async () => {
     const { app, listReplyTexts } = await startResponder();
-    await armWorkflow(app, createNotificationWorkflow({}, createReply('Busy')));
+    await enableWorkflowTrigger(
+      app,
+      createNotificationWorkflow({}, createReply('Busy')),
+    );
     await deliverNotification(app);
     expect(listReplyTexts()).toHaveLength(1);
     expect(await getLatestReplyStep(app)).toMatchObject({

@@ -10,6 +10,7 @@ import {
 } from '../../../../dev/testing/testApp';
 import { validateWorkflow } from '../../../workflow/validateWorkflow';
 import { parseExportFile } from '../../../workflow/exportFile';
+import { formatRequest } from '../../webhooks/__tests__/webhookHarness';
 import {
   createTemplateDraft,
   getTemplateWorkflow,
@@ -251,14 +252,11 @@ describe('Webhook to notification', () => {
     const app = await enableTemplate('webhookToNotification');
     await app.webhooks.setEnabled(true);
     const { token } = app.webhooks.state.getState();
-    const request = [
-      `POST /notify?token=${token} HTTP/1.1`,
-      'Host: phone',
-      `Content-Type: ${contentType}`,
-      `Content-Length: ${body.length}`,
-      '',
+    const request = formatRequest(
+      `POST /notify?token=${token}`,
+      [`Content-Type: ${contentType}`, `Content-Length: ${body.length}`],
       body,
-    ].join('\r\n');
+    );
     app.platform.tcpServer.connect(8787).send(request);
     await app.platform.clock.advance(0);
     expect(listPosted(app)).toEqual([{ title: 'Webhook received', text }]);

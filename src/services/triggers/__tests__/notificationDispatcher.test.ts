@@ -1,8 +1,8 @@
 import { restartApp, startApp } from '../../../../dev/testing/testApp';
 import {
-  armWorkflow,
   createNotificationWorkflow,
   deliverNotification,
+  enableWorkflowTrigger,
   listRuns,
   MESSAGES_PACKAGE,
 } from '../../../../dev/testing/triggers';
@@ -11,7 +11,10 @@ import { MAX_SEEN_NOTIFICATION_COUNT } from '../../../storage/triggers/seenNotif
 
 async function startWatching(config: JsonObject = {}) {
   const app = await startApp();
-  const workflow = await armWorkflow(app, createNotificationWorkflow(config));
+  const workflow = await enableWorkflowTrigger(
+    app,
+    createNotificationWorkflow(config),
+  );
   const getSeenRecord = () =>
     app.platform.keyValueStore.entries.get(`seenNotifications:${workflow.id}`);
   return { app, workflow, clock: app.platform.clock, getSeenRecord };
@@ -34,7 +37,7 @@ describe('matching', () => {
 
   it('runs only the workflows that watch the package', async () => {
     const { app, workflow } = await startWatching();
-    await armWorkflow(
+    await enableWorkflowTrigger(
       app,
       createNotificationWorkflow({ packages: ['com.example.mail'] }),
     );
@@ -70,7 +73,7 @@ describe('matching', () => {
   it('touches no storage for a notification that none of 100 workflows matches', async () => {
     const app = await startApp();
     for (let index = 0; index < 100; index++) {
-      await armWorkflow(
+      await enableWorkflowTrigger(
         app,
         createNotificationWorkflow({ textContains: `code ${index}` }),
       );
@@ -139,7 +142,7 @@ describe('deduplication', () => {
 
   it('runs each matching workflow', async () => {
     const { app } = await startWatching();
-    await armWorkflow(app, createNotificationWorkflow());
+    await enableWorkflowTrigger(app, createNotificationWorkflow());
     await deliverNotification(app);
     expect(await listRuns(app)).toHaveLength(2);
   });

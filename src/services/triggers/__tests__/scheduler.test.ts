@@ -8,8 +8,8 @@ import {
   type TestApp,
 } from '../../../../dev/testing/testApp';
 import {
-  armWorkflow,
   createScheduleWorkflow,
+  enableWorkflowTrigger,
   listRuns,
 } from '../../../../dev/testing/triggers';
 import type { JsonObject } from '../../../model/json';
@@ -29,7 +29,10 @@ async function startSchedule(
 ) {
   const clock = createFakeClock(startTime);
   const app = await startApp(createFakePlatform({ clock }));
-  const workflow = await armWorkflow(app, createScheduleWorkflow(config));
+  const workflow = await enableWorkflowTrigger(
+    app,
+    createScheduleWorkflow(config),
+  );
   return { app, clock, workflow };
 }
 

@@ -2,16 +2,17 @@ import {
   createManualWorkflow,
   createNode,
 } from '../../../../dev/testing/factories';
+import { createDelayNode } from '../../../../dev/testing/sampleNodes';
 import {
   restartApp,
   startApp,
   startRun,
 } from '../../../../dev/testing/testApp';
 import {
-  armWorkflow,
   createNotificationWorkflow,
   createScheduleWorkflow,
   deliverNotification,
+  enableWorkflowTrigger,
   listRuns,
   MESSAGES_PACKAGE,
 } from '../../../../dev/testing/triggers';
@@ -24,13 +25,9 @@ const DAY_MS = 24 * HOUR_MS;
 const NOTIFY = createNode('device.notify', 'Notify', { title: '{{T.text}}' });
 const FAILING = createNode('device.launchApp', 'Open', { package: 'absent' });
 
-function createDelay(durationMs: number) {
-  return createNode('logic.delay', 'Wait', { durationMs });
-}
-
 async function startWatching(...nodes: WorkflowNode[]) {
   const app = await startApp();
-  const workflow = await armWorkflow(
+  const workflow = await enableWorkflowTrigger(
     app,
     createNotificationWorkflow({}, ...nodes),
   );
@@ -72,7 +69,7 @@ describe('the event queue', () => {
     let writeNumber = 0;
     while (isHalted) {
       const { app, clock, phone, keyValueStore } = await startWatching();
-      await armWorkflow(app, createNotificationWorkflow());
+      await enableWorkflowTrigger(app, createNotificationWorkflow());
       keyValueStore.haltAtWrite(++writeNumber);
       await deliverNotification(app, { text: 'a', contentTimestampMs: 1 });
       await deliverNotification(app, { text: 'b', contentTimestampMs: 2 });
@@ -129,7 +126,9 @@ describe('the event queue', () => {
 
   it('records a failed run for an event that finds the queue full', async () => {
     const { app, clock, phone } = await startWatching();
-    const waitingWorkflow = createManualWorkflow(createDelay(DAY_MS));
+    const waitingWorkflow = createManualWorkflow(
+      createDelayNode('Wait', DAY_MS),
+    );
     for (let index = 0; index < MAX_PENDING_RUN_COUNT; index++) {
       await startRun(app, waitingWorkflow);
     }
@@ -177,7 +176,7 @@ describe('the watched packages', () => {
 describe('the alarm', () => {
   it('resumes a 24-hour delay after a process death', async () => {
     const { app, clock, phone } = await startWatching(
-      createDelay(DAY_MS),
+      createDelayNode('Wait', DAY_MS),
       NOTIFY,
     );
     await deliverNotification(app, { text: 'A day later' });
@@ -192,8 +191,10 @@ describe('the alarm', () => {
   });
 
   it('covers the earlier of a waiting run and a schedule', async () => {
-    const { app, clock, phone } = await startWatching(createDelay(1000));
-    await armWorkflow(app, createScheduleWorkflow({ time: '23:59' }));
+    const { app, clock, phone } = await startWatching(
+      createDelayNode('Wait', 1000),
+    );
+    await enableWorkflowTrigger(app, createScheduleWorkflow({ time: '23:59' }));
     const scheduleAtMs = phone.getState().alarmAtMs;
     await deliverNotification(app);
     expect(phone.getState().alarmAtMs).toBe(clock.now() + 1000);
@@ -202,7 +203,9 @@ describe('the alarm', () => {
   });
 
   it('resumes a run that a clock change made due', async () => {
-    const { app, clock } = await startWatching(createDelay(HOUR_MS));
+    const { app, clock } = await startWatching(
+      createDelayNode('Wait', HOUR_MS),
+    );
     await deliverNotification(app);
     clock.setTime(clock.now() + 2 * HOUR_MS);
     await clock.advance(0);
@@ -269,7 +272,7 @@ describe('the failure notification', () => {
       const app = await startApp();
       await startRun(
         app,
-        createManualWorkflow(createDelay(durationMs), FAILING),
+        createManualWorkflow(createDelayNode('Wait', durationMs), FAILING),
       );
       await app.platform.clock.advance(durationMs);
       expect(app.platform.phone.getState().postedNotifications).toHaveLength(
@@ -282,7 +285,7 @@ describe('the failure notification', () => {
 describe('clearing all data', () => {
   it('cancels the alarm, clears the watched packages and drops queued events', async () => {
     const { app, clock, phone } = await startWatching();
-    await armWorkflow(app, createScheduleWorkflow({}));
+    await enableWorkflowTrigger(app, createScheduleWorkflow({}));
     app.platform.notificationListener.receiveNotification();
     await app.clearAllData();
     await clock.advance(0);
@@ -298,7 +301,7 @@ describe('clearing all data', () => {
     const { app, workflow } = await startWatching();
     await deliverNotification(app);
     await app.clearAllData();
-    await armWorkflow(app, workflow);
+    await enableWorkflowTrigger(app, workflow);
     await deliverNotification(app);
     expect(await listRuns(app)).toHaveLength(1);
   });
