@@ -25,7 +25,12 @@ function RunHeader({
       subtitle={t(`runs.origins.${run.origin}`)}
       onBack={onBack}
       trailing={
-        <View testID="run-status" aria-live="polite" style={styles.status}>
+        <View
+          accessible
+          testID="run-status"
+          aria-live="polite"
+          style={styles.status}
+        >
           <RunStatusChip run={run} />
         </View>
       }
