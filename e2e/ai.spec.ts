@@ -58,6 +58,7 @@ for (const providerName of AI_PROVIDERS.map(getProviderName)) {
 
     // The Switch takes the label as its value, and the labels as its cases.
     await editor.addNodeAfter('Category', 'Switch');
+    await saveForm(page);
     await editor.addNodeAfter('Switch', 'Notify', 'case:1');
     await insertToken(page, 'Title', 'Category', 'label');
     await saveForm(page);
