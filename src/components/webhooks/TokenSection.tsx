@@ -9,7 +9,12 @@ import { showToast } from '../../store/toasts';
 import { Button, CodeBlock, Field, Section } from '../shared';
 import { maskToken } from './listenerText';
 
-export function TokenSection({ token }: { token: string }): ReactElement {
+/** Without a readable token, regenerating it is the way to recover. */
+export function TokenSection({
+  token,
+}: {
+  token: string | null;
+}): ReactElement {
   const { webhooks } = useServices();
   const copyText = useCopyText();
 
@@ -28,13 +33,15 @@ export function TokenSection({ token }: { token: string }): ReactElement {
 
   return (
     <Section title={t('webhooks.token.title')}>
-      <Field hint={t('webhooks.token.hint')}>
-        <CodeBlock
-          code={maskToken(token)}
-          copyLabel={t('webhooks.token.copy')}
-          onCopy={() => copyText(token)}
-        />
-      </Field>
+      {token !== null && (
+        <Field hint={t('webhooks.token.hint')}>
+          <CodeBlock
+            code={maskToken(token)}
+            copyLabel={t('webhooks.token.copy')}
+            onCopy={() => copyText(token)}
+          />
+        </Field>
+      )}
       <Button
         variant="outline"
         icon={RefreshCw}

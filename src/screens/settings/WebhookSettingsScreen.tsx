@@ -101,7 +101,7 @@ export function WebhookSettingsScreen(): ReactElement {
             />
           </Field>
         </Section>
-        {token && <TokenSection token={token} />}
+        <TokenSection token={token} />
         <RoutesSection />
       </ScrollBody>
     </Screen>
