@@ -4,7 +4,7 @@ import { createNode, createWorkflow } from '../testing/factories';
 import { fillTemplate } from './fillTemplate';
 
 export const BANK_PACKAGE = 'com.example.northbank';
-export const MESSAGES_PACKAGE = 'com.example.messages';
+const MESSAGES_PACKAGE = 'com.example.messages';
 
 function createDoorWorkflow(): Workflow {
   return createWorkflow(

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { navigationRef } from '../../src/app/navigationRef';
 import type { RootRouteParams } from '../../src/hooks/useAppNavigation';
 import type { Workflow } from '../../src/model/workflow';
+import { pressControl } from './controls';
 import { renderApp } from './renderApp';
 import { startApp, type TestApp } from './testApp';
 
@@ -28,12 +29,6 @@ export async function openEditor(
   return app;
 }
 
-export async function pressButton(name: string | RegExp) {
-  await act(async () => {
-    fireEvent.press(screen.getByRole('button', { name }));
-  });
-}
-
 export function getCard(label: string) {
   return screen.getByTestId(`node-${label}`);
 }
@@ -45,6 +40,6 @@ export function performAction(label: string, actionName: string) {
 }
 
 export async function saveAndGetWorkflow(app: TestApp) {
-  await pressButton('Save');
+  await pressControl('Save');
   return app.workflows.state.getState()[0]!;
 }

@@ -41,14 +41,6 @@ export async function renderNodeForm(
   });
 }
 
-/** Presses a control, and applies the updates of the promises that it starts. */
-export function pressControl(name: string | RegExp, role = 'button') {
-  const control = screen.getByRole(role, { name });
-  return act(async () => {
-    fireEvent.press(control);
-  });
-}
-
 /** Finds a text input by its accessible name. */
 export function getInput(label: string) {
   const input = screen

@@ -13,8 +13,8 @@ export function resetScreens(): void {
   useDialogStore.setState(useDialogStore.getInitialState());
 }
 
-/** Presses the control, and applies the updates that follow without a timer. */
-export async function pressControl(
+/** Advances the clock by DOUBLE_TAP_TIMEOUT_MS, presses the control, and applies the updates that follow without a timer. */
+export async function pressAfterDoubleTapTimeout(
   app: TestApp,
   name: string | RegExp,
   role = 'button',

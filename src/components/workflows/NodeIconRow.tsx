@@ -1,28 +1,14 @@
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { sortTopologically } from '../../model/graph';
-import type { Workflow, WorkflowNode } from '../../model/workflow';
-import {
-  getDefinition,
-  getVariant,
-  getVariantId,
-  isTriggerNode,
-} from '../../nodes/registry';
+import type { Workflow } from '../../model/workflow';
+import { getDefinition, getVariant, getVariantId } from '../../nodes/registry';
 import { spacing, useTheme } from '../../theme';
+import { sortNodes } from '../../workflow/sortNodes';
 import { NODE_ICONS } from '../nodes/nodeIcons';
 import { AppText } from '../shared';
 
 const MAX_ICON_COUNT = 6;
 const ICON_SIZE = 16;
-
-function sortNodes({ nodes, edges }: Workflow): WorkflowNode[] {
-  const nodesById = new Map(
-    [...nodes.filter(isTriggerNode), ...nodes].map(node => [node.id, node]),
-  );
-  return sortTopologically([...nodesById.keys()], edges).flatMap(
-    nodeId => nodesById.get(nodeId) ?? [],
-  );
-}
 
 /** The icons of a workflow's first nodes, in execution order. Decorative. */
 export function NodeIconRow({

@@ -4,12 +4,9 @@ import {
   startAppWithKeys,
   TEST_KEYS,
 } from '../../../../dev/testing/aiTesting';
+import { pressControl } from '../../../../dev/testing/controls';
 import { createManualWorkflow } from '../../../../dev/testing/factories';
-import {
-  fillInput,
-  pressControl,
-  renderNodeForm,
-} from '../../../../dev/testing/nodeForm';
+import { fillInput, renderNodeForm } from '../../../../dev/testing/nodeForm';
 import type { TestApp } from '../../../../dev/testing/testApp';
 import type { JsonObject } from '../../../model/json';
 

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { pressControl } from '../../../../dev/testing/controls';
 import {
   createManualWorkflow,
   createNode,
@@ -6,7 +7,6 @@ import {
 import {
   fillInput,
   getInput,
-  pressControl,
   renderNodeForm,
 } from '../../../../dev/testing/nodeForm';
 import { startApp } from '../../../../dev/testing/testApp';

@@ -1,14 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { pressControl } from '../../../../dev/testing/controls';
 import {
   createManualWorkflow,
   createNode,
   createWorkflow,
 } from '../../../../dev/testing/factories';
-import {
-  getInput,
-  pressControl,
-  renderNodeForm,
-} from '../../../../dev/testing/nodeForm';
+import { getInput, renderNodeForm } from '../../../../dev/testing/nodeForm';
 import { runWorkflow, startApp } from '../../../../dev/testing/testApp';
 import { t } from '../../../i18n';
 import { lightTheme } from '../../../theme/themes';

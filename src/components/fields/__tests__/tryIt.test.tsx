@@ -1,14 +1,11 @@
 import { act, screen, within } from '@testing-library/react-native';
+import { pressControl } from '../../../../dev/testing/controls';
 import {
   createManualWorkflow,
   createNode,
   createWorkflow,
 } from '../../../../dev/testing/factories';
-import {
-  fillInput,
-  pressControl,
-  renderNodeForm,
-} from '../../../../dev/testing/nodeForm';
+import { fillInput, renderNodeForm } from '../../../../dev/testing/nodeForm';
 import { startApp } from '../../../../dev/testing/testApp';
 import { t } from '../../../i18n';
 

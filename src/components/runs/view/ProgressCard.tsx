@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../../hooks/useNow';
 import { t } from '../../../i18n';
 import { formatDateTime } from '../../../i18n/formatTime';
-import { isRunFinished, type Run } from '../../../model/run';
+import { getTokenCount, isRunFinished, type Run } from '../../../model/run';
 import { spacing } from '../../../theme';
 import { AppText, Card, ProgressBar } from '../../shared';
 import {
@@ -54,8 +54,7 @@ function getProgress(run: Run): number {
 
 function formatTokenTotal({ steps }: Run): string | null {
   const count = steps.reduce(
-    (sum, { usage }) =>
-      sum + (usage ? usage.inputTokenCount + usage.outputTokenCount : 0),
+    (sum, { usage }) => sum + (usage ? getTokenCount(usage) : 0),
     0,
   );
   return count === 0

@@ -1,13 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
+import { pressControl } from '../../../../dev/testing/controls';
 import {
   createManualWorkflow,
   createNode,
 } from '../../../../dev/testing/factories';
-import {
-  fillInput,
-  getInput,
-  pressControl,
-} from '../../../../dev/testing/nodeForm';
+import { fillInput, getInput } from '../../../../dev/testing/nodeForm';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { runWorkflow, startApp } from '../../../../dev/testing/testApp';
 

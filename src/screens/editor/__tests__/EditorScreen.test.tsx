@@ -1,10 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { pressControl } from '../../../../dev/testing/controls';
 import {
   getCard,
   navigateToEditor,
   openEditor,
   performAction,
-  pressButton,
   saveAndGetWorkflow,
 } from '../../../../dev/testing/editorScreen';
 import {
@@ -37,7 +37,7 @@ describe('with a screen reader', () => {
     );
     performAction('If', 'connect');
     fireEvent.press(screen.getByRole('radio', { name: 'false' }));
-    await pressButton(/^A/);
+    await pressControl(/^A/);
     expect((await saveAndGetWorkflow(app)).edges).toMatchObject([
       { fromNodeId: 'If', fromPort: 'false', toNodeId: 'A' },
     ]);
@@ -48,8 +48,8 @@ describe('with a screen reader', () => {
       createManualWorkflow(createValueNode('A'), createValueNode('B')),
     );
     performAction('A', 'longpress');
-    await pressButton('Disconnect…');
-    await pressButton(/A → B/);
+    await pressControl('Disconnect…');
+    await pressControl(/A → B/);
     expect((await saveAndGetWorkflow(app)).edges).toEqual([
       createEdge('T', 'A'),
     ]);
@@ -59,7 +59,7 @@ describe('with a screen reader', () => {
 describe('the palette', () => {
   it('finds a node by a keyword', async () => {
     await openEditor(createManualWorkflow());
-    await pressButton('Add node');
+    await pressControl('Add node');
     fireEvent.changeText(screen.getByRole('searchbox'), 'Regex');
     expect(screen.getByRole('button', { name: 'If' })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Delay' })).toBeNull();
@@ -69,8 +69,8 @@ describe('the palette', () => {
     const app = await startApp();
     await app.ai.saveKey('openai', 'test-key');
     await openEditor(createManualWorkflow(), {}, app);
-    await pressButton('Add node');
-    await pressButton('Summarize');
+    await pressControl('Add node');
+    await pressControl('Summarize');
     expect((await saveAndGetWorkflow(app)).nodes[1]?.config.provider).toBe(
       'openai',
     );
@@ -82,7 +82,7 @@ describe('saving', () => {
     const app = await openEditor(createManualWorkflow(createValueNode('A')));
     performAction('A', 'duplicate');
     app.platform.keyValueStore.setDiskFull(true);
-    await pressButton('Save');
+    await pressControl('Save');
     expect(screen.getByText(/^Not saved/)).toBeOnTheScreen();
     expect(screen.getByText('Unsaved changes')).toBeOnTheScreen();
     expect(getCard('A 2')).toBeOnTheScreen();
@@ -94,10 +94,10 @@ describe('saving', () => {
     await saveEnabledWorkflow(app, workflow);
     await openEditor(workflow, {}, app);
     performAction('Morning', 'duplicate');
-    await pressButton('Save');
+    await pressControl('Save');
     expect(screen.getByText('Saved and switched off')).toBeOnTheScreen();
     expect(screen.getByText(/^Only one trigger allowed/)).toBeOnTheScreen();
-    await pressButton('OK');
+    await pressControl('OK');
   });
 
   it('stores nothing when the cost warning of an enabled workflow is declined', async () => {
@@ -109,8 +109,8 @@ describe('saving', () => {
     await saveEnabledWorkflow(app, workflow);
     await openEditor(workflow, {}, app);
     performAction('Summary', 'duplicate');
-    await pressButton('Save');
-    await pressButton('Cancel');
+    await pressControl('Save');
+    await pressControl('Cancel');
     expect(app.workflows.findWorkflow(workflow.id)?.nodes).toHaveLength(2);
   });
 
@@ -118,9 +118,9 @@ describe('saving', () => {
     const app = await openEditor(
       createWorkflow([SCHEDULE, createValueNode('A')]),
     );
-    await pressButton('Save');
-    await pressButton('Switch on');
-    await pressButton('Switch on anyway');
+    await pressControl('Save');
+    await pressControl('Switch on');
+    await pressControl('Switch on anyway');
     expect(app.workflows.state.getState()[0]?.enabled).toBe(true);
   });
 });
@@ -129,7 +129,7 @@ describe('leaving', () => {
   it('needs no prompt from an untouched blank draft', async () => {
     const draft = createWorkflow([]);
     await openEditor(draft, { draft });
-    await pressButton('Back');
+    await pressControl('Back');
     expect(navigationRef.getCurrentRoute()?.name).toBe('Workflows');
   });
 
@@ -140,8 +140,8 @@ describe('leaving', () => {
     const draft = createManualWorkflow();
     const app = await openEditor(draft, { draft });
     app.platform.keyValueStore.setDiskFull(isDiskFull);
-    await pressButton('Back');
-    await pressButton('Save');
+    await pressControl('Back');
+    await pressControl('Save');
     expect(navigationRef.getCurrentRoute()?.name).toBe(expectedRoute);
   });
 });
@@ -158,7 +158,7 @@ it('opens the form of a focused node on an open editor, keeping its draft', asyn
   performAction('A', 'duplicate');
   await navigateToEditor({ workflowId: draft.id, focusNodeId: 'A' });
   expect(screen.getByRole('heading', { name: 'A' })).toBeOnTheScreen();
-  await pressButton('Close');
+  await pressControl('Close');
   expect(getCard('A 2')).toBeOnTheScreen();
 });
 
@@ -170,9 +170,9 @@ it('goes through the problems from the chip', async () => {
     ),
   );
   for (const label of ['A', 'B', 'A']) {
-    await pressButton('2 to fix');
+    await pressControl('2 to fix');
     expect(screen.getByRole('heading', { name: label })).toBeOnTheScreen();
-    await pressButton('Close');
+    await pressControl('Close');
   }
 });
 
@@ -207,7 +207,7 @@ it("leads through a template's incomplete nodes to a test run", async () => {
       screen.getByText(new RegExp(`Step ${index + 1} of 2`)),
     ).toBeOnTheScreen();
     fireEvent.changeText(screen.getByLabelText('Title'), 'Hello');
-    await pressButton('Save');
+    await pressControl('Save');
   }
   expect(screen.getByRole('button', { name: 'Test it' })).toBeOnTheScreen();
 });

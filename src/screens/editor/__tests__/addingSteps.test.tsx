@@ -1,20 +1,19 @@
 import { screen } from '@testing-library/react-native';
+import { pressControl } from '../../../../dev/testing/controls';
 import {
   openEditor,
   performAction,
-  pressButton,
   saveAndGetWorkflow,
 } from '../../../../dev/testing/editorScreen';
 import {
   createManualWorkflow,
   createNode,
 } from '../../../../dev/testing/factories';
-import { pressControl } from '../../../../dev/testing/nodeForm';
 import { createConditionNode } from '../../../../dev/testing/sampleNodes';
 
 async function addNode(title: string) {
-  await pressButton('Add node');
-  await pressButton(title);
+  await pressControl('Add node');
+  await pressControl(title);
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -24,7 +23,7 @@ describe('an unconnected step', () => {
   it('connects to the only free output in one tap', async () => {
     const app = await openEditor(createManualWorkflow());
     await addNode('Flashlight');
-    await pressButton('Connect after T');
+    await pressControl('Connect after T');
     const { nodes, edges } = await saveAndGetWorkflow(app);
     expect(edges).toMatchObject([{ fromNodeId: 'T', toNodeId: nodes[1]?.id }]);
   });
@@ -34,8 +33,8 @@ describe('an unconnected step', () => {
       createManualWorkflow(createConditionNode('If', true)),
     );
     await addNode('Flashlight');
-    await pressButton('Connect after…');
-    await pressButton(/^If \(false\)/);
+    await pressControl('Connect after…');
+    await pressControl(/^If \(false\)/);
     expect((await saveAndGetWorkflow(app)).edges[1]).toMatchObject({
       fromNodeId: 'If',
       fromPort: 'false',
@@ -45,7 +44,7 @@ describe('an unconnected step', () => {
   it('opens its form once it is connected', async () => {
     await openEditor(createManualWorkflow());
     await addNode('Delay');
-    await pressButton('Connect after T');
+    await pressControl('Connect after T');
     expect(screen.getByRole('heading', { name: 'Delay' })).toBeOnTheScreen();
   });
 });
@@ -63,9 +62,9 @@ it.each([
     );
     performAction('Request', 'connect');
     await pressControl('error', 'radio');
-    await pressButton('New node');
-    await pressButton('Flashlight');
-    await pressButton(answer);
+    await pressControl('New node');
+    await pressControl('Flashlight');
+    await pressControl(answer);
     const { nodes } = await saveAndGetWorkflow(app);
     expect(Boolean(nodes[1]?.config.shouldFailOnErrorStatus)).toBe(
       expectedValue,
@@ -81,8 +80,8 @@ it('fills a column from a suggested upstream value', async () => {
     ),
   );
   performAction('Row', 'activate');
-  await pressButton('Add amount');
-  await pressButton('Save');
+  await pressControl('Add amount');
+  await pressControl('Save');
   expect((await saveAndGetWorkflow(app)).nodes[2]?.config.values).toEqual({
     amount: '{{Amount.value}}',
   });
@@ -93,7 +92,7 @@ it('deletes a node from the menu in its form', async () => {
     createManualWorkflow(createNode('logic.delay', 'Wait')),
   );
   performAction('Wait', 'activate');
-  await pressButton('Actions for Wait');
-  await pressButton('Delete');
+  await pressControl('Actions for Wait');
+  await pressControl('Delete');
   expect((await saveAndGetWorkflow(app)).nodes).toHaveLength(1);
 });

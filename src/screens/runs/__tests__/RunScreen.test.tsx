@@ -10,7 +10,7 @@ import {
   findLatestRun,
   listRouteNames,
   openRun,
-  pressControl,
+  pressAfterDoubleTapTimeout,
   resetScreens,
 } from '../../../../dev/testing/runScreens';
 import {
@@ -80,7 +80,7 @@ test('keeps an update that arrives before the first read resolves', async () => 
 
 test('shows a cancelled step as cancelled, with nothing to fix', async () => {
   const app = await renderRun(createManualWorkflow(DELAY));
-  await pressControl(app, 'Cancel');
+  await pressAfterDoubleTapTimeout(app, 'Cancel');
   expectRunStatus('Cancelled');
   expect(screen.getByRole('button', { name: 'Wait' })).toHaveTextContent(
     /Cancelled/,
@@ -97,9 +97,9 @@ test('ignores a tap on Cancel just after the run opens', async () => {
 
 test('copies the side of a step that is shown', async () => {
   const app = await renderRun(createManualWorkflow(AMOUNT), { text: 'Paid 7' });
-  await pressControl(app, /^Amount/);
-  await pressControl(app, 'Input', 'radio');
-  await pressControl(app, 'Copy input');
+  await pressAfterDoubleTapTimeout(app, /^Amount/);
+  await pressAfterDoubleTapTimeout(app, 'Input', 'radio');
+  await pressAfterDoubleTapTimeout(app, 'Copy input');
   expect(JSON.parse(app.platform.phone.getState().clipboardText)).toMatchObject(
     { source: 'Paid 7' },
   );
@@ -109,14 +109,14 @@ test('marks a truncated value', async () => {
   const app = await renderRun(createManualWorkflow(), {
     text: 'x'.repeat(100_000),
   });
-  await pressControl(app, 'T');
+  await pressAfterDoubleTapTimeout(app, 'T');
   expect(screen.getByText(/only the first 32 KB/)).toBeOnTheScreen();
 });
 
 test('replays the whole payload, although its log is truncated', async () => {
   const triggerPayload = { text: 'x'.repeat(100_000) };
   const app = await renderRun(createManualWorkflow(), triggerPayload);
-  await pressControl(app, 'Run again with this input');
+  await pressAfterDoubleTapTimeout(app, 'Run again with this input');
   expect(await findLatestRun(app)).toMatchObject({
     origin: 'replay',
     triggerPayload,
@@ -132,7 +132,7 @@ test('refuses a replay after the trigger type changed, before any cost warning',
     SUMMARY,
   ]);
   await act(() => app.workflows.saveWorkflow({ ...workflow, nodes, edges }));
-  await pressControl(app, 'Run again with this input');
+  await pressAfterDoubleTapTimeout(app, 'Run again with this input');
   expect(screen.getByText('The trigger has changed')).toBeOnTheScreen();
   expect(app.runs.state.getState().runCount).toBe(1);
 });
@@ -157,7 +157,7 @@ test('shows the model and tokens of an AI step', async () => {
 test("leads from a missing key to the provider's settings", async () => {
   const app = await renderRun(createManualWorkflow(SUMMARY));
   expect(screen.getByText('Add an API key in Settings')).toBeOnTheScreen();
-  await pressControl(app, 'Open Gemini settings');
+  await pressAfterDoubleTapTimeout(app, 'Open Gemini settings');
   expect(listRouteNames()).toEqual(['Tabs', 'Run', 'ProviderSettings']);
 });
 
@@ -166,14 +166,14 @@ describe('Fix in editor', () => {
 
   test('opens the editor', async () => {
     const app = await renderRun(workflow);
-    await pressControl(app, 'Fix in editor');
+    await pressAfterDoubleTapTimeout(app, 'Fix in editor');
     expect(listRouteNames()).toEqual(['Tabs', 'Run', 'Editor']);
   });
 
   test('explains that the workflow was deleted', async () => {
     const app = await renderRun(workflow);
     await act(() => app.workflows.deleteWorkflow(workflow.id));
-    await pressControl(app, 'Fix in editor');
+    await pressAfterDoubleTapTimeout(app, 'Fix in editor');
     expect(screen.getByText('This workflow is gone')).toBeOnTheScreen();
   });
 
@@ -185,7 +185,7 @@ describe('Fix in editor', () => {
         id: workflow.id,
       }),
     );
-    await pressControl(app, 'Fix in editor');
+    await pressAfterDoubleTapTimeout(app, 'Fix in editor');
     expect(screen.getByText('This step is gone')).toBeOnTheScreen();
   });
 });
@@ -238,7 +238,7 @@ test('retries a failed read', async () => {
     .spyOn(app.runs, 'getRun')
     .mockRejectedValueOnce(new Error('Read failed'));
   await openRun(app, run.id);
-  await pressControl(app, 'Try again');
+  await pressAfterDoubleTapTimeout(app, 'Try again');
   expect(screen.getByTestId('run-status')).toHaveTextContent('Succeeded');
 });
 

@@ -4,7 +4,10 @@ import {
   createNode,
 } from '../../../../dev/testing/factories';
 import { renderApp } from '../../../../dev/testing/renderApp';
-import { pressControl, resetScreens } from '../../../../dev/testing/runScreens';
+import {
+  pressAfterDoubleTapTimeout,
+  resetScreens,
+} from '../../../../dev/testing/runScreens';
 import { runWorkflow, startApp } from '../../../../dev/testing/testApp';
 import { navigationRef } from '../../../app/navigationRef';
 import { REFRESH_DELAY_PER_PAGE_MS } from '../../../components/runs/list/runList';
@@ -48,7 +51,7 @@ beforeEach(resetScreens);
 
 test('replaces "No runs yet" with a new run, marked as a test', async () => {
   const app = await renderApp();
-  await pressControl(app, 'Runs', 'tab');
+  await pressAfterDoubleTapTimeout(app, 'Runs', 'tab');
   expect(screen.getByText('No runs yet')).toBeOnTheScreen();
 
   await act(async () => {
@@ -70,20 +73,20 @@ test('lists runs newest first, with their errors and warnings', async () => {
 
 test('combines the status filter with the workflow filter', async () => {
   const app = await renderRuns();
-  await pressControl(app, /^Filter by status/);
-  await pressControl(app, 'Failed', 'radio');
+  await pressAfterDoubleTapTimeout(app, /^Filter by status/);
+  await pressAfterDoubleTapTimeout(app, 'Failed', 'radio');
   expectRows(/Spending/);
 
-  await pressControl(app, /^Filter by workflow/);
-  await pressControl(app, 'Greeter', 'radio');
+  await pressAfterDoubleTapTimeout(app, /^Filter by workflow/);
+  await pressAfterDoubleTapTimeout(app, 'Greeter', 'radio');
   expect(screen.getByText('No matching runs')).toBeOnTheScreen();
 });
 
 test('clears both filters when nothing matches', async () => {
   const app = await renderRuns(GREETER.id);
-  await pressControl(app, /^Filter by status/);
-  await pressControl(app, 'Failed', 'radio');
-  await pressControl(app, 'Clear filters');
+  await pressAfterDoubleTapTimeout(app, /^Filter by status/);
+  await pressAfterDoubleTapTimeout(app, 'Failed', 'radio');
+  await pressAfterDoubleTapTimeout(app, 'Clear filters');
   expectRows(/Spending/, /Greeter/);
 });
 

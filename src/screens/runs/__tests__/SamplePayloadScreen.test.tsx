@@ -8,7 +8,7 @@ import { renderApp } from '../../../../dev/testing/renderApp';
 import {
   findLatestRun,
   listRouteNames,
-  pressControl,
+  pressAfterDoubleTapTimeout,
   resetScreens,
 } from '../../../../dev/testing/runScreens';
 import { runWorkflow, startApp } from '../../../../dev/testing/testApp';
@@ -50,7 +50,7 @@ describe('Run now', () => {
     ['a schedule', createWorkflow([createNode('trigger.schedule', 'Morning')])],
     ['a delay', DELAYED_WORKFLOW],
   ])('asks for no sample with %s', async (_name, workflow) => {
-    await pressControl(await renderWorkflow(workflow), RUN_NOW);
+    await pressAfterDoubleTapTimeout(await renderWorkflow(workflow), RUN_NOW);
     expect(listRouteNames()).toEqual(['Tabs', 'Run']);
   });
 
@@ -58,9 +58,9 @@ describe('Run now', () => {
     const app = await renderWorkflow(
       createManualWorkflow(createNode('trigger.manual', 'Second')),
     );
-    await pressControl(app, RUN_NOW);
+    await pressAfterDoubleTapTimeout(app, RUN_NOW);
     expect(screen.getByText('Only one trigger allowed')).toBeOnTheScreen();
-    await pressControl(app, 'Open editor');
+    await pressAfterDoubleTapTimeout(app, 'Open editor');
     expect(listRouteNames()).toEqual(['Tabs', 'Editor']);
   });
 
@@ -70,8 +70,8 @@ describe('Run now', () => {
         createNode('ai.prompt', 'Summary', { prompt: 'Text' }),
       ),
     );
-    await pressControl(app, RUN_NOW);
-    await pressControl(app, 'Cancel');
+    await pressAfterDoubleTapTimeout(app, RUN_NOW);
+    await pressAfterDoubleTapTimeout(app, 'Cancel');
     expect(await findLatestRun(app)).toBeNull();
   });
 });
@@ -79,16 +79,16 @@ describe('Run now', () => {
 describe('the sample form', () => {
   test('runs the edited payload, and remembers it', async () => {
     const app = await renderWorkflow(NOTIFICATION_WORKFLOW);
-    await pressControl(app, RUN_NOW);
+    await pressAfterDoubleTapTimeout(app, RUN_NOW);
     fireEvent.changeText(screen.getByLabelText('Text'), 'Paid 5');
-    await pressControl(app, 'Start run');
+    await pressAfterDoubleTapTimeout(app, 'Start run');
     expect((await findLatestRun(app))?.triggerPayload).toMatchObject({
       text: 'Paid 5',
       app: 'com.example.northbank',
     });
 
-    await pressControl(app, 'Back');
-    await pressControl(app, RUN_NOW);
+    await pressAfterDoubleTapTimeout(app, 'Back');
+    await pressAfterDoubleTapTimeout(app, RUN_NOW);
     expect(screen.getByLabelText('Text')).toHaveDisplayValue('Paid 5');
   });
 
@@ -102,8 +102,8 @@ describe('the sample form', () => {
         triggerPayload: { text: 'Test' },
       });
     });
-    await pressControl(app, RUN_NOW);
-    await pressControl(app, 'Fill from the latest run');
+    await pressAfterDoubleTapTimeout(app, RUN_NOW);
+    await pressAfterDoubleTapTimeout(app, 'Fill from the latest run');
     expect(screen.getByLabelText('Text')).toHaveDisplayValue('Real');
   });
 
@@ -112,8 +112,8 @@ describe('the sample form', () => {
     await act(() =>
       runWorkflow(app, NOTIFICATION_WORKFLOW, { text: 'x'.repeat(40_000) }),
     );
-    await pressControl(app, RUN_NOW);
-    await pressControl(app, 'Fill from the latest run');
+    await pressAfterDoubleTapTimeout(app, RUN_NOW);
+    await pressAfterDoubleTapTimeout(app, 'Fill from the latest run');
     expect(screen.getByLabelText('Text')).toHaveDisplayValue(
       'Spent 42.50 at Cafe',
     );
@@ -121,11 +121,11 @@ describe('the sample form', () => {
 
   test('asks before discarding edits', async () => {
     const app = await renderWorkflow(NOTIFICATION_WORKFLOW);
-    await pressControl(app, RUN_NOW);
+    await pressAfterDoubleTapTimeout(app, RUN_NOW);
     fireEvent.changeText(screen.getByLabelText('Text'), 'Paid 5');
-    await pressControl(app, 'Back');
+    await pressAfterDoubleTapTimeout(app, 'Back');
     expect(listRouteNames()).toEqual(['Tabs', 'SamplePayload']);
-    await pressControl(app, 'Discard');
+    await pressAfterDoubleTapTimeout(app, 'Discard');
     expect(listRouteNames()).toEqual(['Tabs']);
   });
 });
@@ -135,7 +135,10 @@ describe('the JSON editor', () => {
     ['{"body": ', /isn't valid JSON/],
     ['[1]', /in one object/],
   ])('refuses %s', async (text, message) => {
-    await pressControl(await renderWorkflow(WEBHOOK_WORKFLOW), RUN_NOW);
+    await pressAfterDoubleTapTimeout(
+      await renderWorkflow(WEBHOOK_WORKFLOW),
+      RUN_NOW,
+    );
     fireEvent.changeText(screen.getByLabelText('Sample JSON'), text);
     expect(screen.getByText(message)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Start run' })).toBeDisabled();
@@ -143,12 +146,12 @@ describe('the JSON editor', () => {
 
   test('keeps every digit of a large integer', async () => {
     const app = await renderWorkflow(WEBHOOK_WORKFLOW);
-    await pressControl(app, RUN_NOW);
+    await pressAfterDoubleTapTimeout(app, RUN_NOW);
     fireEvent.changeText(
       screen.getByLabelText('Sample JSON'),
       '{"body": 12345678901234567891}',
     );
-    await pressControl(app, 'Start run');
+    await pressAfterDoubleTapTimeout(app, 'Start run');
     expect((await findLatestRun(app))?.triggerPayload).toEqual({
       body: '12345678901234567891',
     });
@@ -164,14 +167,14 @@ describe('a test of an unsaved draft with a delay', () => {
         draft: DELAYED_WORKFLOW,
       }),
     );
-    await pressControl(app, 'Test run');
+    await pressAfterDoubleTapTimeout(app, 'Test run');
     return app;
   }
 
   test('skips the delay, also when run again', async () => {
     const app = await openTest();
-    await pressControl(app, 'Start test');
-    await pressControl(app, 'Run again with this input');
+    await pressAfterDoubleTapTimeout(app, 'Start test');
+    await pressAfterDoubleTapTimeout(app, 'Run again with this input');
     expect(app.runs.state.getState().runCount).toBe(2);
     expect(await findLatestRun(app)).toMatchObject({
       isTest: true,
@@ -182,8 +185,8 @@ describe('a test of an unsaved draft with a delay', () => {
 
   test('waits when Skip delays is off', async () => {
     const app = await openTest();
-    await pressControl(app, 'Skip delays', 'switch');
-    await pressControl(app, 'Start test');
+    await pressAfterDoubleTapTimeout(app, 'Skip delays', 'switch');
+    await pressAfterDoubleTapTimeout(app, 'Start test');
     expect(screen.getByText(/^Waiting until/)).toBeOnTheScreen();
   });
 });

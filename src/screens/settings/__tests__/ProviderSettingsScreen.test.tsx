@@ -6,7 +6,7 @@ import {
   startAppWithKeys,
   TEST_KEYS,
 } from '../../../../dev/testing/aiTesting';
-import { pressControl } from '../../../../dev/testing/nodeForm';
+import { pressControl } from '../../../../dev/testing/controls';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import type { TestApp } from '../../../../dev/testing/testApp';
 

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { pressControl } from '../../../../dev/testing/controls';
 import {
   createManualWorkflow,
   createNode,
@@ -14,15 +15,11 @@ beforeEach(async () => {
   app = await startApp();
 });
 
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function submitForm(values: Record<string, string>) {
   for (const [label, text] of Object.entries(values)) {
     fireEvent.changeText(await screen.findByLabelText(label), text);
   }
-  await pressButton('Save secret');
+  await pressControl('Save secret');
 }
 
 function saveUsingWorkflow() {
@@ -34,7 +31,7 @@ function saveUsingWorkflow() {
 
 it('adds a secret for the host of a pasted URL', async () => {
   await renderInApp(<SecretsScreen />, app);
-  await pressButton('New secret');
+  await pressControl('New secret');
   await submitForm({
     Name: 'weather',
     Value: ' abc\n',
@@ -47,7 +44,7 @@ it('adds a secret for the host of a pasted URL', async () => {
 it('shows each problem beside its field, and overwrites no secret', async () => {
   await app.secrets.saveSecret({ ...SECRET, value: 'abc' });
   await renderInApp(<SecretsScreen />, app);
-  await pressButton('New secret');
+  await pressControl('New secret');
   await submitForm({ Name: 'Weather', 'Send only to': 'not a host' });
   expect(
     await screen.findByText('Another secret has this name'),
@@ -62,7 +59,7 @@ it('shows each problem beside its field, and overwrites no secret', async () => 
 it('keeps the typed value when the save fails', async () => {
   await renderInApp(<SecretsScreen />, app);
   app.platform.keyValueStore.setDiskFull(true);
-  await pressButton('New secret');
+  await pressControl('New secret');
   await submitForm({
     Name: 'weather',
     Value: 'abc',
@@ -75,7 +72,7 @@ it('keeps the typed value when the save fails', async () => {
 it('asks for a secret that a workflow names, with its host filled in', async () => {
   await saveUsingWorkflow();
   await renderInApp(<SecretsScreen />, app);
-  await pressButton(/Needs a value/);
+  await pressControl(/Needs a value/);
   await submitForm({ Value: 'abc' });
   await waitFor(() => expect(screen.queryByText(/Needs a value/)).toBeNull());
   expect(await app.secrets.readValue(SECRET)).toBe('abc');
@@ -85,8 +82,8 @@ it('marks a secret that cannot be decrypted, until it is replaced', async () => 
   await app.secrets.saveSecret({ ...SECRET, value: 'abc' });
   app.platform.secretStore.makeUndecryptable();
   await renderInApp(<SecretsScreen />, app);
-  await pressButton(/Needs a value/);
-  await pressButton('Replace value');
+  await pressControl(/Needs a value/);
+  await pressControl('Replace value');
   await submitForm({ Value: 'def' });
   await waitFor(() => expect(screen.queryByText(/Needs a value/)).toBeNull());
   expect(await app.secrets.readValue(SECRET)).toBe('def');
@@ -96,8 +93,8 @@ it('names the affected workflow before deleting a secret', async () => {
   await app.secrets.saveSecret({ ...SECRET, value: 'abc' });
   await saveUsingWorkflow();
   await renderInApp(<SecretsScreen />, app);
-  await pressButton(/weather/);
-  await pressButton('Delete');
+  await pressControl(/weather/);
+  await pressControl('Delete');
   await screen.findByText(/^Used by Test workflow\. /);
   fireEvent.press(screen.getAllByRole('button', { name: 'Delete' }).at(-1)!);
   await screen.findByText(/Needs a value/);

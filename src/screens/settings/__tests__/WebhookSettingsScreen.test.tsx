@@ -1,17 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { pressControl } from '../../../../dev/testing/controls';
 import { createNode, createWorkflow } from '../../../../dev/testing/factories';
 import { renderApp, renderInApp } from '../../../../dev/testing/renderApp';
 import {
   listRouteNames,
-  pressControl,
+  pressAfterDoubleTapTimeout,
 } from '../../../../dev/testing/runScreens';
 import { startApp } from '../../../../dev/testing/testApp';
 import { navigationRef } from '../../../app/navigationRef';
 import { WebhookSettingsScreen } from '../WebhookSettingsScreen';
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 function pressSwitch() {
   fireEvent.press(screen.getByRole('switch', { name: 'Listen for webhooks' }));
@@ -19,7 +16,7 @@ function pressSwitch() {
 
 async function submitPort(text: string) {
   fireEvent.changeText(await screen.findByDisplayValue(/^\d+$/), text);
-  await pressButton('Save');
+  await pressControl('Save');
 }
 
 it('shows the address once it listens', async () => {
@@ -33,7 +30,7 @@ it('moves from a port in use to the one that the user picks', async () => {
   platform.tcpServer.occupiedPorts.add(8787);
   pressSwitch();
   await screen.findByText('Another app is using port 8787');
-  await pressButton('Change port');
+  await pressControl('Change port');
   await submitPort('9000');
   await screen.findByText('Listening');
   expect(platform.tcpServer.isListening(9000)).toBe(true);
@@ -41,7 +38,7 @@ it('moves from a port in use to the one that the user picks', async () => {
 
 it('refuses a port below 1024', async () => {
   await renderInApp(<WebhookSettingsScreen />);
-  await pressButton(/^Port/);
+  await pressControl(/^Port/);
   await submitPort('80');
   expect(
     await screen.findByText('Enter a whole number from 1024 to 65535'),
@@ -57,13 +54,13 @@ it("returns to a workflow's open editor from the list of routes", async () => {
     navigationRef.navigate('Editor', { workflowId: workflow.id }),
   );
   await act(async () => navigationRef.navigate('WebhookSettings'));
-  await pressControl(app, /^Test workflow/);
+  await pressAfterDoubleTapTimeout(app, /^Test workflow/);
   expect(listRouteNames()).toEqual(['Tabs', 'Editor']);
 });
 
 it('copies the token without showing it', async () => {
   const { platform, webhooks } = await renderInApp(<WebhookSettingsScreen />);
-  await pressButton('Copy token');
+  await pressControl('Copy token');
   const token = webhooks.state.getState().token!;
   expect(platform.phone.getState().clipboardText).toBe(token);
   expect(screen.queryByText(token, { exact: false })).toBeNull();
@@ -71,9 +68,9 @@ it('copies the token without showing it', async () => {
 
 it('replaces the token after a confirmation', async () => {
   const { webhooks } = await renderInApp(<WebhookSettingsScreen />);
-  await pressButton('Make a new token');
+  await pressControl('Make a new token');
   const { token } = webhooks.state.getState();
-  await pressButton('Replace');
+  await pressControl('Replace');
   await screen.findByText('New token made');
   expect(webhooks.state.getState().token).not.toBe(token);
 });

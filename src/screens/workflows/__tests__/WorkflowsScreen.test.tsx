@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { pressControl } from '../../../../dev/testing/controls';
 import {
   createManualWorkflow,
   createNode,
@@ -24,13 +25,6 @@ async function renderList(...workflows: Workflow[]) {
   return renderInApp(<WorkflowsScreen />, app);
 }
 
-async function pressButton(name: string) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => {
-    fireEvent.press(button);
-  });
-}
-
 async function pressSwitch(name: string) {
   await act(async () => {
     fireEvent.press(screen.getByRole('switch', { name }));
@@ -38,7 +32,7 @@ async function pressSwitch(name: string) {
 }
 
 async function searchWorkflows(query: string) {
-  await pressButton('Search');
+  await pressControl('Search');
   await act(async () => {
     fireEvent.changeText(
       screen.getByPlaceholderText('Search workflows'),
@@ -64,14 +58,14 @@ describe('WorkflowsScreen', () => {
     const app = await renderList(workflow);
     await pressSwitch(workflow.name);
     expect(screen.getByText('Only one trigger allowed')).toBeOnTheScreen();
-    await pressButton('Close');
+    await pressControl('Close');
     expect(app.workflows.findWorkflow(workflow.id)?.enabled).toBe(false);
   });
 
   it('offers a test run at the first enable only', async () => {
     const app = await renderList(TORCH);
     await pressSwitch('Torch');
-    await pressButton('Switch on anyway');
+    await pressControl('Switch on anyway');
     await pressSwitch('Torch');
     await pressSwitch('Torch');
     expect(screen.queryByText('Test it first?')).toBeNull();
@@ -87,8 +81,8 @@ describe('WorkflowsScreen', () => {
 
   it('renames a workflow', async () => {
     await renderList(TORCH);
-    await pressButton('More actions: Torch');
-    await pressButton('Rename');
+    await pressControl('More actions: Torch');
+    await pressControl('Rename');
     const input = screen.getByLabelText('Name');
     fireEvent.changeText(input, 'Lamp');
     await act(async () => {
@@ -99,16 +93,16 @@ describe('WorkflowsScreen', () => {
 
   it('duplicates a workflow', async () => {
     await renderList(TORCH);
-    await pressButton('More actions: Torch');
-    await pressButton('Duplicate');
+    await pressControl('More actions: Torch');
+    await pressControl('Duplicate');
     expect(screen.getByText('2 saved · 0 on')).toBeOnTheScreen();
   });
 
   it('keeps a workflow whose deletion is cancelled', async () => {
     const app = await renderList(TORCH);
-    await pressButton('More actions: Torch');
-    await pressButton('Delete');
-    await pressButton('Cancel');
+    await pressControl('More actions: Torch');
+    await pressControl('Delete');
+    await pressControl('Cancel');
     expect(app.workflows.findWorkflow(TORCH.id)).toBeDefined();
   });
 
@@ -131,7 +125,7 @@ describe('WorkflowsScreen', () => {
       fireEvent.press(control);
       fireEvent.press(control);
     });
-    await pressButton('Cancel');
+    await pressControl('Cancel');
     expect(screen.queryByText('Test it first?')).toBeNull();
   });
 
