@@ -21,6 +21,23 @@ function filterByStatus(label: string): Action[] {
   return ['Filter by status', tapRole('radio', label)];
 }
 
+const deleteAllWorkflows: Action = ({ page }) =>
+  page.evaluate(async () => {
+    const { workflows } = window.cuewirePreview.services;
+    for (const { id } of workflows.state.getState()) {
+      await workflows.deleteWorkflow(id);
+    }
+  });
+
+/** The workflow cards still link to their last runs afterwards. */
+const pruneRuns: Action = ({ page }) =>
+  page.evaluate(() =>
+    window.cuewirePreview.services.settings.update(settings => ({
+      ...settings,
+      maxRunsKept: 1,
+    })),
+  );
+
 export const RUN_SCENES: Scenes = {
   runs: {
     dataset: 'sample',
@@ -44,6 +61,24 @@ export const RUN_SCENES: Scenes = {
       timedOut: [pressBack, ...filterByStatus('Timed out'), openRun('')],
       error: [pressBack, setReadMode('rejected'), openRun('')],
       loading: [setReadMode('pending'), 'Try again'],
+    },
+  },
+  staleRun: {
+    dataset: 'sample',
+    views: {
+      pruned: [
+        pruneRuns,
+        ({ page }) => page.getByText('Failed').first().tap(),
+        waitForText('no longer kept'),
+      ],
+      deletedWorkflow: [
+        pressBack,
+        deleteAllWorkflows,
+        openTab('Runs'),
+        openRun(''),
+        'Run again',
+        waitForText('is gone'),
+      ],
     },
   },
   testRun: {

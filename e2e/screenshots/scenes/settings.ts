@@ -25,6 +25,13 @@ const listenOnOccupiedPort: Action = async ({ page }) => {
   );
 };
 
+const makeKeysUnreadable: Action = ({ page }) =>
+  page.evaluate(async () => {
+    const { platform, services } = window.cuewirePreview;
+    platform.secretStore.makeUndecryptable();
+    await services.ai.load();
+  });
+
 export const SETTINGS_SCENES: Scenes = {
   settings: {
     dataset: 'sample',
@@ -49,6 +56,13 @@ export const SETTINGS_SCENES: Scenes = {
       notificationAccess: [openSettings, 'Notification access'],
       battery: [pressBack, 'Unrestricted battery'],
       granted: [setPhoneState({ grants: createGrants(true) })],
+    },
+  },
+  unreadableKey: {
+    dataset: 'sample',
+    views: {
+      settings: [makeKeysUnreadable, openSettings],
+      provider: ['Gemini'],
     },
   },
   provider: {
