@@ -74,10 +74,7 @@ export async function createSamplePhone(
   const services = createAppServices(platform);
   await services.start();
   await services.ai.testKey('gemini', 'sample-key-4f2a');
-  await services.settings.update(settings => ({
-    ...settings,
-    webhookEnabled: true,
-  }));
+  await services.webhooks.setEnabled(true);
   const workflows = await createSampleWorkflows(services);
   for (const workflow of Object.values(workflows)) {
     await services.workflows.saveWorkflow(workflow);
