@@ -73,12 +73,10 @@ export const getExecutionPlan = memoizeByIdentity(
       .map(node =>
         planNode(
           node,
-          outgoingEdges
-            .get(node.id)
-            ?.map(edge => ({
-              port: edge.fromPort,
-              targetIndex: getIndex(edge.toNodeId),
-            })),
+          outgoingEdges.get(node.id)?.map(edge => ({
+            port: edge.fromPort,
+            targetIndex: getIndex(edge.toNodeId),
+          })),
           incomingEdges.get(node.id)?.length,
         ),
       );

@@ -83,7 +83,9 @@ describe('stored data of version 1', () => {
 
   it('finds the stored provider key', async () => {
     await app.ai.testKey('gemini');
-    expect(app.platform.aiProviders.exchanges[0]?.request.headers).toMatchObject({
+    expect(
+      app.platform.aiProviders.exchanges[0]?.request.headers,
+    ).toMatchObject({
       'x-goog-api-key': 'sample-key-4f2a',
     });
   });
