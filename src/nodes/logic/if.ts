@@ -122,11 +122,13 @@ export const ifNode = defineNode({
     { path: ['result'], valueType: 'boolean', example: true },
   ],
   getSummary: ({ left, operator, right }) =>
-    formatCondition(
-      formatTemplateSummary(left),
-      operator,
-      formatTemplateSummary(right).replace(WORD_LIST_PATTERN, '$1') || '“”',
-    ),
+    left === ''
+      ? t('logic.if.palette.description')
+      : formatCondition(
+          formatTemplateSummary(left),
+          operator,
+          formatTemplateSummary(right).replace(WORD_LIST_PATTERN, '$1') || '“”',
+        ),
   getStepSummary({ input, output }) {
     const outcome = output.result ? 'True' : 'False';
     return input.operator === 'matchesRegex'

@@ -81,7 +81,9 @@ export const setVariableNode = defineNode({
   ],
   getVariableName: ({ name }) => name,
   getSummary: ({ name, expression }) =>
-    `${name} = ${formatTemplateSummary(expression)}`,
+    name === ''
+      ? t('logic.set.palette.description')
+      : `${name} = ${formatTemplateSummary(expression)}`,
   getStepSummary: ({ input, output }) =>
     `${formatValue(input.name)} = ${formatLine(formatValue(output.value))}`,
   executeNode({ name, expression, mode }, context) {

@@ -67,7 +67,9 @@ export const switchNode = defineNode({
     { path: ['matchedCase'], valueType: 'text', example: cases[0] ?? '' },
   ],
   getSummary: ({ value }) =>
-    t('logic.switch.summary', { value: formatTemplateSummary(value) }),
+    value === ''
+      ? t('logic.switch.palette.description')
+      : t('logic.switch.summary', { value: formatTemplateSummary(value) }),
   getStepSummary: ({ input, output }) =>
     output.matchedCase === null
       ? t('logic.switch.noMatch', {
