@@ -13,17 +13,22 @@ jest.mock('react-native-keyboard-controller', () =>
 
 // Caused by @gorhom/bottom-sheet: it passes dependency arrays to Reanimated's
 // hooks, and looks up a native node, which the test renderer does not have.
+// Animated(View) is a toast or navigator ending its animation on a real timer.
 const LIBRARY_WARNING_PATTERN =
-  /Dependencies should only be used on the web|find the scrollable node handle/;
+  /Dependencies should only be used on the web|find the scrollable node handle|An update to Animated\(View\)/;
 // It depends on when an animation ends, so failing on it would make tests flaky.
 const ACT_WARNING_PATTERN = /not wrapped in act/;
 const logError = console.error;
 const consoleMessages = [];
 console.error = console.warn = (...args) => {
-  if (ACT_WARNING_PATTERN.test(args[0])) {
-    logError(...args);
-  } else if (!LIBRARY_WARNING_PATTERN.test(args[0])) {
-    consoleMessages.push(format(...args));
+  const message = format(...args);
+  if (LIBRARY_WARNING_PATTERN.test(message)) {
+    return;
+  }
+  if (ACT_WARNING_PATTERN.test(message)) {
+    logError(message);
+  } else {
+    consoleMessages.push(message);
   }
 };
 // A test that expects a message replaces the method with `jest.spyOn`.
