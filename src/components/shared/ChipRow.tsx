@@ -1,15 +1,18 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import { spacing } from '../../theme';
 
 interface ChipRowProps extends Pick<ViewProps, 'role' | 'aria-label'> {
   /** Scrolls on one line, to the edges of a parent with 16 dp of padding, instead of wrapping. */
   isScrollable?: boolean;
+  /** Receives the scroll view of a scrollable row. */
+  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
 export function ChipRow({
   isScrollable = false,
+  scrollRef,
   ...viewProps
 }: ChipRowProps): ReactElement {
   if (!isScrollable) {
@@ -18,6 +21,7 @@ export function ChipRow({
   return (
     <ScrollView
       {...viewProps}
+      ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
