@@ -53,16 +53,26 @@ export function listStrings(value: JsonValue | undefined): string[] {
     : [];
 }
 
-function assertDepth(value: JsonValue, remainingDepth: number): void {
+/**
+ * Tells whether `value` holds a number that `JSON.parse` may have rounded.
+ * Throws when `value` is nested deeper than `remainingDepth`.
+ */
+function hasUnsafeNumber(value: JsonValue, remainingDepth: number): boolean {
+  if (typeof value === 'number') {
+    return Math.abs(value) > Number.MAX_SAFE_INTEGER;
+  }
   if (typeof value !== 'object' || value === null) {
-    return;
+    return false;
   }
   if (remainingDepth === 0) {
     throw new AppError('engine.jsonTooDeep', { limit: MAX_JSON_DEPTH });
   }
+  let isFound = false;
+  // No early return: the depth of every item is checked.
   for (const item of Object.values(value)) {
-    assertDepth(item, remainingDepth - 1);
+    isFound = hasUnsafeNumber(item, remainingDepth - 1) || isFound;
   }
+  return isFound;
 }
 
 function parseNumber(literal: string): number | string {
@@ -71,9 +81,6 @@ function parseNumber(literal: string): number | string {
     /^-?\d+$/.test(literal) && !Number.isSafeInteger(value);
   return isUnsafeInteger || !Number.isFinite(value) ? literal : value;
 }
-
-// Only a number of 16 digits or more, or with a 3-digit exponent, can overflow.
-const LARGE_NUMBER_PATTERN = /(?:^|[:,[])\s*-?(?:\d{16}|[\d.]+[eE]\+?\d{3})/;
 
 function parseNatively(text: string): JsonValue {
   try {
@@ -94,8 +101,7 @@ function parseNatively(text: string): JsonValue {
 export function parseJson(source: string): JsonValue {
   const text = source.replace(/^\uFEFF/, '');
   const value = parseNatively(text);
-  assertDepth(value, MAX_JSON_DEPTH);
-  if (!LARGE_NUMBER_PATTERN.test(text)) {
+  if (!hasUnsafeNumber(value, MAX_JSON_DEPTH)) {
     return value;
   }
   return parse(text, null, {

@@ -8,6 +8,9 @@ const SHORT_SEQUENCE_PATTERN =
 /** Measures `text` as UTF-8. The `buffer` package would build an array of every byte. */
 export function getByteCount(text: string): number {
   const multiByteUnits = text.replace(ONE_BYTE_PATTERN, '');
+  if (multiByteUnits === '') {
+    return text.length;
+  }
   const threeByteUnits = text.replace(SHORT_SEQUENCE_PATTERN, '');
   return text.length + multiByteUnits.length + threeByteUnits.length;
 }

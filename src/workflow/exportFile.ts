@@ -2,10 +2,9 @@ import { z } from 'zod';
 import { t } from '../i18n';
 import { AppError } from '../model/appError';
 import { isJsonObject, parseJson, type JsonValue } from '../model/json';
-import { MAX_IMPORT_BYTES } from '../model/limits';
 import { formatPath, readPath } from '../model/path';
 import type { RunStatus } from '../model/run';
-import { exceedsByteCount, truncateText } from '../model/text';
+import { truncateText } from '../model/text';
 import type { Workflow, WorkflowNode } from '../model/workflow';
 import { getConfig, getDefinition } from '../nodes/registry';
 import { describeIssue, workflowSchema } from './workflowSchema';
@@ -46,9 +45,6 @@ export function formatExportFile(
 }
 
 function parseFileJson(text: string): JsonValue {
-  if (exceedsByteCount(text, MAX_IMPORT_BYTES)) {
-    throw new AppError('validation.fileTooLarge');
-  }
   if (text.trim() === '') {
     throw new AppError('validation.fileEmpty');
   }

@@ -2,10 +2,16 @@ import type { z } from 'zod';
 import { t } from '../i18n';
 import { hasCycle } from '../model/graph';
 import { normalizeText } from '../model/text';
-import { workflowShapeSchema, type Workflow } from '../model/workflow';
+import {
+  workflowShapeSchema,
+  type Workflow,
+  type WorkflowNode,
+} from '../model/workflow';
 import { omitNullProperties } from '../nodes/configSchemas';
 import {
   findDefinition,
+  getConfig,
+  getDefinition,
   getOutputPorts,
   isTriggerNode,
 } from '../nodes/registry';
@@ -54,21 +60,29 @@ function findDuplicateIndex(keys: string[]): number {
   return -1;
 }
 
+/** Tries `getConfig` first, so that a valid config is parsed once and stays cached. */
+function findConfigIssue(node: WorkflowNode): z.core.$ZodIssue | undefined {
+  try {
+    getConfig(node);
+    return undefined;
+  } catch {
+    return getDefinition(node.type).configSchema.safeParse(
+      omitNullProperties(node.config),
+      { error: describeIssue },
+    ).error?.issues[0];
+  }
+}
+
 function findNodeDefect({ nodes }: Workflow): Defect | null {
-  for (const [index, { type, label, config }] of nodes.entries()) {
-    const definition = findDefinition(type);
-    if (!definition) {
+  for (const [index, node] of nodes.entries()) {
+    const { type, label } = node;
+    if (!findDefinition(type)) {
       return {
         path: ['nodes', index, 'type'],
         message: t('validation.file.unknownType', { type }),
       };
     }
-    const issue = definition.configSchema.safeParse(
-      omitNullProperties(config),
-      {
-        error: describeIssue,
-      },
-    ).error?.issues[0];
+    const issue = findConfigIssue(node);
     if (issue) {
       return {
         path: ['nodes', index, 'config', ...issue.path],

@@ -33,7 +33,8 @@ function formatCsvLines(lines: string[][]): string {
     escapeFormulae: FORMULA_PATTERN,
     quotes: (cell: string) => /[;\t]/.test(cell),
   });
-  return `${csv}\r\n`;
+  // `unparse` returns a rope of its cells, which `join` flattens before thousands accumulate.
+  return [csv, ''].join('\r\n');
 }
 
 function createCsvSerializer(table: DataTable): RowSerializer {

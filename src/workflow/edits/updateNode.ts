@@ -1,6 +1,6 @@
 import { AppError } from '../../model/appError';
-import { mapStrings } from '../../model/json';
-import { renameTokens } from '../../model/template';
+import { listStrings, mapStrings } from '../../model/json';
+import { listTokens, renameTokens } from '../../model/template';
 import { normalizeText } from '../../model/text';
 import type { Edge, Workflow, WorkflowNode } from '../../model/workflow';
 import { getConfig, getDefinition } from '../../nodes/registry';
@@ -42,15 +42,18 @@ function findRenames(
 
 /** Returns `node` itself when it has no token to rewrite. */
 function rewriteTokens(node: WorkflowNode, renames: Renames): WorkflowNode {
-  const changedEntries = Object.entries(node.config).flatMap(
-    ([fieldName, value]) => {
-      const newValue = mapStrings(value, text => renameTokens(text, renames));
-      const isChanged = JSON.stringify(newValue) !== JSON.stringify(value);
-      return isChanged && !isPlainTextField(node, fieldName)
-        ? [[fieldName, newValue] as const]
-        : [];
-    },
-  );
+  const hasRenamedToken = (text: string): boolean =>
+    listTokens(text).some(({ key }) => renames.has(key));
+  const changedEntries = Object.entries(node.config)
+    .filter(
+      ([fieldName, value]) =>
+        listStrings(value).some(hasRenamedToken) &&
+        !isPlainTextField(node, fieldName),
+    )
+    .map(([fieldName, value]) => [
+      fieldName,
+      mapStrings(value, text => renameTokens(text, renames)),
+    ]);
   return changedEntries.length === 0
     ? node
     : {

@@ -163,6 +163,11 @@ describe('import', () => {
     },
   );
 
+  it('accepts a file of exactly the size limit', async () => {
+    const text = exportText(createManualWorkflow()).padEnd(MAX_IMPORT_BYTES);
+    expect((await reviewText(text))?.workflows).toHaveLength(1);
+  });
+
   it('refuses an oversized file without reading it', async () => {
     const readText = jest.fn();
     app.platform.documentStorage.pickDocument = async () => ({
