@@ -36,6 +36,8 @@ interface TemplateField extends BaseField {
 interface ChoiceField extends BaseField {
   kind: 'choice';
   options: ChoiceOption[];
+  /** Scrolls the options on one line instead of wrapping them. */
+  isSingleLine?: boolean;
 }
 
 /** An integer. A `duration` is in milliseconds, entered as a number and a unit. */

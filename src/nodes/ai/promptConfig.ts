@@ -84,11 +84,11 @@ function listModeFields({ mode }: PromptConfig): FieldDescriptor[] {
 
 export function listPromptFields(config: PromptConfig): FieldDescriptor[] {
   return [
-    { kind: 'aiProvider', name: 'provider', label: t('ai.form.provider') },
     {
       kind: 'choice',
       name: 'mode',
       label: t('ai.form.mode'),
+      isSingleLine: true,
       options: AI_MODES.map(mode => ({
         value: mode,
         label: t(`ai.modes.${mode}.name`),
@@ -103,6 +103,7 @@ export function listPromptFields(config: PromptConfig): FieldDescriptor[] {
       ...t(`ai.modes.${config.mode}.prompt`, { returnObjects: true }),
     },
     ...listModeFields(config),
+    { kind: 'aiProvider', name: 'provider', label: t('ai.form.provider') },
     {
       kind: 'aiModel',
       name: 'model',

@@ -89,6 +89,7 @@ export const queryTableNode = defineNode({
       kind: 'choice',
       name: 'period',
       label: t('data.query.period'),
+      isSingleLine: true,
       options: PERIODS.map(value => ({
         value,
         label: t(`data.query.periods.${value}`),

@@ -75,6 +75,7 @@ export function getHttpFields(config: HttpConfig): FieldDescriptor[] {
       kind: 'choice',
       name: 'method',
       label: t('web.request.method'),
+      isSingleLine: true,
       options: HTTP_METHODS.map(value => ({ value, label: value })),
     },
     {
