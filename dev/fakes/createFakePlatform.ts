@@ -68,7 +68,7 @@ export interface FakePlatform extends Platform {
   killProcess(): Promise<void>;
 }
 
-export interface PlatformOverrides extends Partial<Platform> {
+interface PlatformOverrides extends Partial<Platform> {
   phone?: Phone;
   clock?: PhoneClock;
   keyValueStore?: FakeKeyValueStore;

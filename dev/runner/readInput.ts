@@ -8,7 +8,7 @@ import { parseExportFile } from '../../src/workflow/exportFile';
 const USAGE =
   'Usage: npm run -s workflow:run -- FILE [--payloads FILE] [--ai-key KEY]';
 
-export interface RunnerInput {
+interface RunnerInput {
   workflows: Workflow[];
   triggerPayloads: JsonObject[];
   aiKey: string | undefined;

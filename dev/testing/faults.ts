@@ -4,7 +4,7 @@ import { readAllRows } from './tables';
 import { restartApp, startApp, type TestApp } from './testApp';
 import { createNotificationWorkflow } from './triggers';
 
-export interface FaultScenario {
+interface FaultScenario {
   prepare?(app: TestApp): Promise<unknown>;
   /** The operation whose writes the fault hits. */
   act(app: TestApp): Promise<unknown>;

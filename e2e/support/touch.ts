@@ -1,12 +1,12 @@
 import type { CDPSession, Locator, Page } from '@playwright/test';
 
-export interface Point {
+interface Point {
   x: number;
   y: number;
 }
 
 /** A point in the window, or the center of an element. */
-export type TouchTarget = Point | Locator;
+type TouchTarget = Point | Locator;
 
 const MOVE_STEP_COUNT = 10;
 /** Above the 500 ms that React Native and Gesture Handler require. */

@@ -28,7 +28,7 @@ export interface FakeProvider {
   completePrompt(request: FakeRequest, isBlocked: boolean): FakeResponse;
 }
 
-export interface FakeCompletion {
+interface FakeCompletion {
   text: string;
   isTruncated: boolean;
   inputTokenCount: number;

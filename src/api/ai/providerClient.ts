@@ -44,7 +44,7 @@ export interface ProviderClient {
   listModels(): Promise<ModelOption[]>;
 }
 
-export interface ProviderClientOptions {
+interface ProviderClientOptions {
   platform: TransportOptions['platform'];
   provider: AiProvider;
   key: string;

@@ -1,6 +1,6 @@
 import type { ReasoningLevel } from './providerProtocol';
 
-export interface ReasoningSetting {
+interface ReasoningSetting {
   /** The lowest level that the model accepts; `null` for an unknown model. */
   level: ReasoningLevel | null;
   /** Added to the token limit, which the providers also spend on hidden reasoning. */

@@ -10,7 +10,7 @@ import type { StructuredOutput } from './structuredOutput';
 import { createSystemMessage } from './systemMessage';
 
 /** What one request asks of any provider, and how its answer is checked. */
-export interface AiTask {
+interface AiTask {
   request: Omit<GenerationRequest, 'model'>;
   /** Throws an `AppError` for a blocked, empty or invalid answer. */
   parseResult(completion: Completion, providerName: string): AiResult;

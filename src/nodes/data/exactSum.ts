@@ -6,7 +6,7 @@ const UNITS_PER_ONE = 1e6;
 const MAX_UNIT_COUNT = 1e15;
 const MAX_EXACT_TEXT_LENGTH = 15;
 
-export interface ExactSum {
+interface ExactSum {
   /** Returns false, and adds nothing, if `value` is not a number. */
   addValue(value: unknown): boolean;
   getTotal(): Big;

@@ -10,7 +10,7 @@ export const PERIODS = [
   'last7Days',
   'thisMonth',
 ] as const;
-export type Period = (typeof PERIODS)[number];
+type Period = (typeof PERIODS)[number];
 
 /** Returns the ISO time at which `period` starts, in the local time zone. */
 export function getPeriodStart(

@@ -6,13 +6,13 @@ import type { TableRepository } from '../../storage/tables/tableRepository';
 import { evaluateCondition, type Operator } from '../logic/comparison';
 import { createExactSum } from './exactSum';
 
-export type RowCondition = {
+type RowCondition = {
   field: string;
   operator: Operator;
   value: JsonValue;
 };
 
-export interface RowQuery {
+interface RowQuery {
   conditions: RowCondition[];
   since: string | undefined;
   limit: number;

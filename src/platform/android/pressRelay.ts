@@ -1,6 +1,6 @@
 type PressListener = (runId: string) => void;
 
-export interface PressRelay {
+interface PressRelay {
   reportPress(runId: string): void;
   /** Ignored after any other report, because the launching press also arrives as an event. */
   reportLaunchPress(runId: string): void;

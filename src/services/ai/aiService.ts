@@ -32,7 +32,7 @@ import {
 import type { RecordStore } from '../../storage/recordStore';
 import type { SettingsRepository } from '../../storage/settingsRepository';
 
-export interface AiServiceDependencies {
+interface AiServiceDependencies {
   platform: Platform;
   records: RecordStore;
   settings: SettingsRepository;

@@ -25,14 +25,14 @@ interface NotificationFilter {
   textSubstring: string;
 }
 
-export interface NotificationDispatcherDependencies {
+interface NotificationDispatcherDependencies {
   workflows: WorkflowService;
   replies: ReplyRepository;
   seenNotifications: SeenNotificationRepository;
   runStarter: RunStarter;
 }
 
-export interface NotificationDispatcher {
+interface NotificationDispatcher {
   listWatchedPackages(): string[];
   /**
    * Resolves once each matching workflow has a stored run. Calls must not

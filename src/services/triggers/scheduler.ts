@@ -27,14 +27,14 @@ export interface SchedulerState {
   nextRunTimes: ReadonlyMap<string, number>;
 }
 
-export interface SchedulerDependencies {
+interface SchedulerDependencies {
   clock: Clock;
   records: RecordStore;
   workflows: WorkflowService;
   runStarter: RunStarter;
 }
 
-export interface Scheduler {
+interface Scheduler {
   state: StoreApi<SchedulerState>;
   load(): Promise<void>;
   /**

@@ -21,7 +21,7 @@ import { createScheduler, type SchedulerState } from './scheduler';
 const FIRST_RETRY_DELAY_MS = 10_000;
 const MAX_RETRY_DELAY_MS = 15 * millisecondsInMinute;
 
-export interface TriggerServiceDependencies {
+interface TriggerServiceDependencies {
   platform: Platform;
   records: RecordStore;
   workflows: WorkflowService;

@@ -17,7 +17,7 @@ export interface NumberOptions {
 }
 
 /** An integer beyond 2^53 is text, so that it keeps every digit. */
-export interface NumberResult {
+interface NumberResult {
   /** `null` when no number fits the selection mode. */
   value: number | string | null;
   /** Every number, in the order of the text. */
