@@ -3,7 +3,7 @@ import type { RunSummary } from '../../src/model/run';
 import type { Workflow, WorkflowNode } from '../../src/model/workflow';
 import type { IncomingNotification } from '../../src/platform/notifications';
 import { createNode, createWorkflow } from './factories';
-import { saveEnabledWorkflow, type TestApp } from './testApp';
+import { saveEnabledWorkflow, startApp, type TestApp } from './testApp';
 
 export const MESSAGES_PACKAGE = 'com.example.messages';
 
@@ -40,6 +40,17 @@ export async function enableWorkflowTrigger(
   await saveEnabledWorkflow(app, workflow);
   await app.platform.clock.advance(0);
   return workflow;
+}
+
+/** Starts an app with an enabled notification workflow that runs a chain of `nodes`. */
+export async function startWatching(...nodes: WorkflowNode[]) {
+  const app = await startApp();
+  const workflow = await enableWorkflowTrigger(
+    app,
+    createNotificationWorkflow({}, ...nodes),
+  );
+  const { clock, phone, keyValueStore } = app.platform;
+  return { app, workflow, clock, phone, keyValueStore };
 }
 
 /** Posts a notification of another app, and waits for the runs that need no timer. */

@@ -1,10 +1,7 @@
 import type { IncomingHttpHeaders, ServerResponse } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 import { settlePromises } from '../../../../dev/fakes/clocks';
-import {
-  createFakePlatform,
-  type FakePlatform,
-} from '../../../../dev/fakes/createFakePlatform';
+import { createFakePlatform } from '../../../../dev/fakes/createFakePlatform';
 import { nodeHttpAdapter } from '../../../../dev/node/nodeHttpAdapter';
 import {
   startHttpServer,
@@ -14,7 +11,7 @@ import { createNode } from '../../../../dev/testing/factories';
 import { startApp, type TestApp } from '../../../../dev/testing/testApp';
 import type { JsonObject } from '../../../model/json';
 
-export interface ReceivedRequest {
+interface ReceivedRequest {
   method: string;
   url: string;
   headers: IncomingHttpHeaders;
@@ -77,11 +74,19 @@ export async function startServer(
 
 /** An app with a fake clock, whose requests use real sockets. */
 export function startOnlineApp(): Promise<TestApp> {
-  const platform = createFakePlatform({
-    httpAdapter: nodeHttpAdapter,
-  }) as FakePlatform;
-  // A phone reaches its own loopback interface also in airplane mode.
-  return startApp({ ...platform, httpAdapter: nodeHttpAdapter });
+  // Bypasses the fake network, because a phone reaches loopback in airplane mode too.
+  return startApp({ ...createFakePlatform(), httpAdapter: nodeHttpAdapter });
+}
+
+/** Starts a server, and saves `value` as the secret "key" of its host. */
+export async function startSecretServer(
+  app: TestApp,
+  value: string,
+  ...responders: Responder[]
+): Promise<RecordingServer> {
+  const server = await startServer(...responders);
+  await app.secrets.saveSecret({ name: 'key', host: server.host, value });
+  return server;
 }
 
 export function createRequestNode(config: JsonObject, label = 'Request') {

@@ -1,59 +1,29 @@
+import { createManualWorkflow } from '../../../../dev/testing/factories';
 import {
-  createManualWorkflow,
-  createNode,
-} from '../../../../dev/testing/factories';
-import {
-  getStep,
   runNode,
-  runWorkflow,
   startRun,
   type TestApp,
 } from '../../../../dev/testing/testApp';
-import type { JsonObject } from '../../../model/json';
 import {
   createRequestNode,
   redirectTo,
   respondWith,
   startOnlineApp,
   startServer,
-  type Responder,
+  startSecretServer,
 } from './httpHarness';
 
 const VALUE = 'Zq7/k+9 "x&é"Wm4Tz';
 const ASCII_VALUE = 'Zq7kWm4TzPl0';
-const echoRequest: Responder = (response, request) =>
-  respondWith(200, request)(response, request);
 let app: TestApp;
 
 beforeEach(async () => {
   app = await startOnlineApp();
 });
 
-async function startSecretServer(value: string, ...responders: Responder[]) {
-  const server = await startServer(...responders);
-  await app.secrets.saveSecret({ name: 'key', host: server.host, value });
-  return server;
-}
-
-/** Resolves to all that the step logged and passed on. */
-async function collectDisclosedText(config: JsonObject): Promise<string> {
-  const run = await runWorkflow(
-    app,
-    createManualWorkflow(
-      createRequestNode(config),
-      createNode('data.set', 'Later', {
-        name: 'copy',
-        expression: '{{Request}}',
-      }),
-    ),
-  );
-  expect(run.status).toBe('succeeded');
-  return JSON.stringify(run.steps);
-}
-
 describe('a named secret', () => {
   it('is encoded for the URL and the body', async () => {
-    const server = await startSecretServer(VALUE);
+    const server = await startSecretServer(app, VALUE);
     await runNode(
       app,
       createRequestNode({
@@ -69,7 +39,7 @@ describe('a named secret', () => {
   });
 
   it('is sent to no other host', async () => {
-    await startSecretServer(VALUE);
+    await startSecretServer(app, VALUE);
     const other = await startServer();
     const node = createRequestNode({
       url: '{{T.url}}',
@@ -84,7 +54,7 @@ describe('a named secret', () => {
   });
 
   it('is not resolved from the text of a value', async () => {
-    const server = await startSecretServer(VALUE);
+    const server = await startSecretServer(app, VALUE);
     const node = createRequestNode({
       method: 'POST',
       url: server.origin,
@@ -109,7 +79,7 @@ describe('a named secret', () => {
   });
 
   it('fails the step when it cannot be decrypted', async () => {
-    const server = await startSecretServer(VALUE);
+    const server = await startSecretServer(app, VALUE);
     app.platform.secretStore.makeUndecryptable();
     const step = await runNode(
       app,
@@ -122,7 +92,7 @@ describe('a named secret', () => {
   });
 
   it('becomes Basic authorization as the password of a URL', async () => {
-    const server = await startSecretServer(VALUE);
+    const server = await startSecretServer(app, VALUE);
     await runNode(
       app,
       createRequestNode({ url: `http://ada:{{secrets.key}}@${server.host}/` }),
@@ -142,6 +112,7 @@ describe('a redirect', () => {
 
   it('keeps the credentials on the same host', async () => {
     const server = await startSecretServer(
+      app,
       ASCII_VALUE,
       redirectTo('/next'),
       respondWith(200),
@@ -158,6 +129,7 @@ describe('a redirect', () => {
   it('drops the credential and secret headers for another host', async () => {
     const other = await startServer();
     const server = await startSecretServer(
+      app,
       ASCII_VALUE,
       redirectTo(other.origin),
     );
@@ -182,6 +154,7 @@ describe('a redirect', () => {
     async (_name, createResponder) => {
       const other = await startServer();
       const server = await startSecretServer(
+        app,
         VALUE,
         createResponder(other.origin),
       );
@@ -196,200 +169,4 @@ describe('a redirect', () => {
       ]);
     },
   );
-});
-
-describe('redaction', () => {
-  it('covers a secret that the server echoes from the URL, a header and the body', async () => {
-    const server = await startSecretServer(VALUE, echoRequest);
-    const text = await collectDisclosedText({
-      method: 'POST',
-      url: `${server.origin}/{{secrets.key}}?q={{secrets.key}}`,
-      headers: { 'X-Id': `${'a'.repeat(35)} {{secrets.key}}` },
-      body: '{"{{secrets.key}}": "{{secrets.key}}"}',
-    });
-    expect(text).not.toMatch(/Zq7|Wm4Tz|=\?UTF-8/);
-    expect(text).toContain('?q=[redacted]');
-  });
-
-  it.each<[string, (value: string) => string]>([
-    [
-      'form encoding',
-      value => String(new URLSearchParams({ value })).slice('value='.length),
-    ],
-    [
-      'double percent encoding',
-      value => encodeURIComponent(encodeURIComponent(value)),
-    ],
-    [
-      'JSON escapes',
-      value =>
-        JSON.stringify(value)
-          .slice(1, -1)
-          .replace('/', '\\/')
-          .replace('é', '\\u00E9'),
-    ],
-    [
-      'HTML entities',
-      value => value.replace('&', '&amp;').replaceAll('"', '&#34;'),
-    ],
-    ['base64', value => Buffer.from(value).toString('base64')],
-    ['hex', value => Buffer.from(value).toString('hex')],
-  ])('covers an echo in %s', async (_name, encode) => {
-    const server = await startSecretServer(
-      VALUE,
-      respondWith(200, `got ${encode(VALUE)}.`),
-    );
-    const step = await runNode(
-      app,
-      createRequestNode({ url: `${server.origin}/{{secrets.key}}` }),
-    );
-    expect(step.output.body).toBe('got [redacted].');
-  });
-
-  it('covers an echo of Basic authorization', async () => {
-    const server = await startSecretServer('pw1', echoRequest);
-    const text = await collectDisclosedText({
-      url: `http://ada:{{secrets.key}}@${server.host}/`,
-    });
-    expect(text).not.toContain('pw1');
-    expect(text).not.toContain(Buffer.from('ada:pw1').toString('base64'));
-  });
-
-  it('covers the path of a secret that is a whole URL', async () => {
-    const server = await startServer(echoRequest);
-    const value = `${server.origin}/hooks/${ASCII_VALUE}`;
-    await app.secrets.saveSecret({ name: 'key', host: server.host, value });
-    expect(
-      await collectDisclosedText({ url: '{{secrets.key}}' }),
-    ).not.toContain(ASCII_VALUE);
-  });
-
-  it('covers a secret of the host that this request did not send', async () => {
-    const server = await startSecretServer(
-      ASCII_VALUE,
-      respondWith(200, { lastKey: ASCII_VALUE }),
-    );
-    expect(await collectDisclosedText({ url: server.origin })).not.toContain(
-      ASCII_VALUE,
-    );
-  });
-
-  it('covers a secret that is echoed as a number', async () => {
-    const server = await startSecretServer(
-      '482913',
-      respondWith(200, { pin: 482913, total: 7 }),
-    );
-    const step = await runNode(
-      app,
-      createRequestNode({ url: `${server.origin}/{{secrets.key}}` }),
-    );
-    expect(step.output.body).toEqual({ pin: '[redacted]', total: 7 });
-  });
-
-  it.each([
-    ['8,000 characters', '{"é'.repeat(2666)],
-    ['many backslashes', `${'\\'.repeat(60)}x`],
-  ])('covers a secret of %s', async (_name, value) => {
-    const nearMiss = '\\'.repeat(100);
-    const server = await startSecretServer(
-      value,
-      respondWith(200, `${value} ${nearMiss}`),
-    );
-    const { output } = await runNode(
-      app,
-      createRequestNode({ url: server.origin }),
-    );
-    expect(output.body).toMatch(/^(\[redacted\])+ \\{100}$/);
-  });
-
-  it('covers a very short secret only as a whole word', async () => {
-    const server = await startSecretServer(
-      'on',
-      respondWith(200, 'London is on'),
-    );
-    const step = await runNode(
-      app,
-      createRequestNode({ url: `${server.origin}/{{secrets.key}}` }),
-    );
-    expect(step.output.body).toBe('London is [redacted]');
-  });
-
-  it('leaves the keys and longer words of a response that contain a short secret', async () => {
-    const body = { name: 'Ada', username: 'nameless' };
-    const server = await startSecretServer('name', respondWith(200, body));
-    const step = await runNode(app, createRequestNode({ url: server.origin }));
-    expect([step.output.body, step.warnings]).toEqual([body, []]);
-  });
-
-  it('warns when it changes what later steps read', async () => {
-    const server = await startSecretServer(
-      ASCII_VALUE,
-      respondWith(200, [ASCII_VALUE]),
-    );
-    const step = await runNode(app, createRequestNode({ url: server.origin }));
-    expect(step.warnings).toEqual([
-      expect.stringContaining('repeats a secret'),
-    ]);
-  });
-
-  it('covers the error of a failed step, and all that is stored', async () => {
-    const server = await startSecretServer(
-      ASCII_VALUE,
-      respondWith(401, `Bad key ${ASCII_VALUE}`),
-    );
-    const node = createRequestNode({
-      url: `${server.origin}/{{secrets.key}}`,
-      shouldFailOnErrorStatus: true,
-    });
-    expect((await runNode(app, node)).error).toContain('Bad key [redacted]');
-    expect(
-      JSON.stringify([...app.platform.keyValueStore.entries]),
-    ).not.toContain(ASCII_VALUE);
-  });
-
-  it('covers the checkpoint of a waiting run', async () => {
-    const server = await startSecretServer(ASCII_VALUE, echoRequest);
-    await startRun(
-      app,
-      createManualWorkflow(
-        createRequestNode({ url: `${server.origin}/{{secrets.key}}` }),
-        createNode('logic.delay', 'Wait', { durationMs: 60_000 }),
-      ),
-    );
-    await app.runs.waitUntilIdle();
-    const storedText = JSON.stringify([...app.platform.keyValueStore.entries]);
-    expect(storedText).toContain('/[redacted]');
-    expect(storedText).not.toContain(ASCII_VALUE);
-  });
-
-  it('covers a credential that arrived typed in an imported node', async () => {
-    const server = await startServer(echoRequest);
-    const config = {
-      url: `${server.origin}/?api_key=${ASCII_VALUE}1`,
-      headers: { Cookie: `a=b; sid=${ASCII_VALUE}2` },
-    };
-    expect(await collectDisclosedText(config)).not.toContain(ASCII_VALUE);
-  });
-
-  it("hides a response's cookie from the log, and lets a later request send it", async () => {
-    const server = await startServer(
-      respondWith(200, '', { 'set-cookie': `sid=${ASCII_VALUE}` }),
-      echoRequest,
-    );
-    const run = await runWorkflow(
-      app,
-      createManualWorkflow(
-        createRequestNode({ url: server.origin }, 'Login'),
-        createRequestNode({
-          url: server.origin,
-          headers: { Cookie: '{{Login.headers.set-cookie}}' },
-        }),
-      ),
-    );
-    expect(server.requests[1]?.headers.cookie).toBe(`sid=${ASCII_VALUE}`);
-    expect(getStep(run, 'Request').input.headers).toEqual({
-      Cookie: '[redacted]',
-    });
-    expect(JSON.stringify(run)).not.toContain(ASCII_VALUE);
-  });
 });

@@ -144,6 +144,17 @@ describe('a key', () => {
     expect(getGeminiState(app).keyStatus).toBe('missing');
   });
 
+  it('stays missing when the Keystore refuses to save the first one', async () => {
+    const app = await startApp();
+    app.platform.secretStore.setSecret = () =>
+      Promise.reject(new Error('Keystore failure'));
+
+    await expect(
+      app.ai.saveKey('gemini', TEST_KEYS.gemini),
+    ).rejects.toMatchObject({ code: expect.stringMatching(/keystoreFailed$/) });
+    expect(getGeminiState(await restartApp(app)).keyStatus).toBe('missing');
+  });
+
   it('is deleted by Remove key', async () => {
     const app = await startAppWithKeys();
     await app.ai.removeKey('gemini');

@@ -1,11 +1,14 @@
 import { createNode, createWorkflow } from '../../../../dev/testing/factories';
-import { saveEnabledWorkflow } from '../../../../dev/testing/testApp';
+import {
+  saveEnabledWorkflow,
+  type TestApp,
+} from '../../../../dev/testing/testApp';
 import type { Workflow, WorkflowNode } from '../../../model/workflow';
 import type { AppServices } from '../../appServices';
 
 export const PORT = 8787;
 
-export interface WebhookSetup {
+interface WebhookSetup {
   token: string;
   workflow: Workflow;
 }
@@ -32,6 +35,17 @@ export function formatRequest(
   return [`${requestLine} HTTP/1.1`, 'Host: phone', ...headers, '', body].join(
     '\r\n',
   );
+}
+
+/** Opens a connection, sends each piece as one read, and waits for the response. */
+export async function sendPieces(
+  { platform }: TestApp,
+  ...pieces: (string | Uint8Array)[]
+) {
+  const client = platform.tcpServer.connect(PORT);
+  pieces.forEach(piece => client.send(piece));
+  await platform.clock.advance(0);
+  return client;
 }
 
 export function listStatuses(responseText: string): number[] {
