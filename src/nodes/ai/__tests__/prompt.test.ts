@@ -109,10 +109,10 @@ describe('the form', () => {
       .filter(field => !field.isAdvanced);
 
     expect(fields.map(({ name }) => name)).toEqual([
-      'provider',
       'mode',
       'prompt',
       ...fieldNames,
+      'provider',
     ]);
   });
 
