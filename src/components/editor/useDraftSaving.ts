@@ -10,6 +10,7 @@ import { MANUAL_TRIGGER_TYPE } from '../../nodes/trigger/manual';
 import type { SaveResult } from '../../services/workflowService';
 import { showDialog, showNotice } from '../../store/dialogs';
 import { hasUnsavedChanges, type EditorStore } from '../../store/editorStore';
+import { showErrorToast } from '../../store/showErrorToast';
 import { showToast } from '../../store/toasts';
 import { useCostWarning } from '../ai/useCostWarning';
 
@@ -85,6 +86,10 @@ export function useDraftSaving(store: EditorStore): DraftSaving {
         { id: 'cancel', label: t('common.cancel') },
       ],
     });
+    if (choice === 'discard' && !workflows.findWorkflow(workflowId)) {
+      // A draft that was never saved can have local state and waiting test runs.
+      workflows.deleteWorkflow(workflowId).catch(showErrorToast);
+    }
     if (choice === 'discard' || (choice === 'save' && (await saveDraft()))) {
       navigation.dispatch(data.action);
     }

@@ -133,6 +133,26 @@ describe('leaving', () => {
     expect(navigationRef.getCurrentRoute()?.name).toBe('Workflows');
   });
 
+  it('deletes the local state of a discarded draft that was never saved', async () => {
+    const draft = createManualWorkflow();
+    const app = await openEditor(draft, { draft });
+    await app.workflows.updateLocalState(draft.id, { samplePayload: { a: 1 } });
+    await pressControl('Back');
+    await pressControl('Discard');
+    expect(await app.workflows.getLocalState(draft.id)).toMatchObject({
+      samplePayload: null,
+    });
+  });
+
+  it('keeps a saved workflow when its changes are discarded', async () => {
+    const workflow = createManualWorkflow(createValueNode('A'));
+    const app = await openEditor(workflow);
+    performAction('A', 'delete');
+    await pressControl('Back');
+    await pressControl('Discard');
+    expect(app.workflows.findWorkflow(workflow.id)?.nodes).toHaveLength(2);
+  });
+
   it.each([
     ['stays when the save fails', true, 'Editor'],
     ['follows a successful save', false, 'Workflows'],
