@@ -2,11 +2,7 @@ import Spline from 'lucide-react-native/icons/spline';
 import { useState, type ReactElement } from 'react';
 import { t } from '../../i18n';
 import type { Workflow } from '../../model/workflow';
-import {
-  listPortEdges,
-  listValidSources,
-  type EdgeSource,
-} from '../../workflow/edits/edgeEdits';
+import { listPortEdges, type EdgeSource } from '../../workflow/edits/edgeEdits';
 import { getNode } from '../../workflow/edits/nodeEdits';
 import { formatSource } from './edgeNames';
 import { NextActionButton } from './NextActionButton';
@@ -15,23 +11,21 @@ import { NodeListSheet } from './NodeListSheet';
 interface ConnectAfterButtonProps {
   workflow: Workflow;
   nodeId: string;
+  sources: EdgeSource[];
   onConnect(source: EdgeSource, toNodeId: string): void;
 }
 
 /** The order in which the sheet lists the ports. */
 const PORT_STATES = ['freePort', 'errorPort', 'usedPort'] as const;
 
-/** Offers the ports that an unconnected step can follow, and renders nothing for any other node. */
+/** Offers the ports that an unconnected step can follow. */
 export function ConnectAfterButton({
   workflow,
   nodeId,
+  sources,
   onConnect,
-}: ConnectAfterButtonProps): ReactElement | null {
+}: ConnectAfterButtonProps): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const sources = listValidSources(workflow, nodeId);
-  if (sources.length === 0) {
-    return null;
-  }
 
   function getPortState(source: EdgeSource): (typeof PORT_STATES)[number] {
     if (source.fromPort === 'error') {

@@ -8,7 +8,8 @@ import { useServices } from '../../hooks/useServices';
 import { useValidationContext } from '../../hooks/useValidationContext';
 import { t } from '../../i18n';
 import type { EditorStore } from '../../store/editorStore';
-import { spacing } from '../../theme';
+import { spacing, TOUCH_TARGET_SIZE } from '../../theme';
+import { listValidSources } from '../../workflow/edits/edgeEdits';
 import { validateWorkflow } from '../../workflow/validateWorkflow';
 import { Canvas, type CanvasControls } from '../canvas/Canvas';
 import { NodeConfigSheet } from '../fields/NodeConfigSheet';
@@ -29,6 +30,7 @@ import { useGuidedSetup } from './useGuidedSetup';
 
 /** The guide card's usual height with its gap, which the canvas keeps clear. */
 const GUIDE_CLEARANCE = 104;
+const NEXT_ACTION_CLEARANCE = TOUCH_TARGET_SIZE + spacing.sm;
 
 export function Editor({ store }: { store: EditorStore }): ReactElement {
   const services = useServices();
@@ -61,8 +63,15 @@ export function Editor({ store }: { store: EditorStore }): ReactElement {
   const severeProblems = listMostSevereProblems(problems);
   const severity = draft.nodes.length > 0 && severeProblems[0]?.severity;
   const toolbarBottom = insets.bottom + spacing.md;
+  const connectSources = selectedNode
+    ? listValidSources(draft, selectedNode.id)
+    : [];
+  const canConnectAfter = selectedNode && connectSources.length > 0;
   const bottomInset =
-    toolbarBottom + TOOLBAR_HEIGHT + (guidedSetup ? GUIDE_CLEARANCE : 0);
+    toolbarBottom +
+    TOOLBAR_HEIGHT +
+    (guidedSetup ? GUIDE_CLEARANCE : 0) +
+    (canConnectAfter || workflowToSwitchOn ? NEXT_ACTION_CLEARANCE : 0);
 
   useEffect(() => services.runs.subscribe(trackRun), [services, trackRun]);
 
@@ -128,10 +137,11 @@ export function Editor({ store }: { store: EditorStore }): ReactElement {
         pointerEvents="box-none"
         style={[styles.bottomBars, { bottom: toolbarBottom }]}
       >
-        {selectedNode && (
+        {canConnectAfter && (
           <ConnectAfterButton
             workflow={draft}
             nodeId={selectedNode.id}
+            sources={connectSources}
             onConnect={commands.onConnect}
           />
         )}

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSummaryContext } from '../../hooks/useSummaryContext';
 import { t } from '../../i18n';
 import { normalizeText } from '../../model/text';
@@ -10,6 +11,7 @@ import { spacing } from '../../theme';
 import { NodeIconBadge } from '../nodes/NodeIconBadge';
 import {
   AppText,
+  EmptyState,
   getRowPosition,
   ListRow,
   SearchField,
@@ -78,6 +80,22 @@ export function NodeListSheet({
     );
   }
 
+  // A short list gets a sheet of its own height.
+  if (!isSearchable) {
+    return (
+      <Sheet {...sheetProps} isOpen toolbar={toolbar} onRequestClose={onClose}>
+        {items.length === 0 ? (
+          <AppText tone="muted">{emptyMessage}</AppText>
+        ) : (
+          <View>
+            {items.map((item, index) => (
+              <Fragment key={index}>{renderItem({ item, index })}</Fragment>
+            ))}
+          </View>
+        )}
+      </Sheet>
+    );
+  }
   return (
     <Sheet
       {...sheetProps}
@@ -86,13 +104,11 @@ export function NodeListSheet({
       onRequestClose={onClose}
       toolbar={
         <>
-          {isSearchable && (
-            <SearchField
-              placeholder={t('canvas.searchNodes')}
-              value={query}
-              onChangeText={setQuery}
-            />
-          )}
+          <SearchField
+            placeholder={t('canvas.searchNodes')}
+            value={query}
+            onChangeText={setQuery}
+          />
           {toolbar}
         </>
       }
@@ -103,9 +119,12 @@ export function NodeListSheet({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
         ListEmptyComponent={
-          <AppText tone="muted" style={styles.empty}>
-            {items.length > 0 ? t('canvas.noMatches') : emptyMessage}
-          </AppText>
+          <EmptyState
+            icon={SearchX}
+            tone="muted"
+            title={t('canvas.noMatches')}
+            message={t('forms.noMatchingNodesHint')}
+          />
         }
       />
     </Sheet>
@@ -114,5 +133,4 @@ export function NodeListSheet({
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-  empty: { padding: spacing.xl, textAlign: 'center' },
 });

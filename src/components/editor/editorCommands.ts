@@ -95,8 +95,10 @@ export function createEditorCommands(
   }
 
   function revealNode(nodeId: string): void {
+    const node = getNode(getDraft(), nodeId);
     selectNode(nodeId);
-    canvasRef.current?.revealNode(getNode(getDraft(), nodeId));
+    // Selecting can add a button above the toolbar; the canvas learns its inset on the next render.
+    requestAnimationFrame(() => canvasRef.current?.revealNode(node));
   }
 
   function showNode(nodeId: string): void {
