@@ -15,6 +15,7 @@ import {
   IconBadge,
   ListRow,
 } from '../shared';
+import { KEEP_SCROLL_OFFSET } from '../shared/listScrolling';
 
 // Taller than two lines of text, so that all rows have the same height.
 const ICON_SIZE = 40;
@@ -91,7 +92,7 @@ export function AppList({
       keyExtractor={({ packageName }) => packageName}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={{ disabled: true }}
+      maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
       contentContainerStyle={styles.list}
       renderItem={({ item: { packageName, label, iconUri }, index }) => {
         const isSelected = selectedPackages.includes(packageName);

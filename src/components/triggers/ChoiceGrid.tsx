@@ -10,8 +10,8 @@ import { AppText } from '../shared';
 
 /** The grid overhangs by this much on each side, which gives seven columns 48 dp at a width of 360. */
 const CELL_PADDING = 4;
-/** Keeps three letters inside a cell. */
-const MAX_FONT_SCALE = 1.15;
+/** Keeps two characters inside a cell. */
+const MAX_FONT_SCALE = 1.5;
 
 interface ChoiceGridProps<Value extends number> {
   'aria-label': string;

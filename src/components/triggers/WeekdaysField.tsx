@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { t } from '../../i18n';
 import {
   findWeekdayPreset,
@@ -18,6 +19,8 @@ export function WeekdaysField({
   error,
 }: FieldProps): ReactNode {
   const days = sortWeekdays(Array.isArray(value) ? value : []);
+  // Three enlarged letters do not fit a seventh of a phone's width.
+  const labelLength = useWindowDimensions().fontScale > 1 ? 'narrow' : 'short';
   const selectedPreset = findWeekdayPreset(days);
 
   // Ascending, as in the default, so that an equal selection is no edit.
@@ -33,7 +36,7 @@ export function WeekdaysField({
         columnCount={WEEKDAYS.length}
         values={WEEKDAYS}
         selectedValues={days}
-        getLabel={day => t(`triggers.weekdays.short.${day}`)}
+        getLabel={day => t(`triggers.weekdays.${labelLength}.${day}`)}
         getAccessibleName={day => t(`triggers.weekdays.long.${day}`)}
         onPress={day =>
           setDays(
@@ -43,7 +46,7 @@ export function WeekdaysField({
           )
         }
       />
-      <ChipRow>
+      <ChipRow isScrollable>
         {WEEKDAY_PRESETS.map(preset => (
           <Chip
             key={preset.name}
