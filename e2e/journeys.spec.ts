@@ -54,9 +54,7 @@ test('logs an expense with an AI category, starting without a key', async ({
   app,
   editor,
 }) => {
-  await editor.createWorkflow();
-  await tapButton(page, 'Add a trigger');
-  await editor.pickPaletteEntry('Notification');
+  await editor.createWorkflowWithTrigger('Notification');
   await tapFormButton(page, 'Choose apps');
   await tapFormButton(page, 'Open settings');
   await page.getByRole('checkbox', { name: /Northbank/ }).tap();
@@ -197,9 +195,7 @@ test('builds a branching workflow by roles and labels, with no gesture but a tap
   app,
   editor,
 }) => {
-  await editor.createWorkflow();
-  await tapButton(page, 'Add a trigger');
-  await editor.pickPaletteEntry('Manual');
+  await editor.createWorkflowWithTrigger('Manual');
 
   await editor.addNode('Set variable');
   await tapButton(page, 'Connect after Manual');

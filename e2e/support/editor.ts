@@ -29,6 +29,13 @@ export class EditorDriver {
     await expect(this.getToolbarButton('Add node')).toBeVisible();
   }
 
+  /** Opens a blank workflow, and adds the trigger `title` from the canvas's hint. */
+  async createWorkflowWithTrigger(title: string): Promise<void> {
+    await this.createWorkflow();
+    await tapButton(this.page, 'Add a trigger');
+    await this.pickPaletteEntry(title);
+  }
+
   /** Stores `workflow`, and opens it from the Workflows tab. */
   async openWorkflow(workflow: Workflow): Promise<void> {
     await expect(

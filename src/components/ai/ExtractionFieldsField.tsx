@@ -1,5 +1,3 @@
-import Plus from 'lucide-react-native/icons/plus';
-import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EXTRACTION_TYPES, type ExtractionField } from '../../api/ai/aiClient';
@@ -11,16 +9,9 @@ import {
 } from '../../nodes/ai/promptConfig';
 import { spacing } from '../../theme';
 import type { FieldProps } from '../fields/fieldProps';
+import { AddEntryChip, RemoveEntryButton } from '../fields/listControls';
 import { SuggestionChips } from '../fields/SuggestionChips';
-import {
-  Card,
-  Chip,
-  ChipRow,
-  Field,
-  IconButton,
-  OptionSheet,
-  TextField,
-} from '../shared';
+import { Card, Chip, Field, OptionSheet, TextField } from '../shared';
 
 const SUGGESTED_TYPES = ['number', 'text', 'date'] as const;
 
@@ -68,23 +59,19 @@ export function ExtractionFieldsField({
         />
       ))}
       {canAddField && (
-        <ChipRow>
-          <Chip
-            icon={Plus}
-            tone="primary"
+        <>
+          <SuggestionChips
+            items={suggestions}
+            getLabel={({ name }) => name}
+            onAdd={addField}
+          />
+          <AddEntryChip
             label={t('ai.extraction.add')}
             onPress={() =>
               addField({ name: '', type: 'text', description: '' })
             }
           />
-        </ChipRow>
-      )}
-      {canAddField && (
-        <SuggestionChips
-          items={suggestions}
-          getLabel={({ name }) => name}
-          onAdd={addField}
-        />
+        </>
       )}
     </Field>
   );
@@ -132,10 +119,7 @@ function ExtractionFieldCard({
             })}
             onPress={() => setIsChoosingType(true)}
           />
-          <IconButton
-            variant="plain"
-            tone="muted"
-            icon={X}
+          <RemoveEntryButton
             label={t('ai.extraction.remove', { number })}
             onPress={onRemove}
           />

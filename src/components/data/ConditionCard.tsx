@@ -1,19 +1,12 @@
-import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../i18n';
 import type { FilterCondition } from '../../nodes/data/queryTable';
 import { OPERATORS } from '../../nodes/logic/comparison';
 import { spacing } from '../../theme';
+import { RemoveEntryButton } from '../fields/listControls';
 import { TemplateInput } from '../fields/TemplateInput';
-import {
-  Card,
-  ChipRow,
-  DropdownChip,
-  Field,
-  IconButton,
-  TextField,
-} from '../shared';
+import { Card, ChipRow, DropdownChip, Field, TextField } from '../shared';
 
 interface ConditionCardProps {
   condition: FilterCondition;
@@ -83,10 +76,7 @@ export function ConditionCard({
                 />
               </ChipRow>
             </View>
-            <IconButton
-              variant="plain"
-              tone="muted"
-              icon={X}
+            <RemoveEntryButton
               label={t('data.filter.remove', { number })}
               onPress={onRemove}
             />

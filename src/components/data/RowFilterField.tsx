@@ -1,14 +1,13 @@
-import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { t } from '../../i18n';
-import { createId } from '../../model/id';
 import {
   conditionSchema,
   getConditionProblem,
   type FilterCondition,
 } from '../../nodes/data/queryTable';
 import type { FieldProps } from '../fields/fieldProps';
-import { Chip, ChipRow, Field } from '../shared';
+import { AddEntryChip } from '../fields/listControls';
+import { Field } from '../shared';
 import { ConditionCard } from './ConditionCard';
 import { useNamedTable } from './useNamedTable';
 
@@ -20,13 +19,12 @@ export function RowFilterField({
   config,
 }: FieldProps): ReactElement {
   const conditions = conditionSchema.array().parse(value);
-  // A card holds state, which must not pass to its successor on removal.
-  const [rowIds, setRowIds] = useState(() => conditions.map(() => createId()));
+  // Part of each card's key: a card holds state, which must not pass to its successor on removal.
+  const [removalCount, setRemovalCount] = useState(0);
   const table = useNamedTable(config.table);
   const columnNames = table?.columns.map(({ name }) => name) ?? [];
 
   function addCondition(): void {
-    setRowIds([...rowIds, createId()]);
     onChange([
       ...conditions,
       { field: columnNames[0] ?? '', operator: 'equals', value: '' },
@@ -34,7 +32,7 @@ export function RowFilterField({
   }
 
   function removeCondition(removedIndex: number): void {
-    setRowIds(rowIds.filter((_, index) => index !== removedIndex));
+    setRemovalCount(removalCount + 1);
     onChange(conditions.filter((_, index) => index !== removedIndex));
   }
 
@@ -44,7 +42,7 @@ export function RowFilterField({
   ): ReactElement {
     return (
       <ConditionCard
-        key={rowIds[index]}
+        key={`${removalCount}/${index}`}
         condition={condition}
         number={index + 1}
         columnNames={columnNames}
@@ -67,14 +65,7 @@ export function RowFilterField({
       hint={conditions.length > 1 ? t('data.filter.hint') : undefined}
     >
       {conditions.map(renderCondition)}
-      <ChipRow>
-        <Chip
-          icon={Plus}
-          tone="primary"
-          label={t('data.filter.add')}
-          onPress={addCondition}
-        />
-      </ChipRow>
+      <AddEntryChip label={t('data.filter.add')} onPress={addCondition} />
     </Field>
   );
 }

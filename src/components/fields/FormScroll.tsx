@@ -12,7 +12,7 @@ import { View, type ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { spacing } from '../../theme';
 
-export interface FormScroll {
+interface FormScroll {
   scrollRef: RefObject<ScrollView | null>;
   /** The view that starts the scroll view's content. */
   contentRef: RefObject<View | null>;

@@ -7,7 +7,7 @@ interface SuggestionChipsProps<Item> {
   items: readonly Item[];
   getLabel(item: Item): string;
   onAdd(item: Item): void;
-  /** Follows the chips. */
+  /** Precedes the chips. */
   children?: ReactNode;
 }
 
@@ -22,10 +22,11 @@ export function SuggestionChips<Item>({
     return null;
   }
   return (
-    <ChipRow>
+    <ChipRow isScrollable>
       <AppText variant="caption" tone="muted">
         {t('forms.list.suggested')}
       </AppText>
+      {children}
       {items.map((item, index) => (
         <Chip
           key={index}
@@ -35,7 +36,6 @@ export function SuggestionChips<Item>({
           onPress={() => onAdd(item)}
         />
       ))}
-      {children}
     </ChipRow>
   );
 }

@@ -1,6 +1,8 @@
 import Braces from 'lucide-react-native/icons/braces';
 import { useContext, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import {
   listTokens,
@@ -8,16 +10,18 @@ import {
   SECRETS_KEY,
   type Token,
 } from '../../model/template';
+import { listSecretNames } from '../../nodes/web/secretTokens';
 import type { Tone } from '../../theme';
 import { findTokenSource } from '../../workflow/samples/tokenSources';
-import { AppText, Highlight, IconButton, TextField } from '../shared';
+import { Highlight, IconButton, TextField } from '../shared';
 import { formatExample } from './formatExample';
+import { MissingSecretButton } from './tokens/MissingSecretButton';
 import { TokenChips } from './tokens/TokenChips';
 import { TokenPickerSheet } from './tokens/TokenPickerSheet';
 import { TokenScopeContext, type TokenScope } from './tokens/TokenScope';
 import { useTokenInsertion } from './tokens/useTokenInsertion';
 
-export interface TemplateInputProps {
+interface TemplateInputProps {
   value: string;
   onChange(value: string): void;
   label: string;
@@ -39,6 +43,12 @@ function getTokenTone(token: Token, scope: TokenScope): Tone | null {
   return source ? (source.category ?? 'primary') : null;
 }
 
+function describeUnknownToken({ key, name }: Token): string {
+  return key === SECRETS_KEY
+    ? t('validation.secretNotAllowed')
+    : t('forms.tokens.unknown', { name });
+}
+
 /** A text input with highlighted tokens, which it offers from the enclosing node form. */
 export function TemplateInput({
   value,
@@ -57,6 +67,12 @@ export function TemplateInput({
   const unknownToken = listTokens(value).find(
     token => getTokenTone(token, scope) === null,
   );
+  const secrets = useStore(useServices().secrets.state);
+  const missingSecretName = scope.acceptsSecrets
+    ? listSecretNames(value).find(name =>
+        secrets.every(secret => secret.name !== name),
+      )
+    : undefined;
 
   function renderToken(token: Token, index: number): ReactElement {
     const tone = getTokenTone(token, scope);
@@ -81,7 +97,7 @@ export function TemplateInput({
           example ? formatExample(example) : t('forms.tokens.placeholder')
         }
         hint={hint}
-        error={error}
+        error={error ?? (unknownToken && describeUnknownToken(unknownToken))}
         multiline={isMultiline}
         isMono={isCode}
         trailing={
@@ -100,12 +116,11 @@ export function TemplateInput({
           typeof part === 'string' ? part : renderToken(part, index),
         )}
       </TextField>
-      {unknownToken && !error && (
-        <AppText variant="caption" tone="error" aria-live="polite">
-          {unknownToken.key === SECRETS_KEY
-            ? t('validation.secretNotAllowed')
-            : t('forms.tokens.unknown', { name: unknownToken.name })}
-        </AppText>
+      {missingSecretName !== undefined && (
+        <MissingSecretButton
+          name={missingSecretName}
+          urlTemplate={scope.urlTemplate}
+        />
       )}
       {!isCompact && (
         <TokenChips

@@ -13,7 +13,7 @@ const INTERNAL_KEYS = ['id', 'errorCode'];
 /** The keys under which a step outputs its one result. */
 const RESULT_KEYS = ['value', 'text', 'label'];
 
-export interface TokenSuggestion {
+interface TokenSuggestion {
   token: string;
   /** "Amount" for a step's result, "title" for a trigger's field, and otherwise "Request.status". */
   label: string;

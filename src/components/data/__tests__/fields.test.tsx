@@ -44,6 +44,18 @@ describe('the form of Find rows', () => {
     expect(form.savedNodes[0]?.config.table).toBe('expenses 2027');
   });
 
+  it("does not pass a removed condition's column input to the next one", async () => {
+    await renderQueryForm();
+    await pressControl('Add condition');
+    await pressControl('Add condition');
+    await pressControl(/^Condition 1, column/);
+    await pressControl('Other', 'radio');
+    await pressControl('Remove condition 1');
+    expect(
+      screen.getByRole('button', { name: 'Condition 1, column: shop' }),
+    ).toBeOnTheScreen();
+  });
+
   it('shows the error of an incomplete condition', async () => {
     await renderQueryForm('new');
     await pressControl('Add condition');

@@ -61,6 +61,15 @@ describe('secrets in a node form', () => {
     );
   });
 
+  it('saves the node once its missing secret is entered', async () => {
+    const form = await renderRequestForm('Bearer {{secrets.key}}');
+    await pressControl('Enter “key”');
+    fillInput(t('web.secrets.value'), 'new-credential');
+    await pressControl(t('web.secrets.save'));
+    await pressControl('Save');
+    expect(form.closeCount).toBe(1);
+  });
+
   it("creates a secret for the URL's host and inserts it", async () => {
     const { app } = await renderRequestForm('');
     await pressControl(`Insert a value into ${HEADER_VALUE_LABEL}`);

@@ -36,6 +36,17 @@ async function findResult() {
   return within(await screen.findByLabelText('Result'));
 }
 
+/** Opens the form of "Parse", which the node "Set" follows. */
+function renderParseForm(source: string) {
+  return renderNodeForm(
+    createManualWorkflow(
+      createNode('json.parse', 'Parse', { source }),
+      createNode('data.set', 'Set'),
+    ),
+    { nodeId: 'Parse' },
+  );
+}
+
 describe('Try it', () => {
   it('shows the resolved prompt, the answer and the token count', async () => {
     await renderClassifyForm();
@@ -95,13 +106,7 @@ describe('Try it', () => {
   });
 
   it("offers the output in a downstream node's picker", async () => {
-    const form = await renderNodeForm(
-      createManualWorkflow(
-        createNode('json.parse', 'Parse', { source: '{"total":7}' }),
-        createNode('data.set', 'Set'),
-      ),
-      { nodeId: 'Parse' },
-    );
+    const form = await renderParseForm('{"total":7}');
     await pressControl('Try it');
     await findResult();
     await form.openNode('Set');
@@ -113,13 +118,7 @@ describe('Try it', () => {
   });
 
   it('does not offer the output of a config that was not saved', async () => {
-    const form = await renderNodeForm(
-      createManualWorkflow(
-        createNode('json.parse', 'Parse', { source: '{"kept":1}' }),
-        createNode('data.set', 'Set'),
-      ),
-      { nodeId: 'Parse' },
-    );
+    const form = await renderParseForm('{"kept":1}');
     fillInput('JSON to read', '{"discarded":2}');
     await pressControl('Try it');
     await findResult();

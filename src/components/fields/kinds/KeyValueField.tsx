@@ -1,5 +1,3 @@
-import Plus from 'lucide-react-native/icons/plus';
-import X from 'lucide-react-native/icons/x';
 import { useContext, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { t } from '../../../i18n';
@@ -7,16 +5,10 @@ import { formatValue } from '../../../model/json';
 import { normalizeText } from '../../../model/text';
 import { spacing } from '../../../theme';
 import { listTokenSuggestions } from '../../../workflow/samples/suggestions';
-import {
-  Card,
-  Chip,
-  ChipRow,
-  Field,
-  IconButton,
-  TextField,
-} from '../../shared';
+import { Card, Field, TextField } from '../../shared';
 import type { FieldKindProps } from '../fieldProps';
 import { formatExample } from '../formatExample';
+import { AddEntryChip, RemoveEntryButton } from '../listControls';
 import { SuggestionChips } from '../SuggestionChips';
 import { TemplateInput } from '../TemplateInput';
 import { TokenScopeContext } from '../tokens/TokenScope';
@@ -81,10 +73,7 @@ export function KeyValueField({
           value={row.name}
           onChangeText={name => updateRow(rowIndex, { name })}
           trailing={
-            <IconButton
-              variant="plain"
-              tone="muted"
-              icon={X}
+            <RemoveEntryButton
               label={t('common.removeItem', {
                 label: t('forms.entries.row', labelParameters),
               })}
@@ -119,14 +108,10 @@ export function KeyValueField({
           updateRows([...rows, { name: columnName, value: token }])
         }
       />
-      <ChipRow>
-        <Chip
-          icon={Plus}
-          tone="primary"
-          label={field.addLabel}
-          onPress={() => updateRows([...rows, BLANK_ROW])}
-        />
-      </ChipRow>
+      <AddEntryChip
+        label={field.addLabel}
+        onPress={() => updateRows([...rows, BLANK_ROW])}
+      />
     </Field>
   );
 }

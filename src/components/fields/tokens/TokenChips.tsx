@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { t } from '../../../i18n';
+import { spacing } from '../../../theme';
 import { listTokenSuggestions } from '../../../workflow/samples/suggestions';
 import type { TokenSource } from '../../../workflow/samples/tokenSources';
 import { AppText, Chip } from '../../shared';
+import { CHIP_GAP, countFittingChips } from './countFittingChips';
 
 interface TokenChipsProps {
   fieldLabel: string;
@@ -12,36 +14,44 @@ interface TokenChipsProps {
   onOpenPicker(): void;
 }
 
-/** As many as usually fit on one line of a small phone. */
-const MAX_CHIP_COUNT = 3;
-
-/** The likeliest tokens, then the chip that opens the picker. */
+/** One line: the likeliest tokens that fit, then the chip that opens the picker. */
 export function TokenChips({
   fieldLabel,
   sources,
   onInsert,
   onOpenPicker,
 }: TokenChipsProps): ReactElement {
-  const suggestions = listTokenSuggestions(sources).slice(0, MAX_CHIP_COUNT);
-  const hasSuggestions = suggestions.length > 0;
+  const { width, fontScale } = useWindowDimensions();
+  const suggestions = listTokenSuggestions(sources);
+  const caption = t('forms.tokens.insert');
+  const pickerLabel = t(
+    suggestions.length > 0 ? 'forms.tokens.more' : 'forms.tokens.browse',
+  );
+  const chipCount = countFittingChips(
+    suggestions.map(({ label }) => label),
+    { caption, pickerLabel, width: width - 2 * spacing.lg, fontScale },
+  );
   return (
     <View style={styles.row}>
       <AppText variant="caption" tone="muted">
-        {t('forms.tokens.insert')}
+        {caption}
       </AppText>
-      {suggestions.map(({ token, label, fullLabel, category }) => (
-        <Chip
-          key={token}
-          variant="token"
-          label={label}
-          aria-label={t('forms.tokens.insertToken', { name: fullLabel })}
-          tone={category ?? 'primary'}
-          onPress={() => onInsert(token)}
-        />
-      ))}
+      {suggestions
+        .slice(0, chipCount)
+        .map(({ token, label, fullLabel, category }) => (
+          <View key={token} style={styles.suggestion}>
+            <Chip
+              variant="token"
+              label={label}
+              aria-label={t('forms.tokens.insertToken', { name: fullLabel })}
+              tone={category ?? 'primary'}
+              onPress={() => onInsert(token)}
+            />
+          </View>
+        ))}
       <Chip
         variant="token"
-        label={t(hasSuggestions ? 'forms.tokens.more' : 'forms.tokens.browse')}
+        label={pickerLabel}
         aria-label={t('forms.tokens.insertInto', { label: fieldLabel })}
         onPress={onOpenPicker}
       />
@@ -53,10 +63,10 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    flexWrap: 'wrap',
-    columnGap: 6,
+    columnGap: CHIP_GAP,
     marginTop: -2,
     // The chips' touch targets extend into the gap before the next field.
     marginBottom: -10,
   },
+  suggestion: { flexShrink: 1 },
 });
