@@ -1,7 +1,14 @@
+import { toAppError } from '../model/appError';
 import { getErrorMessage } from '../nodes/getErrorMessage';
-import { showToast } from './toasts';
+import { showToast, useToastStore } from './toasts';
 
-/** Shows the user-facing message of any thrown value; fits `promise.catch`. */
+/** Shows the user-facing message of any thrown value, unless the focused screen does; fits `promise.catch`. */
 export function showErrorToast(error: unknown): void {
-  showToast({ tone: 'error', message: getErrorMessage(error) });
+  const { code } = toAppError(error);
+  const isHandled = useToastStore
+    .getState()
+    .constraints.some(({ handledErrorCode }) => handledErrorCode === code);
+  if (!isHandled) {
+    showToast({ tone: 'error', message: getErrorMessage(error) });
+  }
 }

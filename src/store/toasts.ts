@@ -1,4 +1,6 @@
 import Toast from 'react-native-toast-message';
+import { create } from 'zustand';
+import type { ErrorCode } from '../model/appError';
 
 type ToastTone = 'success' | 'error' | 'warning' | 'primary';
 
@@ -7,6 +9,29 @@ export interface ToastOptions {
   /** Defaults to `success`. */
   tone?: ToastTone;
   action?: { label: string; onPress: () => void };
+}
+
+/** What the focused screen asks of toasts. */
+export interface ToastConstraint {
+  /** The height of its controls above the bottom safe area, in dp. Toasts appear above them. */
+  clearance?: number;
+  /** An error that the screen shows itself, so that no toast repeats it. */
+  handledErrorCode?: ErrorCode;
+}
+
+export const useToastStore = create<{ constraints: ToastConstraint[] }>(() => ({
+  constraints: [],
+}));
+
+/** Applies `constraint` until the result is called. */
+export function addToastConstraint(constraint: ToastConstraint): () => void {
+  useToastStore.setState(({ constraints }) => ({
+    constraints: [...constraints, constraint],
+  }));
+  return () =>
+    useToastStore.setState(({ constraints }) => ({
+      constraints: constraints.filter(other => other !== constraint),
+    }));
 }
 
 const SHORT_VISIBILITY_MS = 2500;

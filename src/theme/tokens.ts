@@ -19,6 +19,8 @@ export const radii = {
 
 /** Minimum width and height of a touch target, in dp. */
 export const TOUCH_TARGET_SIZE = 48;
+/** The tallest that a tab bar, action bar, sheet footer or toolbar gets above the bottom safe area, in dp. */
+export const BOTTOM_BAR_HEIGHT = 78;
 export const DISABLED_OPACITY = 0.4;
 
 export const PRESSED_OPACITY = 0.6;

@@ -1,6 +1,8 @@
-import type { ReactElement } from 'react';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radii, spacing, useTheme } from '../../theme';
+import { useToastConstraint } from '../../hooks/useToastConstraint';
+import { BOTTOM_BAR_HEIGHT, radii, spacing, useTheme } from '../../theme';
 import { Button, type ButtonProps } from './Button';
 
 const BUTTON_HEIGHT = 52;
@@ -14,6 +16,11 @@ export function FloatingActionButton(
   props: Omit<ButtonProps, 'variant' | 'tone' | 'style'>,
 ): ReactElement {
   const { colors, shadows } = useTheme();
+  const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  useToastConstraint({
+    clearance:
+      (isAboveTabBar ? BOTTOM_BAR_HEIGHT : 0) + spacing.lg + BUTTON_HEIGHT,
+  });
   return (
     <View
       style={[

@@ -1,12 +1,20 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, {
   type ToastConfig,
   type ToastConfigParams,
 } from 'react-native-toast-message';
-import type { ToastOptions } from '../../store/toasts';
-import { radii, spacing, TOUCH_TARGET_SIZE, useTheme } from '../../theme';
+import { useToastStore, type ToastOptions } from '../../store/toasts';
+import {
+  BOTTOM_BAR_HEIGHT,
+  radii,
+  spacing,
+  ThemeProvider,
+  TOUCH_TARGET_SIZE,
+  useTheme,
+} from '../../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { getStatusIcon } from './statusIcons';
@@ -24,7 +32,6 @@ function ToastCard({
         styles.card,
         {
           backgroundColor: colors.surface,
-          borderColor: colors[tone],
           boxShadow: shadows.floating,
         },
       ]}
@@ -62,15 +69,36 @@ const TOAST_CONFIG: ToastConfig = {
     isVisible && <ToastCard {...props} />,
 };
 
-/** Renders `showToast` messages below the screen header, clear of its buttons and of the keyboard. */
+/** Renders `showToast` messages above the bottom bar and the keyboard, in the opposite theme so that they stand out from cards. */
 export function ToastHost(): ReactElement {
+  const { isDark } = useTheme();
   const insets = useSafeAreaInsets();
+  const clearance = useToastStore(({ constraints }) =>
+    Math.max(
+      BOTTOM_BAR_HEIGHT,
+      ...constraints.map(constraint => constraint.clearance ?? 0),
+    ),
+  );
   return (
-    <Toast config={TOAST_CONFIG} type="themed" topOffset={insets.top + 72} />
+    <KeyboardStickyView offset={{ opened: insets.bottom }} style={styles.host}>
+      <ThemeProvider preference={isDark ? 'light' : 'dark'}>
+        <Toast
+          config={TOAST_CONFIG}
+          type="themed"
+          position="bottom"
+          bottomOffset={insets.bottom + clearance + spacing.sm}
+        />
+      </ThemeProvider>
+    </KeyboardStickyView>
   );
 }
 
 const styles = StyleSheet.create({
+  host: {
+    ...StyleSheet.absoluteFill,
+    overflow: 'hidden',
+    pointerEvents: 'box-none',
+  },
   card: {
     minHeight: TOUCH_TARGET_SIZE,
     maxWidth: '92%',
@@ -79,7 +107,6 @@ const styles = StyleSheet.create({
     gap: 10,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.floating,
-    borderWidth: 1,
   },
   message: { flexShrink: 1, paddingVertical: spacing.md },
   action: { marginRight: -spacing.md },

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { useServices } from '../../hooks/useServices';
+import { useToastConstraint } from '../../hooks/useToastConstraint';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { Banner } from '../shared';
@@ -9,6 +10,7 @@ import { Banner } from '../shared';
 /** Reports a failed write or unreadable records; renders nothing while storage is healthy. */
 export function StorageHealthBanner(): ReactNode {
   const { hasWriteFailed, corruptKeys } = useStore(useServices().storageHealth);
+  useToastConstraint({ handledErrorCode: 'engine.writeFailed' });
   if (hasWriteFailed) {
     return (
       <Banner

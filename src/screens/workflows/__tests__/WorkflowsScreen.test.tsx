@@ -6,6 +6,7 @@ import {
   createWorkflow,
 } from '../../../../dev/testing/factories';
 import { renderInApp } from '../../../../dev/testing/renderApp';
+import { resetScreens } from '../../../../dev/testing/runScreens';
 import {
   restartApp,
   runWorkflow,
@@ -40,6 +41,8 @@ async function searchWorkflows(query: string) {
     );
   });
 }
+
+beforeEach(resetScreens);
 
 describe('WorkflowsScreen', () => {
   it('shows the status and time of the last run', async () => {
@@ -134,6 +137,15 @@ describe('WorkflowsScreen', () => {
     app.platform.keyValueStore.setDiskFull(true);
     await act(() => runWorkflow(app, TORCH).catch(() => undefined));
     expect(screen.getByText(/wasn't saved/)).toBeOnTheScreen();
+  });
+
+  it('shows no toast that repeats the banner of a failed write', async () => {
+    const app = await renderList(TORCH);
+    app.platform.keyValueStore.setDiskFull(true);
+    await pressControl('More actions: Torch');
+    await pressControl('Duplicate');
+    expect(screen.getByRole('alert')).toHaveTextContent(/wasn't saved/);
+    expect(screen.queryByText(/^Couldn't save/)).toBeNull();
   });
 
   it('reports a corrupt record, and lists the other workflows', async () => {
