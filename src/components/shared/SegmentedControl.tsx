@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import {
   Pressable,
   StyleSheet,
+  useWindowDimensions,
   View,
   type StyleProp,
   type ViewStyle,
@@ -32,6 +33,7 @@ export function SegmentedControl<Value extends string>({
   style,
 }: SegmentedControlProps<Value>): ReactElement {
   const { colors } = useTheme();
+  const isTextEnlarged = useWindowDimensions().fontScale > 1;
   const selectedColor = getTint(colors.primary).backgroundColor;
   return (
     <View
@@ -51,7 +53,10 @@ export function SegmentedControl<Value extends string>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onValueChange(option.value)}
-            style={styles.target}
+            style={[
+              styles.target,
+              isTextEnlarged ? styles.sizedByLabel : styles.equalWidth,
+            ]}
           >
             {({ pressed }) => (
               <View
@@ -64,7 +69,7 @@ export function SegmentedControl<Value extends string>({
                 ]}
               >
                 <AppText
-                  variant={isSelected ? 'button' : 'bodyStrong'}
+                  variant="bodyStrong"
                   tone={isSelected ? 'primary' : 'muted'}
                   numberOfLines={2}
                   style={styles.label}
@@ -87,8 +92,10 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     borderWidth: 1,
   },
+  equalWidth: { flex: 1 },
+  sizedByLabel: { flexGrow: 1, flexShrink: 1 },
   target: {
-    flex: 1,
+    minWidth: TOUCH_TARGET_SIZE,
     minHeight: TOUCH_TARGET_SIZE,
     paddingHorizontal: 2,
     paddingVertical: spacing.xs,
