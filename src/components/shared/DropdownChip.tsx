@@ -10,12 +10,14 @@ interface DropdownChipProps<Value extends string | null> {
   value: Value;
   /** Tints the chip, as for an active filter. */
   isSelected?: boolean;
+  onOpen?(): void;
   onValueChange(value: Value): void;
 }
 
 /** Shows the chosen option, and opens the list of options. */
 export function DropdownChip<Value extends string | null>({
   isSelected,
+  onOpen,
   ...sheetProps
 }: DropdownChipProps<Value>): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
@@ -29,7 +31,10 @@ export function DropdownChip<Value extends string | null>({
         label={label}
         aria-label={t('common.labelledValue', { label: title, value: label })}
         isSelected={isSelected}
-        onPress={() => setIsOpen(true)}
+        onPress={() => {
+          setIsOpen(true);
+          onOpen?.();
+        }}
       />
       <OptionSheet
         {...sheetProps}

@@ -2,14 +2,12 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import History from 'lucide-react-native/icons/history';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
 import { Screen, ScreenHeader } from '../../components/layout';
 import { RunFilters } from '../../components/runs/list/RunFilters';
 import { RunRows } from '../../components/runs/list/RunRows';
 import { useRunList } from '../../components/runs/list/useRunList';
 import { EmptyState, ErrorState, LoadingState } from '../../components/shared';
 import type { TabRouteParams } from '../../hooks/useAppNavigation';
-import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import { getErrorMessage } from '../../nodes/getErrorMessage';
 
@@ -17,12 +15,7 @@ export function RunsScreen({
   navigation,
   route: { params },
 }: BottomTabScreenProps<TabRouteParams, 'Runs'>): ReactElement {
-  // A workflowId that no longer exists is ignored.
-  const workflowId = useStore(
-    useServices().workflows.state,
-    workflows => workflows.find(({ id }) => id === params?.workflowId)?.id,
-  );
-  const filter = { workflowId, status: params?.status };
+  const filter = params ?? {};
   const { status, summaries, runCount, error, loadNextPage, refresh } =
     useRunList(filter);
 

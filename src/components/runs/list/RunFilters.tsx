@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
-import { useServices } from '../../../hooks/useServices';
 import { t } from '../../../i18n';
 import { RUN_STATUSES } from '../../../model/run';
 import type { RunFilter } from '../../../services/runs/runHistory';
 import { spacing } from '../../../theme';
 import { DropdownChip } from '../../shared';
+import { WorkflowFilterChip } from './WorkflowFilterChip';
 
 interface RunFiltersProps {
   filter: RunFilter;
@@ -17,21 +16,12 @@ export function RunFilters({
   filter,
   onChange,
 }: RunFiltersProps): ReactElement {
-  const workflows = useStore(useServices().workflows.state);
   return (
     <View style={styles.row}>
       <View style={styles.workflow}>
-        <DropdownChip
-          title={t('runs.list.workflowFilter')}
-          options={[
-            { value: null, label: t('runs.list.allWorkflows') },
-            ...workflows.map(({ id, name }) => ({ value: id, label: name })),
-          ]}
-          value={filter.workflowId ?? null}
-          isSelected={filter.workflowId !== undefined}
-          onValueChange={id =>
-            onChange({ ...filter, workflowId: id ?? undefined })
-          }
+        <WorkflowFilterChip
+          workflowId={filter.workflowId}
+          onChange={workflowId => onChange({ ...filter, workflowId })}
         />
       </View>
       <DropdownChip

@@ -103,3 +103,21 @@ export function createRunList(
     },
   };
 }
+
+/** Resolves to the newest kept run of each workflow, newest first. */
+export async function listLatestRunPerWorkflow(
+  runs: AppServices['runs'],
+): Promise<RunSummary[]> {
+  const runsByWorkflowId = new Map<string, RunSummary>();
+  let cursor: number | null = null;
+  do {
+    const page = await runs.listRuns({}, cursor);
+    for (const summary of page.summaries) {
+      if (!runsByWorkflowId.has(summary.workflowId)) {
+        runsByWorkflowId.set(summary.workflowId, summary);
+      }
+    }
+    cursor = page.nextCursor;
+  } while (cursor !== null);
+  return [...runsByWorkflowId.values()];
+}

@@ -5,8 +5,7 @@ import { useServices } from '../../../hooks/useServices';
 import type { RunFilter } from '../../../services/runs/runHistory';
 import { createRunList, type RunList, type RunListState } from './runList';
 
-export type LiveRunList = RunListState &
-  Pick<RunList, 'loadNextPage' | 'refresh'>;
+type LiveRunList = RunListState & Pick<RunList, 'loadNextPage' | 'refresh'>;
 
 /** Follows the matching runs while the screen is focused. */
 export function useRunList({ workflowId, status }: RunFilter): LiveRunList {

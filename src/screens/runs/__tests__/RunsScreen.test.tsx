@@ -90,10 +90,32 @@ test('clears both filters when nothing matches', async () => {
   expectRows(/Spending/, /Greeter/);
 });
 
-test("filters by the route's workflow until it is deleted", async () => {
-  const app = await renderRuns(GREETER.id);
+test("filters by the route's workflow", async () => {
+  await renderRuns(GREETER.id);
   expectRows(/Greeter/);
+});
+
+test('filters by a deleted workflow whose runs are kept', async () => {
+  const app = await renderRuns();
   await act(() => app.workflows.deleteWorkflow(GREETER.id));
-  await act(() => app.platform.clock.advance(0));
+  await pressAfterDoubleTapTimeout(app, /^Filter by workflow/);
+  await pressAfterDoubleTapTimeout(
+    app,
+    /Deleted or never saved/,
+    'radio',
+  );
+  expectRows(/Greeter/);
+});
+
+test('keeps the filter when its workflow is deleted', async () => {
+  const app = await renderRuns(GREETER.id);
+  await act(() => app.workflows.deleteWorkflow(GREETER.id));
+  expect(
+    screen.getByRole('button', { name: 'Filter by workflow: Greeter' }),
+  ).toBeOnTheScreen();
+});
+
+test('clears the filter of a workflow that is neither saved nor in the history', async () => {
+  await renderRuns('unknown-id');
   expectRows(/Spending/, /Greeter/);
 });
