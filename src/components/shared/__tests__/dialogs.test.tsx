@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { pressControl } from '../../../../dev/testing/controls';
 import { AppText } from '..';
 import {
@@ -75,6 +76,39 @@ describe('a dialog', () => {
     await pressControl('Save');
     expect(screen.getByText('Workflows')).toBeOnTheScreen();
   });
+
+  it('resolves stacked dialogs from the top, each with its own answer', async () => {
+    const lowerResult = openUnsavedDialog();
+    const upperResult = openUnsavedDialog();
+    await pressControl('Discard');
+    await expect(upperResult).resolves.toBe('discard');
+    await pressControl('Save');
+    await expect(lowerResult).resolves.toBe('save');
+  });
+
+  it.each([
+    { layout: 'last in a row', fontScale: 1, labels: ['Cancel', 'Delete'] },
+    {
+      layout: 'first in a stack',
+      fontScale: 1.3,
+      labels: ['Delete', 'Cancel'],
+    },
+  ])(
+    'puts the confirming action $layout at a font scale of $fontScale',
+    ({ fontScale, labels }) => {
+      act(() =>
+        Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } }),
+      );
+      openDialog(() =>
+        showConfirmation({ title: 'Delete?', confirmLabel: 'Delete' }),
+      );
+      expect(
+        screen
+          .getAllByText(/^(Cancel|Delete)$/)
+          .map(({ props }) => props.children),
+      ).toEqual(labels);
+    },
+  );
 
   it('treats a dismissed confirmation as declined', async () => {
     const result = openDialog(() =>

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createManualWorkflow } from '../../../../dev/testing/factories';
 import { renderInApp } from '../../../../dev/testing/renderApp';
+import { resetScreens } from '../../../../dev/testing/runScreens';
 import { runWorkflow, startApp } from '../../../../dev/testing/testApp';
 import { DataSettingsSection } from '../DataSettingsSection';
 
@@ -21,6 +22,8 @@ async function pressText(text: string) {
     fireEvent.press(element);
   });
 }
+
+beforeEach(resetScreens);
 
 describe('DataSettingsSection', () => {
   it('saves an export before clearing, and then asks again', async () => {

@@ -4,6 +4,7 @@ import {
   createNode,
 } from '../../../../dev/testing/factories';
 import { renderInApp } from '../../../../dev/testing/renderApp';
+import { resetScreens } from '../../../../dev/testing/runScreens';
 import { startApp } from '../../../../dev/testing/testApp';
 import type { RunOrigin } from '../../../model/run';
 import { TestRowsBanner } from '../TestRowsBanner';
@@ -28,6 +29,8 @@ async function renderBanner(origin: RunOrigin) {
   const { app, run } = await runInsert(origin);
   return renderInApp(<TestRowsBanner run={run} />, app);
 }
+
+beforeEach(resetScreens);
 
 describe('TestRowsBanner', () => {
   it('deletes only the row that the test run added', async () => {

@@ -5,6 +5,7 @@ import {
   createNode,
 } from '../../../../dev/testing/factories';
 import { renderInApp } from '../../../../dev/testing/renderApp';
+import { resetScreens } from '../../../../dev/testing/runScreens';
 import { startApp, type TestApp } from '../../../../dev/testing/testApp';
 import { SecretsScreen } from '../SecretsScreen';
 
@@ -28,6 +29,8 @@ function saveUsingWorkflow() {
   });
   return app.workflows.saveWorkflow(createManualWorkflow(node));
 }
+
+beforeEach(resetScreens);
 
 it('adds a secret for the host of a pasted URL', async () => {
   await renderInApp(<SecretsScreen />, app);

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { pressControl } from '../../../../dev/testing/controls';
 import { createNode, createWorkflow } from '../../../../dev/testing/factories';
 import { renderApp, renderInApp } from '../../../../dev/testing/renderApp';
+import { resetScreens } from '../../../../dev/testing/runScreens';
 import {
   listRouteNames,
   pressAfterDoubleTapTimeout,
@@ -18,6 +19,8 @@ async function submitPort(text: string) {
   fireEvent.changeText(await screen.findByDisplayValue(/^\d+$/), text);
   await pressControl('Save');
 }
+
+beforeEach(resetScreens);
 
 it('shows the address once it listens', async () => {
   await renderInApp(<WebhookSettingsScreen />);
