@@ -23,7 +23,7 @@ function createDoorWorkflow(): Workflow {
   );
 }
 
-export type SampleWorkflows = Record<
+type SampleWorkflows = Record<
   'flashlight' | 'door' | 'briefing' | 'driving' | 'spending',
   Workflow
 >;

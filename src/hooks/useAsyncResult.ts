@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { getErrorMessage } from '../nodes/getErrorMessage';
 
-export interface AsyncResult<Value> {
+interface AsyncResult<Value> {
   /** `null` until a load succeeds, and after one fails. */
   value: Value | null;
   errorMessage: string | null;

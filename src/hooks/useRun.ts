@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import type { Run } from '../model/run';
 import { useServices } from './useServices';
 
-export type RunLoadState =
+type RunLoadState =
   | { status: 'loading' | 'missing' }
   | { status: 'failed'; error: unknown }
   | { status: 'loaded'; run: Run };

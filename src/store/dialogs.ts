@@ -15,7 +15,7 @@ export interface DialogOptions<ActionId extends string = string> {
   actions: readonly DialogAction<ActionId>[];
 }
 
-export interface ConfirmationOptions {
+interface ConfirmationOptions {
   title: string;
   message?: string;
   confirmLabel: string;
@@ -39,7 +39,7 @@ type DialogContent =
   | { kind: 'choice'; options: DialogOptions }
   | { kind: 'prompt'; options: PromptOptions };
 
-export type DialogRequest = DialogContent & {
+type DialogRequest = DialogContent & {
   id: number;
   close: (result: string | null) => void;
 };

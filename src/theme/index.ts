@@ -1,4 +1,4 @@
 export { ThemeProvider, useTheme, type ThemePreference } from './ThemeProvider';
-export type { Theme, ThemeColors, Tone } from './themes';
+export type { Tone } from './themes';
 export { applyOpacity, getTint } from './tint';
 export * from './tokens';

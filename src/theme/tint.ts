@@ -1,7 +1,7 @@
 export const TINT_OPACITY = 0.12;
 const TINT_BORDER_OPACITY = 0.33;
 
-export interface Tint {
+interface Tint {
   backgroundColor: string;
   borderColor: string;
 }

@@ -8,7 +8,7 @@ import { isBlankValue } from '../../storage/tables/tableTotals';
 
 const MAX_DETAIL_COUNT = 3;
 
-export interface RowDescription {
+interface RowDescription {
   title: string;
   /** The time, then the values other than the title and the amount. */
   subtitle: string;

@@ -4,7 +4,7 @@ import { ListGroup } from '../ListGroup';
 import { ListRow } from '../ListRow';
 import { Sheet, type SheetProps } from './Sheet';
 
-export interface MenuAction {
+interface MenuAction {
   label: string;
   description?: string;
   icon: LucideIcon;

@@ -7,7 +7,7 @@ import { create } from 'zustand';
 import type { SheetOptions } from './SheetContext';
 
 /** What a `Sheet` passes from its screen to the host. */
-export interface SheetContent {
+interface SheetContent {
   options: SheetOptions;
   navigation: ContextType<typeof NavigationContext>;
   route: ContextType<typeof NavigationRouteContext>;
