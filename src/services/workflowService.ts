@@ -6,7 +6,7 @@ import type { Workflow } from '../model/workflow';
 import type { ValidationContext } from '../nodes/definition';
 import type { Clock } from '../platform/scheduling';
 import { createMutex } from '../storage/mutex';
-import type { RecordEntries, RecordStore } from '../storage/recordStore';
+import type { RecordEntry, RecordStore } from '../storage/recordStore';
 import {
   createWorkflowRepository,
   type WorkflowLocalState,
@@ -48,7 +48,7 @@ export interface WorkflowService {
   /** Stores each workflow that `rewrite` replaces, in one write with `relatedEntries`. */
   rewriteWorkflows(
     rewrite: (workflow: Workflow) => Workflow,
-    relatedEntries: RecordEntries,
+    relatedEntries: RecordEntry[],
   ): Promise<void>;
   getLocalState(workflowId: string): Promise<WorkflowLocalState>;
   updateLocalState(

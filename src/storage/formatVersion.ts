@@ -9,7 +9,7 @@ const FORMAT_VERSION = 1;
 export async function ensureFormatVersion(records: RecordStore): Promise<void> {
   const storedVersion = await records.readRecord(FORMAT_VERSION_KEY, z.int());
   if (storedVersion === null) {
-    await records.writeRecords({ [FORMAT_VERSION_KEY]: FORMAT_VERSION });
+    await records.writeRecord(FORMAT_VERSION_KEY, FORMAT_VERSION);
   } else if (storedVersion > FORMAT_VERSION) {
     throw new AppError('engine.newerFormat', { storedVersion });
   }

@@ -38,7 +38,7 @@ export function createPersistedState<Value>(
       runExclusively(async () => {
         const value = change(state.getState());
         if (value !== state.getState()) {
-          await records.writeRecords({ [key]: value });
+          await records.writeRecord(key, value);
           state.setState(value, true);
         }
       }),

@@ -4,8 +4,8 @@ import { AppError } from '../model/appError';
 import { getTextPrefix } from '../model/text';
 import type { KeyValueStore } from '../platform/storage';
 
-/** JSON-serializable values by key. */
-export type RecordEntries = Record<string, unknown>;
+/** A JSON-serializable value and its key. As an object's property, each id would cost a hidden class. */
+export type RecordEntry = [key: string, value: unknown];
 
 export interface StorageHealth {
   /** Keys whose value could not be parsed. The values stay in storage. */
@@ -27,8 +27,10 @@ export interface RecordStore {
     keys: string[],
     schema: z.ZodType<Value>,
   ): Promise<(Value | null)[]>;
-  /** Writes atomically, or rejects with `engine.writeFailed`. */
-  writeRecords(entries: RecordEntries): Promise<void>;
+  /** Rejects with `engine.writeFailed`. */
+  writeRecord(key: string, value: unknown): Promise<void>;
+  /** Writes atomically, or rejects as `writeRecord` does. */
+  writeRecords(entries: RecordEntry[]): Promise<void>;
   /** Atomic for up to 999 keys; more are removed in batches. Rejects with `engine.writeFailed`. */
   removeRecords(keys: string[]): Promise<void>;
   /** Lists what follows `prefix` in each key. Slow: for rebuilding a corrupt index. */
@@ -112,6 +114,15 @@ export function createRecordStore(store: KeyValueStore): RecordStore {
     }
   }
 
+  async function readChunkedText(
+    key: string,
+    chunkKeys: string[],
+  ): Promise<string> {
+    chunkKeysByKey.set(key, chunkKeys);
+    const chunks = await readTexts(chunkKeys);
+    return chunkKeys.map(chunkKey => chunks[chunkKey]).join('');
+  }
+
   async function readRecords<Value>(
     keys: string[],
     schema: z.ZodType<Value>,
@@ -119,46 +130,53 @@ export function createRecordStore(store: KeyValueStore): RecordStore {
     const texts = await readTexts(keys);
     const values: (Value | null)[] = [];
     for (const key of keys) {
-      let text = texts[key] ?? null;
-      const chunkKeys = listChunkKeys(key, text);
-      if (chunkKeys.length > 0) {
-        chunkKeysByKey.set(key, chunkKeys);
-        const chunks = await readTexts(chunkKeys);
-        text = chunkKeys.map(chunkKey => chunks[chunkKey]).join('');
-      }
+      const chunkKeys = listChunkKeys(key, texts[key]);
+      const text =
+        chunkKeys.length > 0
+          ? await readChunkedText(key, chunkKeys)
+          : (texts[key] ?? null);
       values.push(text === null ? null : parseRecord(key, text, schema));
     }
     return values;
   }
 
-  async function writeRecords(entries: RecordEntries): Promise<void> {
-    const texts: Record<string, string> = {};
-    const corruptKeys = Object.keys(entries).filter(key =>
-      corruptTextsByKey.has(key),
-    );
-    const backups = corruptKeys.map((key): [string, unknown] => [
-      CORRUPT_KEY_PREFIX + key,
-      corruptTextsByKey.get(key),
-    ]);
-    for (const [key, value] of [...Object.entries(entries), ...backups]) {
-      const text = JSON.stringify(value);
-      const chunks =
-        text.length > MAX_CHUNK_LENGTH ? splitIntoChunks(text) : [];
-      texts[key] =
-        chunks.length > 0 ? `${CHUNK_HEADER_PREFIX}${chunks.length}` : text;
-      // A write cannot also delete, so the chunks of a longer predecessor are emptied.
-      for (const staleKey of chunkKeysByKey.get(key) ?? []) {
-        texts[staleKey] = '';
-      }
-      chunks.forEach((chunk, index) => {
-        texts[getChunkKey(key, index)] = chunk;
-      });
-      if (chunks.length > (chunkKeysByKey.get(key)?.length ?? 0)) {
-        chunkKeysByKey.set(key, listChunkKeys(key, texts[key]));
+  /** Adds the stored form of one record to `texts`. */
+  function addRecordTexts(
+    texts: Record<string, string>,
+    key: string,
+    value: unknown,
+  ): void {
+    const text = JSON.stringify(value);
+    const staleKeys = chunkKeysByKey.get(key) ?? [];
+    // A write cannot also delete, so the chunks of a longer predecessor are emptied.
+    for (const staleKey of staleKeys) {
+      texts[staleKey] = '';
+    }
+    if (text.length <= MAX_CHUNK_LENGTH) {
+      texts[key] = text;
+      return;
+    }
+    const chunks = splitIntoChunks(text);
+    texts[key] = `${CHUNK_HEADER_PREFIX}${chunks.length}`;
+    chunks.forEach((chunk, index) => {
+      texts[getChunkKey(key, index)] = chunk;
+    });
+    if (chunks.length > staleKeys.length) {
+      chunkKeysByKey.set(key, listChunkKeys(key, texts[key]));
+    }
+  }
+
+  async function writeRecords(entries: RecordEntry[]): Promise<void> {
+    const texts: Record<string, string> = Object.create(null);
+    for (const [key, value] of entries) {
+      addRecordTexts(texts, key, value);
+      const corruptText = corruptTextsByKey.get(key);
+      if (corruptText !== undefined) {
+        addRecordTexts(texts, CORRUPT_KEY_PREFIX + key, corruptText);
       }
     }
     await applyChange(store.setMany(texts));
-    corruptKeys.forEach(key => corruptTextsByKey.delete(key));
+    entries.forEach(([key]) => corruptTextsByKey.delete(key));
     // Only a write shows that storage has recovered: a removal needs no free space.
     if (health.getState().hasWriteFailed) {
       health.setState({ hasWriteFailed: false });
@@ -179,6 +197,7 @@ export function createRecordStore(store: KeyValueStore): RecordStore {
     readRecords,
     writeRecords,
     removeRecords,
+    writeRecord: (key, value) => writeRecords([[key, value]]),
     async readRecord(key, schema) {
       const [value = null] = await readRecords([key], schema);
       return value;

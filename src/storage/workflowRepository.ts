@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { jsonObjectSchema, type Workflow } from '../model/workflow';
-import type { RecordEntries, RecordStore } from './recordStore';
+import type { RecordEntry, RecordStore } from './recordStore';
 
 const INDEX_KEY = 'workflows';
 const WORKFLOW_KEY_PREFIX = 'workflow:';
@@ -24,7 +24,7 @@ export interface WorkflowRepository {
   /** Inserts or replaces `workflows` in one write, together with `relatedEntries`. */
   putWorkflows(
     workflows: Workflow[],
-    relatedEntries?: RecordEntries,
+    relatedEntries?: RecordEntry[],
   ): Promise<void>;
   deleteWorkflow(workflowId: string): Promise<void>;
   getLocalState(workflowId: string): Promise<WorkflowLocalState>;
@@ -78,7 +78,7 @@ export function createWorkflowRepository(
         true,
       );
     },
-    async putWorkflows(workflows, relatedEntries = {}) {
+    async putWorkflows(workflows, relatedEntries = []) {
       const changedById = new Map(
         workflows.map(workflow => [workflow.id, workflow]),
       );
@@ -93,13 +93,14 @@ export function createWorkflowRepository(
         ...[...changedById.keys()].filter(id => !knownIds.has(id)),
         ...indexedIds,
       ];
-      await records.writeRecords({
+      await records.writeRecords([
         ...relatedEntries,
-        ...Object.fromEntries(
-          workflows.map(workflow => [getWorkflowKey(workflow.id), workflow]),
-        ),
-        [INDEX_KEY]: ids,
-      });
+        ...workflows.map((workflow): RecordEntry => [
+          getWorkflowKey(workflow.id),
+          workflow,
+        ]),
+        [INDEX_KEY, ids],
+      ]);
       indexedIds = ids;
       state.setState(
         ids.flatMap(id => workflowsById.get(id) ?? []),
@@ -127,6 +128,6 @@ export function createWorkflowRepository(
       );
     },
     setLocalState: (workflowId, localState) =>
-      records.writeRecords({ [getLocalStateKey(workflowId)]: localState }),
+      records.writeRecord(getLocalStateKey(workflowId), localState),
   };
 }

@@ -4,7 +4,7 @@ import { REDACTED, redactCredentialHeaders } from '../../model/credentials';
 import { parseJson, type JsonObject, type JsonValue } from '../../model/json';
 import { isJsonContentType } from '../../nodes/web/response';
 import { decodeBody } from './decodeBody';
-import { getBearerToken, parseTarget, type RequestHead } from './requestHead';
+import { getBearerToken, type RequestHead } from './requestHead';
 
 export const TOKEN_PARAMETER = 'token';
 
@@ -65,7 +65,7 @@ export function createWebhookPayload(
       ([name]) => name !== 'authorization' || getBearerToken(head) !== token,
     )
     .map(redactField);
-  const query = [...parseTarget(head.target).query]
+  const query = [...head.query]
     .filter(([name, value]) => name !== TOKEN_PARAMETER || value !== token)
     .map(redactField);
   return {

@@ -5,7 +5,7 @@ import type { RunService } from '../runs/runService';
 import type { WorkflowService } from '../workflowService';
 import type { RequestHandler } from './connection';
 import { createWebhookPayload, TOKEN_PARAMETER } from './payload';
-import { getBearerToken, parseTarget, type RequestHead } from './requestHead';
+import { getBearerToken, type RequestHead } from './requestHead';
 import { listWebhookRoutes } from './routes';
 
 /** Takes the same time wherever `candidate` first differs from `token`. */
@@ -28,7 +28,7 @@ export function createRequestHandler(
     workflow: Workflow;
     token: string;
   } {
-    const { path, query } = parseTarget(head.target);
+    const { path, query } = head;
     const token = getToken();
     const candidates = [
       getBearerToken(head) ?? '',

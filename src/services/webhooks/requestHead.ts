@@ -4,18 +4,18 @@ import { normalizeWebhookPath } from '../../nodes/trigger/webhook';
 
 export interface RequestHead {
   method: string;
-  /** The path and query, as sent. */
-  target: string;
+  /** Decoded and normalized. */
+  path: string;
+  query: URLSearchParams;
   /** The names are in lower case; the values of a repeated header are joined. */
   headers: Map<string, string>;
   shouldKeepAlive: boolean;
 }
 
 /** Splits a request target, which a proxy's client sends as an absolute URL. */
-export function parseTarget(target: string): {
-  path: string;
-  query: URLSearchParams;
-} {
+export function parseTarget(
+  target: string,
+): Pick<RequestHead, 'path' | 'query'> {
   const [, path = '', query = ''] =
     /^(?:https?:\/\/[^/?]*)?([^?]*)\??(.*)$/is.exec(target) ?? [];
   return {

@@ -5,7 +5,7 @@ import {
   MAX_WEBHOOK_BODY_BYTES,
   MAX_WEBHOOK_HEADER_BYTES,
 } from '../../model/limits';
-import type { RequestHead } from './requestHead';
+import { parseTarget, type RequestHead } from './requestHead';
 
 const LINE_FEED = 0x0a;
 const BLANK_BYTES = [0x09, 0x20];
@@ -80,7 +80,7 @@ export function createRequestParser({
     const headers = collectHeaders(info.headers);
     head = {
       method: HTTPParser.methods[info.method] ?? '',
-      target: decodeUtf8(info.url),
+      ...parseTarget(decodeUtf8(info.url)),
       headers,
       shouldKeepAlive: info.shouldKeepAlive,
     };

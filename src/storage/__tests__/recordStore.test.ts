@@ -13,7 +13,7 @@ function createStores() {
 describe('long records', () => {
   it.each(['', 'x'])('read back whole when offset by "%s"', async prefix => {
     const { store, records } = createStores();
-    await records.writeRecords({ key: prefix + LONG_TEXT });
+    await records.writeRecord('key', prefix + LONG_TEXT);
     expect(await createRecordStore(store).readRecord('key', z.string())).toBe(
       prefix + LONG_TEXT,
     );
@@ -21,14 +21,14 @@ describe('long records', () => {
 
   it('free their space when a short record replaces them', async () => {
     const { store, records } = createStores();
-    await records.writeRecords({ key: LONG_TEXT });
-    await records.writeRecords({ key: 'short' });
+    await records.writeRecord('key', LONG_TEXT);
+    await records.writeRecord('key', 'short');
     expect([...store.entries.values()].join('')).toBe('"short"');
   });
 
   it('are removed with their chunks by a later process', async () => {
     const { store, records } = createStores();
-    await records.writeRecords({ key: LONG_TEXT });
+    await records.writeRecord('key', LONG_TEXT);
     await createRecordStore(store).removeRecords(['key']);
     expect(store.entries.size).toBe(0);
   });
@@ -55,7 +55,7 @@ describe('a corrupt record', () => {
     const { store, records } = createStores();
     store.entries.set('bad', '{"cut');
     await records.readRecord('bad', z.number());
-    await records.writeRecords({ bad: 1 });
+    await records.writeRecord('bad', 1);
     expect(await records.readRecord('corrupt:bad', z.string())).toBe('{"cut');
   });
 });

@@ -102,13 +102,11 @@ export function createProviderKeyRepository(
     changes: Partial<KeyRecord>,
   ): Promise<void> {
     const record = await readRecord(provider);
-    await records.writeRecords({
-      [getStorageKey(provider)]: {
-        model: null,
-        verifiedAt: null,
-        ...record,
-        ...changes,
-      },
+    await records.writeRecord(getStorageKey(provider), {
+      model: null,
+      verifiedAt: null,
+      ...record,
+      ...changes,
     });
   }
 

@@ -8,7 +8,7 @@ import {
 } from '../../model/run';
 import { jsonObjectSchema } from '../../model/workflow';
 import { createMutex } from '../mutex';
-import type { RecordEntries, RecordStore } from '../recordStore';
+import type { RecordEntry, RecordStore } from '../recordStore';
 import {
   EMPTY_RUN_INDEX,
   getRunCount,
@@ -115,23 +115,26 @@ export function createRunRepository(records: RecordStore): RunRepository {
     run: Run,
     sequenceNumber: number,
     newIndex: RunIndex,
-    relatedEntries: RecordEntries,
+    relatedEntries: RecordEntry[],
   ): Promise<void> {
     const summary = getRunSummary(run);
     const { lastRuns } = state.getState();
     const isLastRun =
       sequenceNumber === index.next ||
       lastRuns.get(run.workflowId)?.id === run.id;
-    await records.writeRecords({
+    const log = { sequenceNumber, steps: run.steps.map(getLoggedStep) };
+    const entries: RecordEntry[] = [
       ...relatedEntries,
-      ...(newIndex !== index && { [INDEX_KEY]: newIndex }),
-      ...(isLastRun && { [getLastRunKey(run.workflowId)]: summary }),
-      [getSummaryKey(sequenceNumber)]: summary,
-      [getRunKeys(run.id).log]: {
-        sequenceNumber,
-        steps: run.steps.map(getLoggedStep),
-      },
-    });
+      [getSummaryKey(sequenceNumber), summary],
+      [getRunKeys(run.id).log, log],
+    ];
+    if (newIndex !== index) {
+      entries.push([INDEX_KEY, newIndex]);
+    }
+    if (isLastRun) {
+      entries.push([getLastRunKey(run.workflowId), summary]);
+    }
+    await records.writeRecords(entries);
     index = newIndex;
     state.setState({
       runCount: getRunCount(index),
@@ -147,20 +150,16 @@ export function createRunRepository(records: RecordStore): RunRepository {
       return false;
     }
     const sequenceNumber = index.next;
-    const isFinished = isRunFinished(run);
-    const unfinished = isFinished
-      ? index.unfinished
-      : [...index.unfinished, sequenceNumber];
-    await writeRun(
-      run,
-      sequenceNumber,
-      { ...index, next: sequenceNumber + 1, unfinished },
-      {
-        [keys.payload]: run.triggerPayload,
-        ...(!isFinished && { [keys.snapshot]: snapshot }),
-      },
-    );
-    if (!isFinished) {
+    const newIndex = { ...index, next: sequenceNumber + 1 };
+    const payloadEntry: RecordEntry = [keys.payload, run.triggerPayload];
+    if (isRunFinished(run)) {
+      await writeRun(run, sequenceNumber, newIndex, [payloadEntry]);
+    } else {
+      newIndex.unfinished = [...index.unfinished, sequenceNumber];
+      await writeRun(run, sequenceNumber, newIndex, [
+        payloadEntry,
+        [keys.snapshot, snapshot],
+      ]);
       unfinishedNumbersById.set(run.id, sequenceNumber);
     }
     return true;
@@ -179,10 +178,11 @@ export function createRunRepository(records: RecordStore): RunRepository {
     { checkpoint, largeValues }: CheckpointUpdate,
   ): Promise<void> {
     const keys = getRunKeys(run.id);
-    return writeRun(run, getUnfinishedNumber(run.id), index, {
-      [keys.checkpoint]: checkpoint,
-      ...(largeValues !== undefined && { [keys.largeValues]: largeValues }),
-    });
+    const entries: RecordEntry[] = [[keys.checkpoint, checkpoint]];
+    if (largeValues !== undefined) {
+      entries.push([keys.largeValues, largeValues]);
+    }
+    return writeRun(run, getUnfinishedNumber(run.id), index, entries);
   }
 
   async function finishRun(run: Run): Promise<void> {
@@ -192,7 +192,7 @@ export function createRunRepository(records: RecordStore): RunRepository {
       number => number !== sequenceNumber,
     );
     try {
-      await writeRun(run, sequenceNumber, { ...index, unfinished }, {});
+      await writeRun(run, sequenceNumber, { ...index, unfinished }, []);
       unfinishedNumbersById.delete(run.id);
     } finally {
       // Also after a failed write, so that a launch cannot resume a run that has ended.
@@ -233,7 +233,7 @@ export function createRunRepository(records: RecordStore): RunRepository {
       ...runKeys,
       ...prunedNumbers.map(getSummaryKey),
     ]);
-    await records.writeRecords({ [INDEX_KEY]: prunedIndex });
+    await records.writeRecord(INDEX_KEY, prunedIndex);
     index = prunedIndex;
     state.setState({ runCount: getRunCount(index) });
   }

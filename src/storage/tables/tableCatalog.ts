@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Clock } from '../../platform/scheduling';
-import type { RecordEntries, RecordStore } from '../recordStore';
+import type { RecordEntry, RecordStore } from '../recordStore';
 import {
   getPageKey,
   getTableKey,
@@ -16,7 +16,7 @@ import {
   rebuildTable,
 } from './tableRecovery';
 
-export type WriteEntries = (entries: RecordEntries) => Promise<void>;
+export type WriteEntries = (entries: RecordEntry[]) => Promise<void>;
 
 /** The table records and their index. Callers run one change at a time. */
 export interface TableCatalog {
@@ -47,7 +47,7 @@ export function createTableCatalog(
     const otherEntries = indexEntries.filter(({ id }) => id !== tableId);
     try {
       await records.removeRecords(keys);
-      await records.writeRecords({ [TABLE_INDEX_KEY]: otherEntries });
+      await records.writeRecord(TABLE_INDEX_KEY, otherEntries);
       indexEntries = otherEntries;
     } catch {
       // The record store reports the failure, and the next launch resumes the purge.
@@ -64,7 +64,7 @@ export function createTableCatalog(
     }
     const table = await rebuildTable(records, clock, entry);
     // The record store reports a failure, and the next launch rebuilds again.
-    await records.writeRecords({ [key]: table }).catch(() => undefined);
+    await records.writeRecord(key, table).catch(() => undefined);
     return table;
   }
 
@@ -84,9 +84,9 @@ export function createTableCatalog(
     },
     async putTable(table, writeEntries) {
       const tables = state.getState();
-      const tableEntry = { [getTableKey(table.id)]: table };
+      const tableEntry: RecordEntry = [getTableKey(table.id), table];
       if (tables.find(({ id }) => id === table.id)?.name === table.name) {
-        await writeEntries(tableEntry);
+        await writeEntries([tableEntry]);
         state.setState(
           tables.map(other => (other.id === table.id ? table : other)),
           true,
@@ -95,7 +95,7 @@ export function createTableCatalog(
       }
       const isOther = ({ id }: TableIndexEntry): boolean => id !== table.id;
       const entries = [...indexEntries.filter(isOther), getIndexEntry(table)];
-      await writeEntries({ ...tableEntry, [TABLE_INDEX_KEY]: entries });
+      await writeEntries([tableEntry, [TABLE_INDEX_KEY, entries]]);
       indexEntries = entries;
       state.setState(sortByName([...tables.filter(isOther), table]), true);
     },

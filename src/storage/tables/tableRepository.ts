@@ -7,7 +7,7 @@ import { MAX_ROW_BYTES } from '../../model/limits';
 import { exceedsByteCount } from '../../model/text';
 import type { Clock } from '../../platform/scheduling';
 import { createMutex } from '../mutex';
-import type { RecordEntries, RecordStore } from '../recordStore';
+import type { RecordEntry, RecordStore } from '../recordStore';
 import { scanPages, type ScanRequest } from './rowScan';
 import { createTableCatalog } from './tableCatalog';
 import {
@@ -55,7 +55,7 @@ export interface TableRepository {
   renameTable(
     tableId: string,
     name: string,
-    writeEntries: (entries: RecordEntries, oldName: string) => Promise<void>,
+    writeEntries: (entries: RecordEntry[], oldName: string) => Promise<void>,
   ): Promise<void>;
   deleteTable(tableId: string): Promise<void>;
   /** Creates the table if it does not exist. */
@@ -136,10 +136,10 @@ export function createTableRepository(
     await catalog.putTable(
       applyRowToTotals(table, row, type === 'insert' ? 1 : -1),
       entries =>
-        records.writeRecords({
+        records.writeRecords([
           ...entries,
-          [getPageKey(table.id, pageIndex)]: page,
-        }),
+          [getPageKey(table.id, pageIndex), page],
+        ]),
     );
     listeners.forEach(listener => listener({ type, tableId: table.id, row }));
   }

@@ -58,7 +58,7 @@ export function createSeenNotificationRepository(
         ({ keyFingerprint }) => keyFingerprint !== seen.keyFingerprint,
       );
       const list = [...others, seen].slice(-MAX_SEEN_NOTIFICATION_COUNT);
-      await records.writeRecords({ [getRecordKey(workflowId)]: list });
+      await records.writeRecord(getRecordKey(workflowId), list);
       listsByWorkflowId.set(workflowId, list);
     },
     async deleteSeen(workflowId) {
