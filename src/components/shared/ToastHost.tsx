@@ -80,7 +80,11 @@ export function ToastHost(): ReactElement {
     ),
   );
   return (
-    <KeyboardStickyView offset={{ opened: insets.bottom }} style={styles.host}>
+    <KeyboardStickyView
+      pointerEvents="box-none"
+      offset={{ opened: insets.bottom }}
+      style={styles.host}
+    >
       <ThemeProvider preference={isDark ? 'light' : 'dark'}>
         <Toast
           config={TOAST_CONFIG}
@@ -97,7 +101,6 @@ const styles = StyleSheet.create({
   host: {
     ...StyleSheet.absoluteFill,
     overflow: 'hidden',
-    pointerEvents: 'box-none',
   },
   card: {
     minHeight: TOUCH_TARGET_SIZE,
