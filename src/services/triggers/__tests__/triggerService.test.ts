@@ -133,7 +133,7 @@ describe('the event queue', () => {
         ...saved,
         nodes: [workflow.nodes[0]!, { ...NOTIFY, config: {} }],
       }),
-      {},
+      [],
     );
     await deliverNotification(app);
     expect(await listRuns(app)).toMatchObject([

@@ -4,7 +4,13 @@ import { decodeBody } from '../decodeBody';
 function decodeBytes(charset: string, bytes: number[]) {
   const headers = new Map([['content-type', `text/plain; charset=${charset}`]]);
   return decodeBody(
-    { method: 'POST', target: '/', headers, shouldKeepAlive: false },
+    {
+      method: 'POST',
+      path: '/',
+      query: new URLSearchParams(),
+      headers,
+      shouldKeepAlive: false,
+    },
     Buffer.from(bytes),
   );
 }
