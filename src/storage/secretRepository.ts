@@ -33,13 +33,16 @@ function getStorageKey({ name, host }: Secret): string {
   return `secret:${host}/${name}`;
 }
 
+/** Reports a native failure of `change` as `engine.keystoreFailed`. */
 export async function applyKeystoreChange(
   change: Promise<void>,
 ): Promise<void> {
   try {
     await change;
-  } catch {
-    throw new AppError('web.keystoreFailed');
+  } catch (error) {
+    throw error instanceof AppError
+      ? error
+      : new AppError('engine.keystoreFailed');
   }
 }
 

@@ -61,7 +61,7 @@ it('lists no secret that the Keystore refused', async () => {
   await expect(
     app.secrets.saveSecret({ ...SECRET, name: 'other', value: 'new' }),
   ).rejects.toMatchObject({
-    code: 'web.keystoreFailed',
+    code: 'engine.keystoreFailed',
   });
   expect(app.secrets.state.getState()).toEqual([SECRET]);
 });

@@ -5,10 +5,10 @@ import {
   PROVIDER_PROFILES,
   type AiProvider,
 } from '../../model/aiProvider';
-import { AppError } from '../../model/appError';
 import type { SecretStore } from '../../platform/storage';
 import { createMutex } from '../mutex';
 import type { RecordStore } from '../recordStore';
+import { applyKeystoreChange } from '../secretRepository';
 
 const KEY_SUFFIX_LENGTH = 4;
 /** The suffix of a shorter key would disclose too much of it. */
@@ -35,7 +35,7 @@ export interface ProviderState {
 export type ProviderStates = Record<AiProvider, ProviderState>;
 
 /** Keys in the Keystore; their model name and `verifiedAt` in a record. */
-export interface ProviderKeyRepository {
+interface ProviderKeyRepository {
   state: StoreApi<ProviderStates>;
   load(): Promise<void>;
   /** Resolves to `null` when the key is missing or unreadable. */
@@ -127,11 +127,7 @@ export function createProviderKeyRepository(
   ): Promise<void> {
     return runExclusively(async () => {
       try {
-        await change(getStorageKey(provider));
-      } catch (error) {
-        throw error instanceof AppError
-          ? error
-          : new AppError('ai.keystoreFailed');
+        await applyKeystoreChange(change(getStorageKey(provider)));
       } finally {
         await refreshProvider(provider);
       }

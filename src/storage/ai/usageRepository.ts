@@ -20,12 +20,12 @@ const usageLogSchema = z.array(
 /** One entry per provider and day, from the start of the current month. */
 export type UsageLog = z.infer<typeof usageLogSchema>;
 
-export interface UsageTotals {
+interface UsageTotals {
   callCount: number;
   tokenCount: number;
 }
 
-export interface UsageRepository {
+interface UsageRepository {
   state: StoreApi<UsageLog>;
   load(): Promise<void>;
   /** Counts one call before it is made, or rejects once both providers together have made `dailyLimit` today. */

@@ -140,7 +140,7 @@ describe('the token', () => {
     app.platform.secretStore.setSecret = () =>
       Promise.reject(new Error('Keystore busy'));
     await expect(app.webhooks.regenerateToken()).rejects.toMatchObject({
-      code: 'web.keystoreFailed',
+      code: 'engine.keystoreFailed',
     });
     expect(await getStatus(token)).toBe(202);
   });
