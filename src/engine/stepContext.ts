@@ -6,9 +6,9 @@ import { MAX_VALUE_BYTES } from '../model/limits';
 import { readPath } from '../model/path';
 import type { ModelUsage, Step } from '../model/run';
 import {
-  getSoleToken,
   NOW_KEY,
   replaceTokens,
+  resolveTemplate,
   type Token,
 } from '../model/template';
 import { exceedsByteCount, normalizeText } from '../model/text';
@@ -70,10 +70,11 @@ export class StepContext implements ExecutionContext {
   }
 
   resolveValue(template: string): JsonValue {
-    const token = getSoleToken(template);
-    return token
-      ? (this.resolveToken(token) ?? '')
-      : this.resolveText(template);
+    return resolveTemplate(
+      template,
+      token => this.resolveToken(token),
+      () => this.resolveText(template),
+    );
   }
 
   resolveText(template: string, encode?: (text: string) => string): string {

@@ -1,3 +1,4 @@
+import { formatValue, type JsonValue } from './json';
 import { formatPathSuffix, parsePath, type Path } from './path';
 import { normalizeText } from './text';
 
@@ -11,7 +12,7 @@ export interface Token {
   path: Path;
 }
 
-export type TemplatePart = string | Token;
+type TemplatePart = string | Token;
 
 export const NOW_KEY = 'now';
 export const SECRETS_KEY = 'secrets';
@@ -86,6 +87,20 @@ export function replaceTokens(
     text += typeof part === 'string' ? part : renderToken(part);
   }
   return text;
+}
+
+/**
+ * Resolves a field's value: a sole token keeps its type, and any other template is text.
+ * @param resolveText Replaces the default rendering of text, to enforce a limit.
+ */
+export function resolveTemplate(
+  template: string,
+  resolveToken: (token: Token) => JsonValue | undefined,
+  resolveText = (): string =>
+    replaceTokens(template, token => formatValue(resolveToken(token))),
+): JsonValue {
+  const soleToken = getSoleToken(template);
+  return soleToken ? (resolveToken(soleToken) ?? '') : resolveText();
 }
 
 /** Rewrites the tokens whose key is in `newNamesByKey`, and no other text. */
