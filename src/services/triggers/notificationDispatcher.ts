@@ -110,7 +110,7 @@ export function createNotificationDispatcher({
     notification: IncomingNotification,
     post: SeenNotification,
   ): Promise<void> {
-    const previous = await seenNotifications.findSeen(
+    const previous = await seenNotifications.findEntry(
       workflowId,
       post.keyFingerprint,
     );
@@ -128,7 +128,7 @@ export function createNotificationDispatcher({
     ) {
       // Remembered, so that a later repost of this update is no new notification.
       const { runPostedAtMs } = previous;
-      await seenNotifications.putSeen(workflowId, { ...post, runPostedAtMs });
+      await seenNotifications.putEntry(workflowId, { ...post, runPostedAtMs });
       return;
     }
     // The run goes first: after a process death in between, its id prevents a
@@ -138,7 +138,7 @@ export function createNotificationDispatcher({
       eventId,
       triggerPayload: createNotificationPayload(notification),
     });
-    await seenNotifications.putSeen(workflowId, post);
+    await seenNotifications.putEntry(workflowId, post);
   }
 
   return {

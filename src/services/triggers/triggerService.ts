@@ -195,7 +195,7 @@ export function createTriggerService({
     const currentIds = new Set(current.map(({ id }) => id));
     for (const { id } of previous) {
       if (!currentIds.has(id)) {
-        trackTask(seenNotifications.deleteSeen(id));
+        trackTask(seenNotifications.deleteEntries(id));
       }
     }
   }

@@ -16,13 +16,13 @@ export type SeenNotification = z.infer<typeof seenNotificationSchema>;
 
 /** Calls for one workflow must not overlap. */
 export interface SeenNotificationRepository {
-  findSeen(
+  findEntry(
     workflowId: string,
     keyFingerprint: string,
   ): Promise<SeenNotification | undefined>;
   /** Replaces the entry of the same key, and evicts the oldest past the limit. */
-  putSeen(workflowId: string, seen: SeenNotification): Promise<void>;
-  deleteSeen(workflowId: string): Promise<void>;
+  putEntry(workflowId: string, seen: SeenNotification): Promise<void>;
+  deleteEntries(workflowId: string): Promise<void>;
   clearCache(): void;
 }
 
@@ -36,7 +36,7 @@ export function createSeenNotificationRepository(
 ): SeenNotificationRepository {
   const listsByWorkflowId = new Map<string, SeenNotification[]>();
 
-  async function listSeen(workflowId: string): Promise<SeenNotification[]> {
+  async function listEntries(workflowId: string): Promise<SeenNotification[]> {
     const list =
       listsByWorkflowId.get(workflowId) ??
       (await records.readRecord(
@@ -49,19 +49,19 @@ export function createSeenNotificationRepository(
   }
 
   return {
-    findSeen: async (workflowId, keyFingerprint) =>
-      (await listSeen(workflowId)).find(
+    findEntry: async (workflowId, keyFingerprint) =>
+      (await listEntries(workflowId)).find(
         seen => seen.keyFingerprint === keyFingerprint,
       ),
-    async putSeen(workflowId, seen) {
-      const others = (await listSeen(workflowId)).filter(
+    async putEntry(workflowId, seen) {
+      const others = (await listEntries(workflowId)).filter(
         ({ keyFingerprint }) => keyFingerprint !== seen.keyFingerprint,
       );
       const list = [...others, seen].slice(-MAX_SEEN_NOTIFICATION_COUNT);
       await records.writeRecord(getRecordKey(workflowId), list);
       listsByWorkflowId.set(workflowId, list);
     },
-    async deleteSeen(workflowId) {
+    async deleteEntries(workflowId) {
       await records.removeRecords([getRecordKey(workflowId)]);
       listsByWorkflowId.delete(workflowId);
     },
