@@ -39,17 +39,31 @@ export function getWorkflowNameProblem(name: string): string | null {
   return getNameLengthProblem(name);
 }
 
+/** Returns a function like `createUniqueName`, whose results also differ from each other. */
+export function createNameAllocator(
+  usedNames: readonly string[],
+): (baseName: string) => string {
+  const usedKeys = new Set(usedNames.map(normalizeText));
+  /** Spares a long series of names from trying each used number again. */
+  const nextNumbersByStem = new Map<string, number>();
+  return baseName => {
+    const stem = baseName.replace(/ \d{1,3}$/, '');
+    let name = truncateText(baseName, MAX_NAME_LENGTH);
+    let number = nextNumbersByStem.get(stem) ?? 2;
+    while (usedKeys.has(normalizeText(name))) {
+      const suffix = ` ${number++}`;
+      name = truncateText(stem, MAX_NAME_LENGTH - suffix.length) + suffix;
+    }
+    nextNumbersByStem.set(stem, number);
+    usedKeys.add(normalizeText(name));
+    return name;
+  };
+}
+
 /** Returns `baseName`, numbered if `usedNames` holds it: "Price", "Price 2". */
 export function createUniqueName(
   baseName: string,
   usedNames: readonly string[],
 ): string {
-  const usedKeys = new Set(usedNames.map(normalizeText));
-  let name = truncateText(baseName, MAX_NAME_LENGTH);
-  const stem = baseName.replace(/ \d{1,3}$/, '');
-  for (let number = 2; usedKeys.has(normalizeText(name)); number++) {
-    const suffix = ` ${number}`;
-    name = truncateText(stem, MAX_NAME_LENGTH - suffix.length) + suffix;
-  }
-  return name;
+  return createNameAllocator(usedNames)(baseName);
 }

@@ -5,7 +5,7 @@ import type { Workflow } from '../../model/workflow';
 import { createYielder } from '../../storage/yielder';
 import { parseWorkflows } from '../../workflow/exportFile';
 import { listResourceNames } from '../../workflow/externalResources';
-import { createUniqueName } from '../../workflow/names';
+import { createNameAllocator } from '../../workflow/names';
 import type { AppServices } from '../appServices';
 
 export interface ImportedApp {
@@ -30,15 +30,15 @@ function numberNamesInUse(
 ): Workflow[] {
   const savedNames = savedWorkflows.map(({ name }) => name);
   const savedKeys = new Set(savedNames.map(normalizeText));
-  const usedNames = [...savedNames, ...workflows.map(({ name }) => name)];
-  return workflows.map(workflow => {
-    if (!savedKeys.has(normalizeText(workflow.name))) {
-      return workflow;
-    }
-    const name = createUniqueName(workflow.name, usedNames);
-    usedNames.push(name);
-    return { ...workflow, name };
-  });
+  const allocateName = createNameAllocator([
+    ...savedNames,
+    ...workflows.map(({ name }) => name),
+  ]);
+  return workflows.map(workflow =>
+    savedKeys.has(normalizeText(workflow.name))
+      ? { ...workflow, name: allocateName(workflow.name) }
+      : workflow,
+  );
 }
 
 /**

@@ -163,6 +163,21 @@ describe('import', () => {
     },
   );
 
+  it('gives each name in use a number that no other workflow has', async () => {
+    const workflows = ['Log', 'Log 2', 'Log 3'].map(name => ({
+      ...WORKFLOW,
+      id: name,
+      name,
+    }));
+    await app.workflows.addWorkflows(workflows.slice(0, 2));
+    const review = await reviewText(exportText(...workflows));
+    expect(review?.workflows.map(({ name }) => name)).toEqual([
+      'Log 4',
+      'Log 5',
+      'Log 3',
+    ]);
+  });
+
   it('accepts a file of exactly the size limit', async () => {
     const text = exportText(createManualWorkflow()).padEnd(MAX_IMPORT_BYTES);
     expect((await reviewText(text))?.workflows).toHaveLength(1);
