@@ -6,7 +6,7 @@ type ExtractErrorCode<Key> = Key extends `${infer Domain}.errors.${infer Name}`
 
 /** `<domain>.<name>`, for each translation key `<domain>.errors.<name>`. */
 export type ErrorCode = ExtractErrorCode<ParseKeys>;
-export type ErrorParameters = Record<string, string | number>;
+type ErrorParameters = Record<string, string | number>;
 
 /** The screen that resolves a failure, where the editor does not. */
 export type RecoveryAction =

@@ -16,7 +16,7 @@ import { getEnableRefusal } from '../workflow/validateWorkflow';
 import { workflowSchema } from '../workflow/workflowSchema';
 import type { RunService } from './runs/runService';
 
-export interface WorkflowServiceDependencies {
+interface WorkflowServiceDependencies {
   records: RecordStore;
   clock: Clock;
   runs: RunService;

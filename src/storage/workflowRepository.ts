@@ -17,7 +17,7 @@ const localStateSchema = z.object({
 export type WorkflowLocalState = z.infer<typeof localStateSchema>;
 
 /** Callers run one change at a time. */
-export interface WorkflowRepository {
+interface WorkflowRepository {
   /** The stored workflows, newest first. */
   state: StoreApi<readonly Workflow[]>;
   load(): Promise<void>;

@@ -17,7 +17,7 @@ const exportFileSchema = z.object({
   workflows: z.array(z.unknown()),
 });
 
-export interface ExportedWorkflow extends Workflow {
+interface ExportedWorkflow extends Workflow {
   lastRunStatus: RunStatus | null;
 }
 

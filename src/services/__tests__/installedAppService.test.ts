@@ -33,6 +33,18 @@ describe('installedAppService', () => {
     ).toBeNull();
   });
 
+  it('requests a label again after its request failed', async () => {
+    const { installedApps, platform } = await startApp();
+    jest
+      .spyOn(platform.installedApps, 'getAppLabel')
+      .mockRejectedValueOnce(new Error('PackageManager is unavailable'));
+    await installedApps.loadLabels([MESSAGES_PACKAGE]);
+    await installedApps.loadLabels([MESSAGES_PACKAGE]);
+    expect(installedApps.state.getState().labels.get(MESSAGES_PACKAGE)).toBe(
+      'Messages',
+    );
+  });
+
   it('keeps the identity of the labels while none changes', async () => {
     const { installedApps } = await startApp();
     await installedApps.loadApps();

@@ -92,6 +92,17 @@ describe('deleting', () => {
     expect((await restartApp(app)).workflows.state.getState()).toEqual([]);
   });
 
+  it('drops the id from the stored index, also after a restart', async () => {
+    const app = await startApp();
+    await app.workflows.saveWorkflow(validWorkflow);
+    await app.workflows.deleteWorkflow(validWorkflow.id);
+    const restartedApp = await restartApp(app);
+    await restartedApp.workflows.saveWorkflow({ ...validWorkflow, id: 'new' });
+    expect(restartedApp.platform.keyValueStore.entries.get('workflows')).toBe(
+      '["new"]',
+    );
+  });
+
   it('forgets the cost acknowledgements', async () => {
     const app = await startApp();
     await app.workflows.saveWorkflow(validWorkflow);

@@ -17,14 +17,14 @@ const EXECUTING: ExecutionOutcome = {
   error: null,
 };
 
-export interface RunExecutorDependencies {
+interface RunExecutorDependencies {
   repository: RunRepository;
   nodeServices: NodeServices;
   /** Receives each state of a run while it executes. */
   onProgress(run: Run): void;
 }
 
-export interface ExecutionResult {
+interface ExecutionResult {
   /** Finished, or waiting until `resumeAt`. */
   run: Run;
   /** False when the storage refused the final write. */
@@ -35,7 +35,7 @@ export interface ExecutionResult {
  * Executes a stored run until it ends or waits, and stores the result. Never rejects.
  * @param loadedJob Saves reading back a run that was just stored.
  */
-export type RunExecutor = (
+type RunExecutor = (
   summary: RunSummary,
   loadedJob: RunJob | null,
   signal: AbortSignal,

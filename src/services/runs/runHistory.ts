@@ -29,7 +29,7 @@ export interface RunHistory {
   subscribe(listener: (run: Run) => void): () => void;
 }
 
-export interface RunPublisher {
+interface RunPublisher {
   /** Announces `run`. Unless `isStored`, it also overrides the stored state in reads. */
   publishRun(run: Run, isStored: boolean): void;
   clearLiveRuns(): void;

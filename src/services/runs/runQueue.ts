@@ -18,7 +18,7 @@ export interface RunQueueState {
   nextResumeAtMs: number | null;
 }
 
-export interface RunQueueDependencies {
+interface RunQueueDependencies {
   platform: Pick<Platform, 'clock' | 'backgroundExecution'>;
   /** Executes a run until it ends or waits, and resolves to its state. Never rejects. */
   executeRun(
@@ -29,7 +29,7 @@ export interface RunQueueDependencies {
 }
 
 /** Decides when each unfinished run executes. */
-export interface RunQueue {
+interface RunQueue {
   state: StoreApi<RunQueueState>;
   /** Queues `job` once `storeJob` resolves to true. Rejects when the queue is full. */
   addJob(job: RunJob, storeJob: () => Promise<boolean>): Promise<void>;

@@ -27,7 +27,7 @@ import { createRunHistory, type RunHistory } from './runHistory';
 import { createRunJob, getUpdatedRun, type RunRequest } from './runJob';
 import { createRunQueue, type RunQueueState } from './runQueue';
 
-export interface RunServiceDependencies {
+interface RunServiceDependencies {
   records: RecordStore;
   settings: SettingsRepository;
   nodeServices: NodeServices;

@@ -12,7 +12,7 @@ import {
 } from './tableExport';
 import { isUsingTable, renameTableReferences } from './tableReferences';
 
-export interface TableServiceDependencies {
+interface TableServiceDependencies {
   platform: Platform;
   repository: TableRepository;
   workflows: WorkflowService;

@@ -2,7 +2,7 @@ import type { JsonObject, JsonValue } from '../../model/json';
 import type { DataRow, DataTable } from './tableRecords';
 
 /** The names under which a row's own properties appear beside its values. */
-export interface MetadataNames {
+interface MetadataNames {
   id: string;
   createdAt: string;
 }

@@ -16,10 +16,10 @@ import {
   rebuildTable,
 } from './tableRecovery';
 
-export type WriteEntries = (entries: RecordEntry[]) => Promise<void>;
+type WriteEntries = (entries: RecordEntry[]) => Promise<void>;
 
 /** The table records and their index. Callers run one change at a time. */
-export interface TableCatalog {
+interface TableCatalog {
   /** Sorted by name. */
   state: StoreApi<readonly DataTable[]>;
   load(): Promise<void>;
