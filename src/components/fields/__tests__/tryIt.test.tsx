@@ -98,6 +98,21 @@ describe('Try it', () => {
     expect(screen.queryByLabelText('Result')).toBeNull();
   });
 
+  it('shows each extracted field as a name and a value', async () => {
+    const app = await startApp();
+    await app.ai.saveKey('gemini', 'test-key');
+    const node = createNode('ai.prompt', 'Details', {
+      mode: 'extract',
+      prompt: 'Spent 42.50 at Cafe',
+      fields: [{ name: 'amount', type: 'number' }],
+    });
+    await renderNodeForm(createManualWorkflow(node), { app });
+    await tryAndAcknowledgeCost();
+    const result = await findResult();
+    expect(result.getByText('amount')).toBeOnTheScreen();
+    expect(result.getByText('42.5')).toBeOnTheScreen();
+  });
+
   it('validates the form first', async () => {
     await renderNodeForm(createManualWorkflow(createNode('json.parse', 'P')));
     await pressControl('Try it');

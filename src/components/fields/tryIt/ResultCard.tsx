@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../../i18n';
 import { formatDuration } from '../../../i18n/formatTime';
-import { formatValue } from '../../../model/json';
+import { formatValue, isJsonObject } from '../../../model/json';
 import { readPath } from '../../../model/path';
 import { getTokenCount, type Step } from '../../../model/run';
 import { truncateText } from '../../../model/text';
@@ -14,6 +14,7 @@ import { JsonTree } from '../../json/JsonTree';
 import { getStepSummary } from '../../runs/describeStep';
 import { RecoveryActionButton } from '../../runs/RecoveryActionButton';
 import { AppText, Banner, Card, Divider, StatusChip } from '../../shared';
+import { ExtractedFields } from './ExtractedFields';
 
 const MAX_INPUT_LENGTH = 600;
 
@@ -39,7 +40,7 @@ function formatStepUsage({ ms, usage }: Step): string {
     : formatDuration(ms);
 }
 
-/** One of fixed options as a chip, prose in full, and anything else as a summary and a tree. */
+/** One of fixed options as a chip, extracted fields as rows, prose in full, and anything else as a summary and a tree. */
 function StepAnswer({ node, step }: StepResultProps): ReactElement {
   const definition = getDefinition(node.type);
   const { output } = step;
@@ -54,6 +55,9 @@ function StepAnswer({ node, step }: StepResultProps): ReactElement {
         />
       </View>
     );
+  }
+  if (isJsonObject(output.fields)) {
+    return <ExtractedFields fields={output.fields} />;
   }
   if (typeof output.text === 'string' && Object.keys(output).length === 1) {
     return <AppText selectable>{output.text}</AppText>;

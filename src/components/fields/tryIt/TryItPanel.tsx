@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { t } from '../../../i18n';
 import { spacing, useTheme } from '../../../theme';
 import { AppText, Banner, Card, CollapsibleSection } from '../../shared';
@@ -17,24 +17,26 @@ export function TryItPanel({ tryIt }: { tryIt: TryIt }): ReactElement {
   return (
     <>
       {samples.length > 0 && (
-        <CollapsibleSection
-          title={t('forms.tryIt.samples')}
-          summary={samples.map(({ label }) => label).join(', ')}
-        >
-          {samples.map((sample, index) => (
-            <SampleInput
-              key={sample.id}
-              sample={sample}
-              editedText={edits[sample.id]}
-              hint={
-                index === samples.length - 1
-                  ? t('forms.tryIt.samplesHint')
-                  : undefined
-              }
-              onChangeText={text => tryIt.editSample(sample.id, text)}
-            />
-          ))}
-        </CollapsibleSection>
+        <View style={styles.samples}>
+          <CollapsibleSection
+            title={t('forms.tryIt.samples')}
+            summary={samples.map(({ label }) => label).join(', ')}
+          >
+            {samples.map((sample, index) => (
+              <SampleInput
+                key={sample.id}
+                sample={sample}
+                editedText={edits[sample.id]}
+                hint={
+                  index === samples.length - 1
+                    ? t('forms.tryIt.samplesHint')
+                    : undefined
+                }
+                onChangeText={text => tryIt.editSample(sample.id, text)}
+              />
+            ))}
+          </CollapsibleSection>
+        </View>
       )}
       {outcome.status !== 'idle' && (
         <ScrollTarget name={RESULT_TARGET_NAME}>
@@ -61,6 +63,8 @@ export function TryItPanel({ tryIt }: { tryIt: TryIt }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  // The header's touch target already has space above its text.
+  samples: { marginTop: -spacing.md },
   progress: {
     minHeight: 72,
     flexDirection: 'row',
