@@ -97,7 +97,7 @@ export function ConditionCard({
 }
 
 const styles = StyleSheet.create({
-  card: { marginBottom: spacing.xs, paddingTop: spacing.sm },
+  card: { padding: spacing.sm },
   inputs: { gap: spacing.xs },
   header: { flexDirection: 'row', alignItems: 'flex-start' },
   chips: { flex: 1 },

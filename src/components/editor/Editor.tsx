@@ -1,10 +1,11 @@
 import Power from 'lucide-react-native/icons/power';
-import { useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useAppNavigation, useRouteParams } from '../../hooks/useAppNavigation';
 import { useServices } from '../../hooks/useServices';
+import { useToastConstraint } from '../../hooks/useToastConstraint';
 import { useValidationContext } from '../../hooks/useValidationContext';
 import { t } from '../../i18n';
 import type { EditorStore } from '../../store/editorStore';
@@ -73,6 +74,9 @@ export function Editor({ store }: { store: EditorStore }): ReactElement {
     (guidedSetup ? GUIDE_CLEARANCE : 0) +
     (canConnectAfter || workflowToSwitchOn ? NEXT_ACTION_CLEARANCE : 0);
 
+  const [barsHeight, setBarsHeight] = useState(TOOLBAR_HEIGHT);
+  useToastConstraint({ clearance: spacing.md + barsHeight });
+
   useEffect(() => services.runs.subscribe(trackRun), [services, trackRun]);
 
   useEffect(() => {
@@ -135,6 +139,7 @@ export function Editor({ store }: { store: EditorStore }): ReactElement {
       />
       <View
         pointerEvents="box-none"
+        onLayout={event => setBarsHeight(event.nativeEvent.layout.height)}
         style={[styles.bottomBars, { bottom: toolbarBottom }]}
       >
         {canConnectAfter && (

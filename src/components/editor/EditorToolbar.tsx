@@ -79,7 +79,8 @@ export function EditorToolbar({
   onSave,
 }: EditorToolbarProps): ReactElement {
   const { colors, shadows } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  // With enlarged labels, the row has no width left for Save's icon or spinner.
+  const hasSaveIcon = useWindowDimensions().fontScale <= 1;
   const { undoStack, redoStack, undo, redo } = useStore(store);
   return (
     <View
@@ -116,11 +117,11 @@ export function EditorToolbar({
         label={t('canvas.testRun')}
         onPress={onTestRun}
       />
-      {/* The icon is hidden when fontScale exceeds 1. */}
       <Button
-        icon={fontScale > 1 ? undefined : Check}
+        icon={hasSaveIcon ? Check : undefined}
         label={t('common.save')}
-        isLoading={isSaving}
+        isLoading={isSaving && hasSaveIcon}
+        isDisabled={isSaving && !hasSaveIcon}
         onPress={onSave}
         style={styles.save}
       />

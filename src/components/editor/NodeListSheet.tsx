@@ -132,5 +132,5 @@ export function NodeListSheet({
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  list: { padding: spacing.lg, paddingTop: spacing.xs },
 });

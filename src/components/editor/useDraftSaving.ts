@@ -62,7 +62,9 @@ export function useDraftSaving(store: EditorStore): DraftSaving {
       if (saved?.enabled && !(await confirmCosts(draft.id, draft.nodes))) {
         return false;
       }
-      await reportSave(await workflows.saveWorkflow(draft));
+      const result = await workflows.saveWorkflow(draft);
+      setIsSaving(false);
+      await reportSave(result);
       setHasSaved(true);
       return true;
     } catch (error) {

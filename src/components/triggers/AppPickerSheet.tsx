@@ -35,7 +35,11 @@ export function AppPickerSheet({
       return <AppList {...selectionProps} apps={apps} query={query.trim()} />;
     }
     return errorMessage !== null ? (
-      <ErrorState title={t('triggers.appPicker.loadFailed')} onRetry={retry} />
+      <ErrorState
+        title={t('triggers.appPicker.loadFailed')}
+        message={t('triggers.appPicker.loadFailedHint')}
+        onRetry={retry}
+      />
     ) : (
       <LoadingState />
     );

@@ -75,7 +75,9 @@ export function JsonPathField({
             tone="web"
             onRequestClose={() => setIsPicking(false)}
           >
-            <JsonTree value={sample} onSelectPath={selectPath} />
+            <Card variant="inset" style={styles.tree}>
+              <JsonTree value={sample} onSelectPath={selectPath} />
+            </Card>
           </Sheet>
         </>
       )}
@@ -108,5 +110,6 @@ function SampleValue({
 
 const styles = StyleSheet.create({
   field: { gap: spacing.md },
+  tree: { padding: 0, paddingLeft: spacing.md },
   sample: { gap: spacing.xs },
 });

@@ -1,12 +1,14 @@
 import { formatPath, type Path } from '../../model/path';
 import { formatToken } from '../../model/template';
-import { normalizeText } from '../../model/text';
+import { normalizeText, truncateText } from '../../model/text';
 import type { NodeCategory } from '../../nodes/definition';
 import { formatTemplateSummary } from '../../nodes/summaryText';
 import type { TokenSource } from './tokenSources';
 
 const MAX_SUGGESTION_COUNT = 5;
 const MAX_FIELD_COUNT_PER_SOURCE = 2;
+/** Leaves room on a chip for the key after the name. */
+const MAX_SOURCE_NAME_LENGTH = 12;
 
 /** Output keys that are rarely inserted into text. The picker still has them. */
 const INTERNAL_KEYS = ['id', 'errorCode'];
@@ -54,7 +56,10 @@ function listSourceSuggestions({
     .slice(0, MAX_FIELD_COUNT_PER_SOURCE)
     .map(({ path }) => {
       const key = path.at(-1) ?? name;
-      const label = category === 'trigger' ? key : `${name}.${key}`;
+      const label =
+        category === 'trigger'
+          ? key
+          : `${truncateText(name, MAX_SOURCE_NAME_LENGTH)}.${key}`;
       return createSuggestion(path, label, key);
     });
 }

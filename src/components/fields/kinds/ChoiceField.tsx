@@ -6,32 +6,12 @@ import {
   type ScrollView,
 } from 'react-native';
 import { formatValue } from '../../../model/json';
-import type { ChoiceOption } from '../../../nodes/fields';
 import { spacing } from '../../../theme';
 import { Chip, ChipRow, Field, SegmentedControl } from '../../shared';
 import type { FieldKindProps } from '../fieldProps';
 
 const MAX_SEGMENT_COUNT = 3;
-/** The average advance of a segment's font at a font scale of 1. */
-const CHARACTER_WIDTH = 8;
 
-function canUseSegments(
-  options: readonly ChoiceOption[],
-  windowWidth: number,
-  fontScale: number,
-): boolean {
-  const maxLabelWidth =
-    (windowWidth - 2 * spacing.lg) / options.length - spacing.md;
-  return (
-    options.length <= MAX_SEGMENT_COUNT &&
-    options.every(
-      ({ label }) =>
-        label.length * CHARACTER_WIDTH * fontScale <= maxLabelWidth,
-    )
-  );
-}
-
-/** Segments if each label fits one on a single line, and chips otherwise. */
 export function ChoiceField({
   field,
   value,
@@ -39,7 +19,7 @@ export function ChoiceField({
   error,
 }: FieldKindProps<'choice'>): ReactElement {
   const { label, hint, options, isSingleLine } = field;
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
   const scrollRef = useRef<ScrollView>(null);
 
   function revealChip({ nativeEvent: { layout } }: LayoutChangeEvent): void {
@@ -53,7 +33,7 @@ export function ChoiceField({
 
   return (
     <Field label={label} hint={hint} error={error}>
-      {canUseSegments(options, width, fontScale) ? (
+      {options.length <= MAX_SEGMENT_COUNT ? (
         <SegmentedControl
           label={label}
           options={options}
