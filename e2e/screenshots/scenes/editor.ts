@@ -1,81 +1,16 @@
-import { createGrants } from '../../../dev/fakes/phoneState';
-import { createNode, createWorkflow } from '../../../dev/testing/factories';
-import type { JsonObject } from '../../../src/model/json';
 import { getCenter } from '../../support/touch';
 import {
   fillInput,
   openNode,
   pressBack,
   scrollToEnd,
-  setAiMode,
-  setPhoneState,
+  tapRole,
   waitForText,
 } from '../actions';
 import type { Action, Scenes } from '../scene';
-
-const MESSAGE = '{{Alert.text}}';
-const GRID_COLUMN_COUNT = 3;
-
-/** One node per form; the labels name the views. */
-const NODE_ROWS: [label: string, type: string, config?: JsonObject][] = [
-  ['Alert', 'trigger.notification', { packages: ['com.example.northbank'] }],
-  ['Amount', 'data.extractNumber', { source: MESSAGE }],
-  [
-    'Category',
-    'ai.prompt',
-    {
-      mode: 'classify',
-      provider: 'gemini',
-      prompt: `A card payment: ${MESSAGE}`,
-      labels: ['Food', 'Travel', 'Bills'],
-    },
-  ],
-  [
-    'Details',
-    'ai.prompt',
-    { mode: 'extract', provider: 'openai', prompt: MESSAGE },
-  ],
-  [
-    'Request',
-    'http.request',
-    { method: 'POST', url: 'https://api.example/spend' },
-  ],
-  ['JSON', 'json.parse', { source: '{"total": 7, "items": [{"price": 3}]}' }],
-  ['Variable', 'data.set'],
-  [
-    'Insert',
-    'store.insert',
-    { table: 'expenses', values: { amount: '{{Amount.value}}' } },
-  ],
-  ['Query', 'store.query', { table: 'expenses' }],
-  ['Delay', 'logic.delay'],
-  ['Timeout', 'logic.timeout'],
-  ['Notify', 'device.notify'],
-  ['Reply', 'device.replyToNotification'],
-  ['Wifi', 'device.wifi'],
-  ['Bluetooth', 'device.bluetooth'],
-  ['Flashlight', 'device.flashlight'],
-  ['App', 'device.launchApp'],
-  ['If', 'logic.if'],
-  ['Switch', 'logic.switch'],
-  ['Schedule', 'trigger.schedule'],
-  ['Webhook', 'trigger.webhook'],
-  ['Manual', 'trigger.manual'],
-];
-
-const openNodeCatalog: Action = ({ editor }) => {
-  const nodes = NODE_ROWS.map(([label, type, config], index) => ({
-    ...createNode(type, label, config),
-    x: 220 * (1 + (index % GRID_COLUMN_COUNT)),
-    y: 140 * Math.floor(index / GRID_COLUMN_COUNT),
-  }));
-  const workflow = createWorkflow(nodes, { name: 'Card payments' });
-  const chainLength = NODE_ROWS.findIndex(([label]) => label === 'If');
-  return editor.openWorkflow({
-    ...workflow,
-    edges: workflow.edges.slice(0, chainLength),
-  });
-};
+import { AI_FORM_SCENES } from './editorAiForms';
+import { FORM_SCENES } from './editorForms';
+import { openChain } from './editorWorkflows';
 
 function longPressNode(label: string): Action {
   return async ({ editor, touch }) => {
@@ -91,15 +26,18 @@ const tapFirstEdge: Action = async ({ editor, touch }) => {
   await touch.tap({ x: port.x, y: (port.y + card!.y) / 2 });
 };
 
-function setAppListMode(mode: 'pending' | 'rejected'): Action {
+function setDiskFull(isFull: boolean): Action {
   return ({ page }) =>
-    page.evaluate(isPending => {
-      window.cuewirePreview.platform.installedApps.listApps = () =>
-        isPending
-          ? new Promise(() => {})
-          : Promise.reject(new Error('Package manager has died'));
-    }, mode === 'pending');
+    page.evaluate(
+      value => window.cuewirePreview.platform.keyValueStore.setDiskFull(value),
+      isFull,
+    );
 }
+
+const tapErrorPort: Action = async ({ editor, touch }) => {
+  await editor.fitToScreen();
+  await touch.tap(editor.getPort('Request', 'error'));
+};
 
 export const EDITOR_SCENES: Scenes = {
   blank: {
@@ -107,6 +45,7 @@ export const EDITOR_SCENES: Scenes = {
       canvas: [({ editor }) => editor.createWorkflow()],
       triggers: ['Add a trigger'],
       palette: ['Manual', 'Add node'],
+      paletteEnd: [scrollToEnd],
       noResults: [fillInput('Search nodes', 'teleport')],
       added: [fillInput('Search nodes', 'torch'), 'Flashlight'],
       leave: [pressBack],
@@ -130,77 +69,60 @@ export const EDITOR_SCENES: Scenes = {
       ],
     },
   },
-  forms: {
-    dataset: 'sample',
+  branching: {
     views: {
-      canvas: [openNodeCatalog],
-      find: ['Find a node'],
-      ...Object.fromEntries(
-        NODE_ROWS.map(([label]) => [label, [pressBack, openNode(label)]]),
-      ),
-    },
-  },
-  aiForm: {
-    dataset: 'sample',
-    views: {
-      tokens: [
-        openNodeCatalog,
-        openNode('Category'),
-        'Insert a value into Text',
+      cycle: [
+        openChain(
+          ['Morning', 'trigger.schedule'],
+          ['Request', 'http.request', { url: 'https://api.example/weather' }],
+          [
+            'Is it fine',
+            'logic.if',
+            { left: '{{Request.status}}', right: '200' },
+          ],
+        ),
+        ({ editor }) => editor.connect('Is it fine', 'Request', 'true'),
       ],
-      costWarning: [pressBack, 'Try it'],
-      result: ['Continue', waitForText('Result')],
-      loading: [setAiMode('noResponse'), 'Try it'],
-      options: [pressBack, openNode('Category'), 'More options', scrollToEnd],
-      offline: [
-        setPhoneState({ isConnected: false }),
-        'Try it',
-        waitForText('No connection'),
+      noTargets: [longPressNode('Is it fine'), 'Connect to'],
+      connectAfter: [
+        pressBack,
+        ({ editor }) => editor.addNode('Flashlight'),
+        'Connect after',
       ],
-      fields: [pressBack, openNode('Details'), 'Add amount'],
-      fieldType: ['Type of field 1'],
-      discard: [pressBack, pressBack],
-    },
-  },
-  appList: {
-    dataset: 'sample',
-    views: {
-      error: [
-        setAppListMode('rejected'),
-        'Log my spending',
-        openNode('Bank alert'),
-        'Choose apps',
-      ],
-      loading: [setAppListMode('pending'), 'Try again'],
-    },
-  },
-  pickers: {
-    dataset: 'sample',
-    views: {
-      apps: [openNodeCatalog, openNode('Alert'), 'Choose apps'],
-      noResults: [fillInput('Search apps', 'zzzz')],
-      permissionDenied: [
-        pressBack,
-        setPhoneState({ grants: createGrants(false) }),
-        'Choose apps',
-      ],
-      app: [pressBack, pressBack, openNode('App'), 'Choose an app'],
-      time: [pressBack, pressBack, openNode('Schedule'), 'Time:'],
-      jsonPath: [
-        pressBack,
-        pressBack,
-        openNode('JSON'),
-        'Pick from the sample',
-      ],
-      requestOptions: [
-        pressBack,
-        pressBack,
+      palette: [
+        'Is it fine (true)',
         openNode('Request'),
-        'More options',
-        scrollToEnd,
+        pressBack,
+        tapErrorPort,
       ],
-      errors: [pressBack, openNode('If'), 'Save'],
-      condition: [pressBack, openNode('Query'), 'Add condition'],
+      errorPort: [tapRole('radio', 'Device'), 'Wi-Fi'],
     },
   },
+  saving: {
+    views: {
+      diskFull: [
+        openChain(['Morning', 'trigger.schedule'], ['Wait', 'logic.delay']),
+        longPressNode('Wait'),
+        'Edit',
+        fillInput('Wait for', '10'),
+        'Save',
+        ({ editor }) => editor.fitToScreen(),
+        setDiskFull(true),
+        'Save',
+      ],
+      saved: [setDiskFull(false), 'Save'],
+      switchedOff: [
+        'Switch on',
+        'Switch on anyway',
+        'Not now',
+        'Not now',
+        longPressNode('Morning'),
+        'Duplicate',
+        'Save',
+      ],
+      problem: ['OK', ({ page }) => page.getByText(/to fix$/).tap()],
+    },
+  },
+  ...FORM_SCENES,
+  ...AI_FORM_SCENES,
 };
