@@ -1,10 +1,42 @@
-import type { Point, Rect } from '../../../workflow/layout/cardLayout';
+import {
+  COLUMN_GAP,
+  type Point,
+  type Rect,
+} from '../../../workflow/layout/cardLayout';
 import { isDetour, MAX_CURVE_HEIGHT } from './edgeRoute';
 
 const LANE_MARGIN = 20;
 
 function isBlocking({ x, width }: Rect, laneX: number): boolean {
   return laneX > x - LANE_MARGIN && laneX < x + width + LANE_MARGIN;
+}
+
+/** Returns the x nearest to `preferredX` that is beside `obstacles`, or in a gap of at least `minGapWidth` between them. */
+function findNearestLaneX(
+  obstacles: Rect[],
+  preferredX: number,
+  minGapWidth: number,
+): number {
+  let nearestX = Infinity;
+  function considerGap(left: number, right: number): void {
+    const margin = Math.min(LANE_MARGIN, (right - left) / 2);
+    const laneX = Math.min(Math.max(preferredX, left + margin), right - margin);
+    if (
+      right - left >= minGapWidth &&
+      Math.abs(laneX - preferredX) <= Math.abs(nearestX - preferredX)
+    ) {
+      nearestX = laneX;
+    }
+  }
+  let gapLeft = -Infinity;
+  for (const { x, width } of [...obstacles].sort(
+    (first, second) => first.x - second.x,
+  )) {
+    considerGap(gapLeft, x);
+    gapLeft = Math.max(gapLeft, x + width);
+  }
+  considerGap(gapLeft, Infinity);
+  return nearestX;
 }
 
 /**
@@ -32,22 +64,14 @@ export function findLaneX(
   if (!isBackward && isClear(from.x)) {
     return undefined;
   }
-  const middleX = (from.x + to.x) / 2;
-  if (isClear(isBackward ? middleX : to.x)) {
-    return isBackward ? middleX : to.x;
+  if (!isBackward && isClear(to.x)) {
+    return to.x;
   }
-  obstacles.sort((first, second) => first.x - second.x);
-  const rightX = obstacles.reduce(
-    (laneX, card) =>
-      isBlocking(card, laneX) ? card.x + card.width + LANE_MARGIN : laneX,
+  const middleX = (from.x + to.x) / 2;
+  // A backward edge to a neighboring card may pass between the two.
+  return findNearestLaneX(
+    obstacles,
     middleX,
+    isBackward ? COLUMN_GAP : 2 * LANE_MARGIN,
   );
-  obstacles.sort(
-    (first, second) => second.x + second.width - (first.x + first.width),
-  );
-  const leftX = obstacles.reduce(
-    (laneX, card) => (isBlocking(card, laneX) ? card.x - LANE_MARGIN : laneX),
-    middleX,
-  );
-  return middleX - leftX < rightX - middleX ? leftX : rightX;
 }

@@ -112,6 +112,10 @@ describe('the lane of an edge', () => {
   it('passes beside its own cards on the way up', () => {
     expect(findLane({ x: 20, y: -240 })).toBe(224);
   });
+
+  it('passes between two cards that stand side by side', () => {
+    expect(findLane({ x: 200, y: 0 })).toBe(192);
+  });
 });
 
 describe('hit-testing', () => {
