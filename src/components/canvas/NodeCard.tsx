@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View, type AccessibilityActionInfo } from 'react-native';
+import { View, type AccessibilityActionInfo } from 'react-native';
 import { shallow } from 'zustand/shallow';
 import { t } from '../../i18n';
 import type { WorkflowNode } from '../../model/workflow';
@@ -16,6 +16,7 @@ import { NodeIconBadge } from '../nodes/NodeIconBadge';
 import { AppText } from '../shared';
 import type { CanvasHandlers, NodeAction } from './canvasEvents';
 import type { CardStatus } from './cardStatus';
+import { createThemedStyles } from './createThemedStyles';
 import type { VisiblePort } from './geometry/scene';
 import { CARD_BORDER_WIDTH, PortMarker } from './PortMarker';
 
@@ -59,6 +60,7 @@ function getAccessibilityActions(): AccessibilityActionInfo[] {
 
 function StatusBadge({ tone, badge: Badge }: CardStatus): ReactElement {
   const { colors } = useTheme();
+  const styles = useStyles();
   return (
     <View style={[styles.badge, { backgroundColor: colors[tone] }]}>
       {typeof Badge === 'number' ? (
@@ -81,14 +83,13 @@ function NodeCardContent({
   summaryContext,
   onAction,
 }: NodeCardProps): ReactElement {
-  const { colors, shadows } = useTheme();
+  const { colors } = useTheme();
+  const styles = useStyles();
   const definition = getDefinition(node.type);
   const { width, isBranching } = getCardLayout(node);
   const summary =
     status?.message || definition.getSummary(getConfig(node), summaryContext);
   const isProblem = status?.tone === 'error' || status?.tone === 'warning';
-  const statusColor =
-    status && status.tone !== 'muted' ? colors[status.tone] : colors.border;
 
   return (
     <View
@@ -104,16 +105,10 @@ function NodeCardContent({
       testID={`node-${node.label}`}
       style={[
         styles.card,
-        {
-          left: node.x,
-          top: node.y,
-          width,
-          backgroundColor: colors.surface,
-          borderColor: isSelected ? colors.primary : statusColor,
-          boxShadow: isSelected
-            ? `0 0 0 3px ${getTint(colors.primary).borderColor}`
-            : shadows.card,
-        },
+        { left: node.x, top: node.y, width },
+        status &&
+          status.tone !== 'muted' && { borderColor: colors[status.tone] },
+        isSelected && styles.selected,
         isHidden && styles.hidden,
       ]}
     >
@@ -127,6 +122,7 @@ function NodeCardContent({
           variant="bodyStrong"
           numberOfLines={1}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.label}
         >
           {node.label}
         </AppText>
@@ -135,13 +131,12 @@ function NodeCardContent({
           tone={isProblem ? status.tone : 'muted'}
           numberOfLines={1}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.summary}
         >
           {summary}
         </AppText>
       </View>
-      {!isTriggerNode(node) && (
-        <View style={[styles.inputPort, { backgroundColor: colors.edge }]} />
-      )}
+      {!isTriggerNode(node) && <View style={styles.inputPort} />}
       {ports.map(port => (
         <PortMarker
           key={port.id}
@@ -173,7 +168,7 @@ function arePropsEqual(previous: NodeCardProps, next: NodeCardProps): boolean {
 
 export const NodeCard = memo(NodeCardContent, arePropsEqual);
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
   card: {
     position: 'absolute',
     height: CARD_HEIGHT,
@@ -184,9 +179,19 @@ const styles = StyleSheet.create({
     paddingRight: spacing.sm,
     borderRadius: radii.card,
     borderWidth: CARD_BORDER_WIDTH,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.card,
+  },
+  selected: {
+    borderColor: colors.primary,
+    boxShadow: `0 0 0 3px ${getTint(colors.primary).borderColor}`,
   },
   hidden: { opacity: 0 },
   text: { flex: 1 },
+  // At `MAX_FONT_SCALE`, the two lines still clear the ports.
+  label: { lineHeight: 18 },
+  summary: { lineHeight: 16 },
   inputPort: {
     position: 'absolute',
     left: '50%',
@@ -195,6 +200,7 @@ const styles = StyleSheet.create({
     width: INPUT_PORT_SIZE,
     height: INPUT_PORT_SIZE,
     borderRadius: radii.pill,
+    backgroundColor: colors.edge,
   },
   badge: {
     position: 'absolute',
@@ -206,4 +212,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.pill,
   },
-});
+}));

@@ -1,10 +1,11 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { Port } from '../../model/workflow';
 import { radii, typography, useTheme, type Tone } from '../../theme';
 import { CARD_HEIGHT, PORT_SPACING } from '../../workflow/layout/cardLayout';
 import { AppText } from '../shared';
+import { createThemedStyles } from './createThemedStyles';
 import { ADD_BUTTON_OFFSET_Y, type VisiblePort } from './geometry/scene';
 
 interface PortMarkerProps {
@@ -36,36 +37,22 @@ export function PortMarker({
   isBranching,
 }: PortMarkerProps): ReactElement {
   const { colors } = useTheme();
+  const styles = useStyles();
   const tone = PORT_TONES[id] ?? defaultTone;
   const left = offsetX - CARD_BORDER_WIDTH;
-  const backgroundColor = colors.background;
   return (
     <>
       {hasAddButton && (
         <>
-          <View
-            style={[styles.stem, { left, backgroundColor: colors.border }]}
-          />
-          <View
-            style={[
-              styles.addButton,
-              {
-                left,
-                backgroundColor: colors.surface,
-                borderColor: colors.edge,
-              },
-            ]}
-          >
+          <View style={[styles.stem, { left }]} />
+          <View style={[styles.addButton, { left }]}>
             <Plus size={12} strokeWidth={2.5} color={colors.muted} />
           </View>
         </>
       )}
       <View
         testID={`port-${id}`}
-        style={[
-          styles.port,
-          { left, backgroundColor, borderColor: colors[tone] },
-        ]}
+        style={[styles.port, { left, borderColor: colors[tone] }]}
       />
       {(isBranching || id !== 'out') && (
         <View
@@ -80,7 +67,7 @@ export function PortMarker({
             tone={tone}
             numberOfLines={1}
             allowFontScaling={false}
-            style={[styles.label, { backgroundColor }]}
+            style={styles.label}
           >
             {label}
           </AppText>
@@ -90,7 +77,7 @@ export function PortMarker({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   port: {
     position: 'absolute',
     top: PORT_Y - PORT_SIZE / 2,
@@ -99,6 +86,7 @@ const styles = StyleSheet.create({
     height: PORT_SIZE,
     borderRadius: radii.pill,
     borderWidth: 2,
+    backgroundColor: colors.background,
   },
   stem: {
     position: 'absolute',
@@ -106,6 +94,7 @@ const styles = StyleSheet.create({
     marginLeft: -1,
     width: 2,
     height: ADD_BUTTON_OFFSET_Y,
+    backgroundColor: colors.border,
   },
   addButton: {
     position: 'absolute',
@@ -117,6 +106,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: 6,
     borderWidth: 1,
+    borderColor: colors.edge,
+    backgroundColor: colors.surface,
   },
   labelBox: {
     position: 'absolute',
@@ -127,5 +118,5 @@ const styles = StyleSheet.create({
   },
   // The last branch's label can extend to the error port.
   secondLine: { marginTop: typography.monoSmall.lineHeight },
-  label: { borderRadius: 4 },
-});
+  label: { borderRadius: 4, backgroundColor: colors.background },
+}));
