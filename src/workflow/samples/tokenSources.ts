@@ -1,12 +1,7 @@
-import { formatValue, type JsonObject, type JsonValue } from '../../model/json';
+import { type JsonObject, type JsonValue } from '../../model/json';
 import { readPath } from '../../model/path';
 import type { Run } from '../../model/run';
-import {
-  getSoleToken,
-  NOW_KEY,
-  replaceTokens,
-  type Token,
-} from '../../model/template';
+import { NOW_KEY, resolveTemplate, type Token } from '../../model/template';
 import { normalizeText } from '../../model/text';
 import type { Workflow, WorkflowNode } from '../../model/workflow';
 import type {
@@ -184,8 +179,5 @@ export function resolveSample(
   sources: readonly TokenSource[],
   template: string,
 ): JsonValue {
-  const soleToken = getSoleToken(template);
-  return soleToken
-    ? (readSample(sources, soleToken) ?? '')
-    : replaceTokens(template, token => formatValue(readSample(sources, token)));
+  return resolveTemplate(template, token => readSample(sources, token));
 }
