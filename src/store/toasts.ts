@@ -37,13 +37,24 @@ export function addToastConstraint(constraint: ToastConstraint): () => void {
 const SHORT_VISIBILITY_MS = 2500;
 const LONG_VISIBILITY_MS = 6000;
 
+let isLatestToastConfirmation = false;
+
 /** Shows a message above every screen, sheet and dialog, replacing the current one. */
 export function showToast(options: ToastOptions): void {
   const { tone = 'success', action } = options;
+  isLatestToastConfirmation = tone === 'success' && !action;
   Toast.show({
     type: 'themed',
     props: options,
-    visibilityTime:
-      tone === 'success' && !action ? SHORT_VISIBILITY_MS : LONG_VISIBILITY_MS,
+    visibilityTime: isLatestToastConfirmation
+      ? SHORT_VISIBILITY_MS
+      : LONG_VISIBILITY_MS,
   });
+}
+
+/** Hides a success message without an action. Any other toast stays until its timeout. */
+export function hideConfirmationToast(): void {
+  if (isLatestToastConfirmation) {
+    Toast.hide();
+  }
 }

@@ -1,5 +1,4 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useToastConstraint } from '../../hooks/useToastConstraint';
 import { BOTTOM_BAR_HEIGHT, radii, spacing, useTheme } from '../../theme';
@@ -11,15 +10,13 @@ const BUTTON_HEIGHT = 52;
 export const FLOATING_BUTTON_CLEARANCE =
   BUTTON_HEIGHT + spacing.xl + spacing.lg;
 
-/** A screen's main action, pinned to the bottom right of its parent. */
+/** A tab screen's main action, pinned to the bottom right of its parent. */
 export function FloatingActionButton(
   props: Omit<ButtonProps, 'variant' | 'tone' | 'style'>,
 ): ReactElement {
   const { colors, shadows } = useTheme();
-  const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   useToastConstraint({
-    clearance:
-      (isAboveTabBar ? BOTTOM_BAR_HEIGHT : 0) + spacing.lg + BUTTON_HEIGHT,
+    clearance: BOTTOM_BAR_HEIGHT + spacing.lg + BUTTON_HEIGHT,
   });
   return (
     <View

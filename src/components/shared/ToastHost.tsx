@@ -85,14 +85,17 @@ export function ToastHost(): ReactElement {
       offset={{ opened: insets.bottom }}
       style={styles.host}
     >
-      <ThemeProvider preference={isDark ? 'light' : 'dark'}>
-        <Toast
-          config={TOAST_CONFIG}
-          type="themed"
-          position="bottom"
-          bottomOffset={insets.bottom + clearance + spacing.sm}
-        />
-      </ThemeProvider>
+      {/* The library reads `bottomOffset` once per toast, and the clearance can change under one. */}
+      <View style={[styles.area, { marginBottom: insets.bottom + clearance }]}>
+        <ThemeProvider preference={isDark ? 'light' : 'dark'}>
+          <Toast
+            config={TOAST_CONFIG}
+            type="themed"
+            position="bottom"
+            bottomOffset={spacing.sm}
+          />
+        </ThemeProvider>
+      </View>
     </KeyboardStickyView>
   );
 }
@@ -102,6 +105,7 @@ const styles = StyleSheet.create({
     ...StyleSheet.absoluteFill,
     overflow: 'hidden',
   },
+  area: { flex: 1, pointerEvents: 'box-none' },
   card: {
     minHeight: TOUCH_TARGET_SIZE,
     maxWidth: '92%',

@@ -77,7 +77,7 @@ it('unmounts its content after the close button is pressed', async () => {
 it('closes only the top sheet on the back button', async () => {
   renderInShell(<FormScreen />);
   await pressControl('Method: GET');
-  pressBackButton();
+  await act(async () => pressBackButton());
   expect(screen.queryByText('Choose a method')).toBeNull();
   expect(screen.getByText('Request')).toBeOnTheScreen();
 });
@@ -108,13 +108,13 @@ it("shows the owner's value in a field when it differs from the typed text", () 
 it('returns the chosen option to the sheet below', async () => {
   renderInShell(<FormScreen />);
   await pressControl('Method: GET');
-  fireEvent.press(screen.getByRole('radio', { name: 'POST', checked: false }));
+  await pressControl('POST', 'radio');
   expect(screen.getByText('Method: POST')).toBeOnTheScreen();
 });
 
-it('closes when its owner unmounts', () => {
+it('closes when its owner unmounts', async () => {
   renderInShell(<FormScreen />);
-  screen.rerender(<AppText>Workflows</AppText>);
+  await act(async () => screen.rerender(<AppText>Workflows</AppText>));
   expect(screen.queryByText('Request')).toBeNull();
   expect(screen.getByText('Workflows')).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { pressControl } from '../../../../dev/testing/controls';
-import { AppText } from '..';
+import { AppText, Sheet } from '..';
 import {
   pressBackButton,
   renderInShell,
@@ -157,6 +157,22 @@ describe('a toast', () => {
     act(() => jest.advanceTimersByTime(3000));
     expect(screen.queryByText('Saved')).toBeNull();
   });
+
+  it.each([
+    { tone: 'success', visibleCount: 0 },
+    { tone: 'error', visibleCount: 1 },
+  ] as const)(
+    'of tone $tone leaves $visibleCount visible when a sheet opens',
+    ({ tone, visibleCount }) => {
+      act(() => showToast({ message: 'Result', tone }));
+      screen.rerender(
+        <Sheet isOpen title="Menu" onRequestClose={jest.fn()}>
+          {null}
+        </Sheet>,
+      );
+      expect(screen.queryAllByText('Result')).toHaveLength(visibleCount);
+    },
+  );
 
   it('runs its action', async () => {
     const onPress = jest.fn();

@@ -3,8 +3,15 @@ import {
   NavigationRouteContext,
   useIsFocused,
 } from '@react-navigation/native';
-import { useContext, useLayoutEffect, useRef, type ReactElement } from 'react';
+import {
+  useContext,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  type ReactElement,
+} from 'react';
 import { Keyboard } from 'react-native';
+import { hideConfirmationToast } from '../../../store/toasts';
 import type { SheetOptions } from './SheetContext';
 import { addSheet, updateSheet } from './sheetStore';
 
@@ -29,6 +36,9 @@ function SheetPortal(options: SheetOptions): null {
   const navigation = useContext(NavigationContext);
   const route = useContext(NavigationRouteContext);
   const isScreenFocused = useIsFocused();
+
+  // A toast would cover the sheet's last rows.
+  useEffect(hideConfirmationToast, []);
 
   // The keyboard belongs to whatever was on top before this sheet appeared or disappeared.
   useLayoutEffect(() => {
