@@ -79,6 +79,12 @@ export const RUN_SCENES: Scenes = {
         'Run again',
         waitForText('is gone'),
       ],
+      workflowFilter: [
+        'OK',
+        pressBack,
+        'Filter by workflow',
+        waitForText('Deleted or never saved'),
+      ],
     },
   },
   testRun: {
@@ -131,6 +137,15 @@ export const RUN_SCENES: Scenes = {
         'Run again',
         waitForText('Failed at'),
       ],
+      interrupted: [
+        setAiMode('noResponse'),
+        'Run again',
+        waitForText('Step 2 of'),
+        ({ page }) => page.reload(),
+        openTab('Runs'),
+        openRun('Interrupted'),
+      ],
+      list: [pressBack],
     },
   },
   longRuns: {

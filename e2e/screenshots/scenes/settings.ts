@@ -1,6 +1,8 @@
 import { createGrants } from '../../../dev/fakes/phoneState';
 import { startHttpServer } from '../../../dev/node/startHttpServer';
-import exportFile from '../../../src/services/templates/files/sortMessages.json';
+import { createNode, createWorkflow } from '../../../dev/testing/factories';
+import { getTemplateWorkflow } from '../../../src/services/templates/templates';
+import { formatExportFile } from '../../../src/workflow/exportFile';
 import {
   fillInput,
   importFile,
@@ -12,9 +14,37 @@ import {
   setPhoneState,
   waitForText,
 } from '../actions';
+import { SCENE_TIME_MS } from '../datasets';
 import type { Action, Scenes } from '../scene';
 
 const openSettings = openTab('Settings');
+
+const LONG_NAME =
+  'Forward every delivery update to the shared household server';
+const LONG_HOST = 'notifications.eu-central.household-automation.example';
+const EXPORT_FILE = formatExportFile(
+  [getTemplateWorkflow('sortMessages')],
+  SCENE_TIME_MS,
+);
+const LONG_EXPORT_FILE = formatExportFile(
+  [
+    createWorkflow(
+      [
+        createNode('trigger.notification', 'Update', {
+          packages: ['com.example.mail', 'com.example.absent'],
+        }),
+        createNode('http.request', 'Send', {
+          url: `https://${LONG_HOST}/updates`,
+          headers: {
+            Authorization: '{{secrets.household_server_access_token}}',
+          },
+        }),
+      ],
+      { name: LONG_NAME },
+    ),
+  ],
+  SCENE_TIME_MS,
+);
 
 const listenOnOccupiedPort: Action = async ({ page }) => {
   const server = await startHttpServer((_request, response) => response.end());
@@ -42,7 +72,7 @@ export const SETTINGS_SCENES: Scenes = {
       end: [scrollToEnd],
       runsKept: ['Runs kept'],
       export: [pressBack, 'Export workflows'],
-      import: [pressBack, importFile(JSON.stringify(exportFile))],
+      import: [pressBack, importFile(EXPORT_FILE)],
       importError: [pressBack, importFile('{"workflows": 3}')],
       clear: [pressBack, 'Clear all data'],
       about: [pressBack, 'About Cuewire'],
@@ -53,7 +83,9 @@ export const SETTINGS_SCENES: Scenes = {
   },
   permissions: {
     views: {
-      notificationAccess: [openSettings, 'Notification access'],
+      list: [openSettings, scrollBy(1.1)],
+      notificationAccess: ['Notification access'],
+      notes: [scrollToEnd],
       battery: [pressBack, 'Unrestricted battery'],
       granted: [setPhoneState({ grants: createGrants(true) })],
     },
@@ -78,6 +110,7 @@ export const SETTINGS_SCENES: Scenes = {
       end: [scrollToEnd],
       removeKey: ['Remove key'],
       models: ['Cancel', 'Model'],
+      modelSearch: [fillInput('Search, or type a model name', 'no such model')],
       modelsOffline: [
         pressBack,
         pressBack,
@@ -91,6 +124,7 @@ export const SETTINGS_SCENES: Scenes = {
         setAiMode('noResponse'),
         'Test key',
       ],
+      modelsLoading: ['Model'],
     },
   },
   webhooks: {
@@ -101,6 +135,19 @@ export const SETTINGS_SCENES: Scenes = {
       newToken: ['Make a new token'],
       port: ['Cancel', 'Port'],
       portInUse: ['Cancel', listenOnOccupiedPort, scrollBy(-100)],
+    },
+  },
+  listener: {
+    views: {
+      offline: [setPhoneState({ isConnected: false }), openSettings, 'Address'],
+      noWorkflows: [scrollToEnd],
+    },
+  },
+  longImport: {
+    views: {
+      review: [openSettings, importFile(LONG_EXPORT_FILE)],
+      done: ['Import'],
+      missingSecret: [openSettings, 'Secrets'],
     },
   },
   secrets: {

@@ -90,6 +90,7 @@ export const WORKFLOW_SCENES: Scenes = {
         setPhoneState({ grants: createGrants(false) }),
       ],
       permission: ['Permission needed'],
+      toast: [pressBack, 'More actions: Log my spending', 'Duplicate'],
     },
   },
   refusals: {
