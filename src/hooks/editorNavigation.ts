@@ -1,4 +1,8 @@
-import type { AppNavigation, RootRouteParams } from './useAppNavigation';
+import type {
+  AppNavigation,
+  RootRouteParams,
+  TabRouteParams,
+} from './useAppNavigation';
 
 type EditorParams = RootRouteParams['Editor'];
 
@@ -20,4 +24,16 @@ export function openEditor(
   params: EditorParams,
 ): void {
   navigation.navigate('Editor', params, { pop: true, merge: true });
+}
+
+/** Returns to the tabs, or opens them above an open editor, which keeps its draft and form. */
+export function openTab(
+  navigation: AppNavigation,
+  screen: keyof TabRouteParams,
+): void {
+  navigation.navigate(
+    'Tabs',
+    { screen },
+    { pop: findOpenEditorId(navigation) === undefined },
+  );
 }

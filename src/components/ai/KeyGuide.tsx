@@ -1,6 +1,6 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactElement } from 'react';
-import { Linking, StyleSheet, View } from 'react-native';
+import { Linking, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { t } from '../../i18n';
 import { PROVIDER_PROFILES, type AiProvider } from '../../model/aiProvider';
 import { showToast } from '../../store/toasts';
@@ -18,6 +18,7 @@ function openPage(url: string): void {
 
 export function KeyGuide({ provider }: { provider: AiProvider }): ReactElement {
   const { colors } = useTheme();
+  const numberSize = 24 * useWindowDimensions().fontScale;
   const { steps, openKeyPage } = t(`ai.providers.${provider}`, {
     returnObjects: true,
   });
@@ -26,7 +27,13 @@ export function KeyGuide({ provider }: { provider: AiProvider }): ReactElement {
       <Card style={styles.card}>
         {steps.map((step, index) => (
           <View key={step} accessible style={styles.step}>
-            <View style={[styles.number, getTint(colors.ai)]}>
+            <View
+              style={[
+                styles.number,
+                getTint(colors.ai),
+                { width: numberSize, height: numberSize },
+              ]}
+            >
               <AppText variant="monoSmall" tone="ai">
                 {index + 1}
               </AppText>
@@ -49,8 +56,6 @@ const styles = StyleSheet.create({
   card: { gap: spacing.md },
   step: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   number: {
-    minWidth: 24,
-    minHeight: 24,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,

@@ -130,6 +130,7 @@ function ModelSheet({
       {models && choices.length === 0 && (
         <EmptyState
           icon={SearchX}
+          tone="muted"
           title={t('ai.model.noMatch')}
           message={t('ai.model.noMatchHint')}
         />

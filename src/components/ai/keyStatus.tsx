@@ -11,7 +11,7 @@ export type DisplayedKeyStatus = KeyStatus | 'testing' | 'refused';
 
 const STATUS_TONES: Record<DisplayedKeyStatus, Tone> = {
   missing: 'muted',
-  unreadable: 'error',
+  unreadable: 'warning',
   unverified: 'warning',
   verified: 'success',
   testing: 'primary',

@@ -78,6 +78,9 @@ export function AddRowSheet({
         <TextField
           key={index}
           label={cell.name}
+          placeholder={t(
+            cell.kind === 'number' ? 'common.enterNumber' : 'common.enterText',
+          )}
           keyboardType={cell.kind === 'number' ? 'numeric' : 'default'}
           {...valueProps}
         />

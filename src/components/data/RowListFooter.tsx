@@ -1,15 +1,15 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { t } from '../../i18n';
 import { getErrorMessage } from '../../nodes/getErrorMessage';
 import { formatLine } from '../../nodes/summaryText';
 import type { RowListState } from '../../services/tables/rowList';
 import { spacing } from '../../theme';
 import {
-  AppText,
   Banner,
   EmptyState,
+  Field,
   LoadingState,
   ProgressBar,
 } from '../shared';
@@ -41,16 +41,13 @@ export function RowListFooter({
   }
   if (status === 'loading') {
     return (
-      <View style={styles.progress}>
+      <Field label={t('data.search.progress')} style={styles.progress}>
         <ProgressBar
           label={t('data.search.progress')}
           progress={progress}
           tone="data"
         />
-        <AppText variant="caption" tone="muted">
-          {t('data.search.progress')}
-        </AppText>
-      </View>
+      </Field>
     );
   }
   return (
@@ -62,6 +59,7 @@ export function RowListFooter({
         message={t('data.search.noResultsMessage', {
           text: formatLine(searchText),
         })}
+        style={styles.noResults}
       />
     )
   );
@@ -69,5 +67,6 @@ export function RowListFooter({
 
 const styles = StyleSheet.create({
   error: { marginTop: spacing.md },
-  progress: { gap: spacing.sm, paddingVertical: spacing.lg },
+  noResults: { marginTop: spacing.lg },
+  progress: { paddingVertical: spacing.lg },
 });

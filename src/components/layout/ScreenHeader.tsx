@@ -20,7 +20,9 @@ interface ScreenHeaderProps {
   onBack?: () => void;
   /** Makes the title a button that edits it; `label` is its accessible name. */
   titleAction?: { label: string; onPress: () => void };
-  /** `IconButton`s or a `StatusChip`. */
+  /** A `StatusChip`, whose changes are announced. */
+  status?: ReactNode;
+  /** `IconButton`s or another control. */
   trailing?: ReactNode;
 }
 
@@ -29,21 +31,30 @@ export function ScreenHeader({
   subtitle,
   onBack,
   titleAction,
+  status,
   trailing,
 }: ScreenHeaderProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  // Enlarged text beside a control would leave room for only a word or two.
-  const isTitleCompact =
-    useWindowDimensions().fontScale > 1 && Boolean(onBack && trailing);
+  // With enlarged text, the title is smaller and the status moves below it.
+  const isCompact = useWindowDimensions().fontScale > 1 && Boolean(onBack);
+  const statusView = status && (
+    <View
+      accessible
+      aria-live="polite"
+      style={isCompact ? styles.inlineStatus : styles.trailingStatus}
+    >
+      {status}
+    </View>
+  );
   const titleText = (
     <>
-      <View style={styles.titleRow}>
+      <View style={styles.row}>
         <AppText
           role="heading"
-          variant={isTitleCompact ? 'heading' : 'title'}
+          variant={isCompact ? 'heading' : 'title'}
           numberOfLines={1}
-          style={styles.titleText}
+          style={styles.text}
         >
           {title}
         </AppText>
@@ -53,11 +64,19 @@ export function ScreenHeader({
           </View>
         )}
       </View>
-      {subtitle ? (
-        <AppText variant="caps" tone="muted" numberOfLines={1}>
-          {subtitle}
-        </AppText>
-      ) : null}
+      <View style={styles.row}>
+        {subtitle ? (
+          <AppText
+            variant="caps"
+            tone="muted"
+            numberOfLines={1}
+            style={styles.text}
+          >
+            {subtitle}
+          </AppText>
+        ) : null}
+        {isCompact && statusView}
+      </View>
     </>
   );
 
@@ -91,6 +110,7 @@ export function ScreenHeader({
       ) : (
         <View style={styles.title}>{titleText}</View>
       )}
+      {!isCompact && statusView}
       {trailing}
     </View>
   );
@@ -109,9 +129,11 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET_SIZE,
     justifyContent: 'center',
     paddingLeft: spacing.xs,
-    paddingRight: spacing.sm,
+    paddingRight: spacing.xs,
   },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  titleText: { flexShrink: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  text: { flexShrink: 1 },
+  inlineStatus: { marginLeft: 'auto' },
+  trailingStatus: { paddingHorizontal: spacing.xs },
   pressed: { opacity: PRESSED_OPACITY },
 });

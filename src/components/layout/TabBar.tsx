@@ -87,7 +87,7 @@ function TabBar({
                 variant="caps"
                 tone={isActive ? 'primary' : 'muted'}
                 numberOfLines={1}
-                maxFontSizeMultiplier={1.3}
+                maxFontSizeMultiplier={1.2}
                 style={styles.label}
               >
                 {label}

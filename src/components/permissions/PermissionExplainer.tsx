@@ -1,3 +1,4 @@
+import Check from 'lucide-react-native/icons/check';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -16,6 +17,7 @@ import { useIsGranted } from './useIsGranted';
 const RESTRICTED_SETTINGS_API_LEVEL = 33;
 /** Android 15 hides text that looks like a one-time code. */
 const HIDDEN_TEXT_API_LEVEL = 35;
+const GRANTED_BADGE = { icon: Check, tone: 'success' } as const;
 
 function NotificationAccessNotes({
   isGranted,
@@ -60,7 +62,9 @@ export function PermissionExplainer({
   permission: Permission;
 }): ReactNode {
   const isGranted = useIsGranted(permission);
-  const { icon, tone } = PERMISSION_DETAILS[permission];
+  const { icon, tone } = isGranted
+    ? GRANTED_BADGE
+    : PERMISSION_DETAILS[permission];
   return (
     <>
       <View style={styles.introduction}>

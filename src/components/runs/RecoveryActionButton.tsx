@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { findOpenEditorId } from '../../hooks/editorNavigation';
+import { openTab } from '../../hooks/editorNavigation';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { t } from '../../i18n';
 import { getProviderName } from '../../model/aiProvider';
@@ -27,12 +27,7 @@ export function RecoveryActionButton({
       case 'secrets':
         return navigation.navigate('Secrets');
       case 'settings':
-        // Popping to the tabs would close an open editor, with its form.
-        return navigation.navigate(
-          'Tabs',
-          { screen: 'Settings' },
-          { pop: findOpenEditorId(navigation) === undefined },
-        );
+        return openTab(navigation, 'Settings');
     }
   }
 

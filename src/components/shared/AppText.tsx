@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 import { typography, useTheme, type TextVariant, type Tone } from '../../theme';
 
 interface AppTextProps extends TextProps {
@@ -21,7 +21,9 @@ export function AppText({
     <Text
       {...textProps}
       accessibilityLiveRegion={liveRegion}
-      style={[typography[variant], { color: colors[tone] }, style]}
+      style={[styles[variant], { color: colors[tone] }, style]}
     />
   );
 }
+
+const styles = StyleSheet.create(typography);

@@ -38,6 +38,8 @@ interface ListRowProps extends Pick<
   leading?: ReactNode;
   /** Non-interactive content after the text, such as a `StatusChip`. */
   trailing?: ReactNode;
+  /** Non-interactive content below the text. */
+  footer?: ReactNode;
   /** A control with its own touch target, such as a `Switch` or a `Button`. */
   control?: ReactNode;
   hasChevron?: boolean;
@@ -69,6 +71,7 @@ export function ListRow({
   tone,
   leading,
   trailing,
+  footer,
   control,
   hasChevron = false,
   position,
@@ -100,6 +103,7 @@ export function ListRow({
             {subtitle}
           </AppText>
         ) : null}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>
       {trailing}
       {hasChevron && <ChevronRight size={18} color={colors.muted} />}
@@ -155,14 +159,20 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   text: { flex: 1 },
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingTop: spacing.xs,
+  },
   control: { paddingRight: spacing.sm },
-  cardPart: { borderWidth: 1, borderTopWidth: 0, overflow: 'hidden' },
+  cardPart: { borderWidth: 1, borderBottomWidth: 0, overflow: 'hidden' },
   cardTop: {
-    borderTopWidth: 1,
     borderTopLeftRadius: radii.card,
     borderTopRightRadius: radii.card,
   },
   cardBottom: {
+    borderBottomWidth: 1,
     borderBottomLeftRadius: radii.card,
     borderBottomRightRadius: radii.card,
   },

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import type { Workflow, WorkflowNode } from '../../model/workflow';
 import { getVariant, getVariantId } from '../../nodes/registry';
 import { spacing, useTheme } from '../../theme';
@@ -9,7 +10,7 @@ import { AppText, Card } from '../shared';
 
 const MAX_STEP_WIDTH = 200;
 const STEP_HEIGHT = 48;
-const ROW_GAP = 20;
+const ROW_GAP = 28;
 
 interface StepFrame {
   left: number;
@@ -57,6 +58,7 @@ export function StepsDiagram({
   workflow: Workflow;
 }): ReactElement {
   const { colors } = useTheme();
+  const badgeSize = useIsNarrowLayout() ? 22 : 32;
   const [width, setWidth] = useState(0);
   const stepHeight = STEP_HEIGHT * Math.max(1, useWindowDimensions().fontScale);
   const rowCount = new Set(nodes.map(({ y }) => y)).size;
@@ -94,7 +96,7 @@ export function StepsDiagram({
               <NodeIconBadge
                 type={node.type}
                 variantId={getVariantId(node)}
-                size={32}
+                size={badgeSize}
               />
               <View style={styles.text}>
                 <AppText variant="label" numberOfLines={1}>
@@ -119,7 +121,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    gap: 6,
     paddingVertical: 0,
     paddingHorizontal: spacing.sm,
   },

@@ -4,7 +4,7 @@ import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import type { SecretUsage } from '../../nodes/web/secretUsage';
 import { showErrorToast } from '../../store/showErrorToast';
-import { ListRow } from '../shared';
+import { ListRow, StatusChip } from '../shared';
 import { describeUses } from './describeUses';
 
 interface SecretRowProps {
@@ -29,15 +29,13 @@ export function SecretRow({ usage, onPress }: SecretRowProps): ReactElement {
       icon={LockKeyhole}
       tone={needsValue ? 'warning' : 'web'}
       title={usage.name}
-      subtitle={[
-        needsValue && t('web.secrets.needsValue'),
-        usage.host,
-        describeUses(usage),
-      ]
-        .filter(Boolean)
-        .join('\n')}
-      subtitleTone={needsValue ? 'warning' : 'muted'}
-      maxLineCount={4}
+      subtitle={[usage.host, describeUses(usage)].filter(Boolean).join('\n')}
+      footer={
+        needsValue && (
+          <StatusChip tone="warning" label={t('web.secrets.needsValue')} />
+        )
+      }
+      maxLineCount={0}
       hasChevron
       onPress={onPress}
     />

@@ -46,6 +46,6 @@ export function NodeIconRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs + 1 },
-  link: { width: spacing.md, height: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  link: { width: 10, height: 1 },
 });

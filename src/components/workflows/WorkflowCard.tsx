@@ -117,7 +117,7 @@ const styles = StyleSheet.create({
   },
   details: { flex: 1, gap: spacing.sm + 2 },
   text: { paddingRight: SWITCH_CLEARANCE },
-  switch: { position: 'absolute', top: spacing.sm + 2, right: spacing.md },
+  switch: { position: 'absolute', top: spacing.sm + 2, right: spacing.sm },
   divider: { paddingHorizontal: spacing.md + 2 },
   footer: {
     flexDirection: 'row',

@@ -1,57 +1,46 @@
 import History from 'lucide-react-native/icons/history';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Screen, ScreenHeader } from '../../components/layout';
 import { RunStatusChip } from '../../components/runs/RunStatusChip';
 import { RunView } from '../../components/runs/view/RunView';
 import { EmptyState, ErrorState, LoadingState } from '../../components/shared';
+import { openTab } from '../../hooks/editorNavigation';
 import { useAppNavigation, useRouteParams } from '../../hooks/useAppNavigation';
 import { useRun } from '../../hooks/useRun';
 import { t } from '../../i18n';
-import type { Run } from '../../model/run';
 import { getErrorMessage } from '../../nodes/getErrorMessage';
-import { spacing } from '../../theme';
-
-function RunHeader({
-  run,
-  onBack,
-}: {
-  run: Run;
-  onBack(): void;
-}): ReactElement {
-  return (
-    <ScreenHeader
-      title={run.workflowName}
-      subtitle={t(`runs.origins.${run.origin}`)}
-      onBack={onBack}
-      trailing={
-        <View
-          accessible
-          testID="run-status"
-          aria-live="polite"
-          style={styles.status}
-        >
-          <RunStatusChip run={run} />
-        </View>
-      }
-    />
-  );
-}
 
 export function RunScreen(): ReactElement {
-  const { goBack } = useAppNavigation();
+  const navigation = useAppNavigation();
   const { state, retry } = useRun(useRouteParams<'Run'>().runId);
 
   if (state.status === 'loaded') {
+    const { run } = state;
     return (
-      <Screen header={<RunHeader run={state.run} onBack={goBack} />}>
-        <RunView key={state.run.id} run={state.run} />
+      <Screen
+        header={
+          <ScreenHeader
+            title={run.workflowName}
+            subtitle={t(`runs.origins.${run.origin}`)}
+            onBack={navigation.goBack}
+            status={
+              <View testID="run-status">
+                <RunStatusChip run={run} />
+              </View>
+            }
+          />
+        }
+      >
+        <RunView key={run.id} run={run} />
       </Screen>
     );
   }
   return (
     <Screen
-      header={<ScreenHeader title={t('runs.view.title')} onBack={goBack} />}
+      header={
+        <ScreenHeader title={t('runs.view.title')} onBack={navigation.goBack} />
+      }
     >
       {state.status === 'loading' && <LoadingState />}
       {state.status === 'failed' && (
@@ -67,10 +56,13 @@ export function RunScreen(): ReactElement {
           tone="muted"
           title={t('runs.view.missingTitle')}
           message={t('runs.view.missingMessage')}
+          action={{
+            label: t('runs.view.missingAction'),
+            variant: 'outline',
+            onPress: () => openTab(navigation, 'Runs'),
+          }}
         />
       )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ status: { paddingRight: spacing.xs } });

@@ -32,7 +32,11 @@ export function SamplePayloadScreen(): ReactElement {
     return errorMessage === null ? (
       <LoadingState />
     ) : (
-      <ErrorState message={errorMessage} onRetry={retry} />
+      <ErrorState
+        title={t('runs.sample.loadFailed')}
+        message={errorMessage}
+        onRetry={retry}
+      />
     );
   }
 

@@ -29,7 +29,7 @@ export function ProviderSettingsScreen(): ReactElement {
           title={getProviderName(provider)}
           subtitle={t('ai.settings.subtitle')}
           onBack={navigation.goBack}
-          trailing={<KeyStatusChip status={editor.status} />}
+          status={<KeyStatusChip status={editor.status} />}
         />
       }
     >

@@ -53,9 +53,9 @@ export function WebhookSettingsScreen(): ReactElement {
       header={
         <ScreenHeader
           title={t('webhooks.settings.title')}
-          subtitle={t('webhooks.settings.localOnly')}
+          subtitle={t('webhooks.settings.subtitle')}
           onBack={navigation.goBack}
-          trailing={
+          status={
             <StatusChip
               tone={STATUS_TONES[status]}
               label={t(`webhooks.statuses.${status}`)}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useIsNarrowLayout } from '../../../hooks/useIsNarrowLayout';
 import { t } from '../../../i18n';
 import { formatClockTime } from '../../../i18n/formatTime';
 import { isRunFinished, type RunSummary } from '../../../model/run';
@@ -27,6 +28,7 @@ function describeSteps(run: RunSummary, nowMs: number): string {
 
 export function RunRow({ run, position, nowMs }: RunRowProps): ReactElement {
   const navigation = useAppNavigation();
+  const isNarrow = useIsNarrowLayout();
   const waitMessage = describeWait(run, nowMs);
   const warning =
     waitMessage === null && run.error === null ? run.warning : null;
@@ -34,6 +36,14 @@ export function RunRow({ run, position, nowMs }: RunRowProps): ReactElement {
     warning === null
       ? (waitMessage ?? run.error ?? describeSteps(run, nowMs))
       : t('runs.list.warning', { warning });
+  const status = (
+    <>
+      <RunStatusChip run={run} />
+      <AppText variant="caption" tone="muted">
+        {formatClockTime(run.startedAt)}
+      </AppText>
+    </>
+  );
   return (
     <ListRow
       testID="run-row"
@@ -42,14 +52,8 @@ export function RunRow({ run, position, nowMs }: RunRowProps): ReactElement {
       subtitleTone={warning === null ? 'muted' : 'warning'}
       position={position}
       leading={<LoggedNodeBadge type={run.triggerType} />}
-      trailing={
-        <View style={styles.trailing}>
-          <RunStatusChip run={run} />
-          <AppText variant="caption" tone="muted">
-            {formatClockTime(run.startedAt)}
-          </AppText>
-        </View>
-      }
+      trailing={!isNarrow && <View style={styles.trailing}>{status}</View>}
+      footer={isNarrow && status}
       onPress={() => navigation.navigate('Run', { runId: run.id })}
     />
   );

@@ -1,3 +1,4 @@
+import List from 'lucide-react-native/icons/list';
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useAsyncResult } from '../../../hooks/useAsyncResult';
@@ -6,6 +7,8 @@ import { useServices } from '../../../hooks/useServices';
 import { t } from '../../../i18n';
 import { formatDateTime } from '../../../i18n/formatTime';
 import { DropdownChip } from '../../shared';
+import { TriggerBadge } from '../../workflows/TriggerBadge';
+import { LoggedNodeBadge } from '../LoggedNodeBadge';
 import { listLatestRunPerWorkflow } from './runList';
 
 interface WorkflowFilterChipProps {
@@ -50,13 +53,18 @@ export function WorkflowFilterChip({
     <DropdownChip
       title={t('runs.list.workflowFilter')}
       options={[
-        { value: null, label: t('runs.list.allWorkflows') },
-        ...workflows.map(({ id, name }) => ({ value: id, label: name })),
+        { value: null, label: t('runs.list.allWorkflows'), icon: List },
+        ...workflows.map(workflow => ({
+          value: workflow.id,
+          label: workflow.name,
+          leading: <TriggerBadge workflow={workflow} />,
+        })),
         ...(latestRuns ?? [])
           .filter(run => !savedIds.has(run.workflowId))
           .map(run => ({
             value: run.workflowId,
             label: run.workflowName,
+            leading: <LoggedNodeBadge type={run.triggerType} />,
             description: t('runs.list.unsavedWorkflow', {
               time: formatDateTime(run.startedAt, nowMs),
             }),

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { t } from '../../../i18n';
+import { toAppError } from '../../../model/appError';
 import {
   isJsonObject,
   parseJson,
@@ -37,7 +38,12 @@ function applyTypedJson(
       ? { payload: value, typedJson, jsonError: undefined }
       : { payload, typedJson, jsonError: t('runs.sample.notAnObject') };
   } catch (error) {
-    return { payload, typedJson, jsonError: getErrorMessage(error) };
+    // The parser's own message is technical, and repeats the text.
+    const jsonError =
+      toAppError(error).code === 'engine.invalidJson'
+        ? t('runs.sample.invalidJson')
+        : getErrorMessage(error);
+    return { payload, typedJson, jsonError };
   }
 }
 

@@ -67,6 +67,7 @@ export function ProgressCard({ run }: { run: Run }): ReactElement {
     isRunFinished(run) ? undefined : ELAPSED_TIME_INTERVAL_MS,
   );
   const waitMessage = describeWait(run, nowMs);
+  const time = formatDateTime(run.startedAt, nowMs);
   return (
     <Card style={styles.card}>
       <View style={styles.titleRow}>
@@ -89,7 +90,7 @@ export function ProgressCard({ run }: { run: Run }): ReactElement {
       )}
       <AppText variant="caption" tone="muted">
         {joinDetails([
-          formatDateTime(run.startedAt, nowMs),
+          waitMessage === null ? time : t('runs.view.startedAt', { time }),
           run.isTest && t('runs.view.testNotice'),
         ])}
       </AppText>

@@ -10,11 +10,18 @@ import { getDisplayStatus, hasStepStarted } from '../describeStep';
 import { STEP_BADGE_SIZE, StepHeader } from './StepHeader';
 import { StepValues } from './StepValues';
 
-/** Errors that no edit of the workflow resolves. */
 const EXTERNAL_ERROR_CODES = new Set<Step['errorCode']>([
   'engine.interrupted',
   'engine.noConnection',
 ]);
+
+/** Returns whether an edit of the workflow can resolve the step's error. */
+function isFixableInEditor({ errorCode, recoveryAction }: Step): boolean {
+  return (
+    !EXTERNAL_ERROR_CODES.has(errorCode) &&
+    recoveryAction?.kind !== 'permission'
+  );
+}
 
 interface StepItemProps {
   step: Step;
@@ -71,7 +78,7 @@ export function StepItem({
             {step.recoveryAction && (
               <RecoveryActionButton action={step.recoveryAction} />
             )}
-            {error !== null && !EXTERNAL_ERROR_CODES.has(step.errorCode) && (
+            {error !== null && isFixableInEditor(step) && (
               <Button
                 variant={step.recoveryAction ? 'text' : 'outline'}
                 label={t('runs.step.fix')}

@@ -14,6 +14,8 @@ export interface SheetOption<Value extends OptionValue> {
   description?: string;
   icon?: LucideIcon;
   tone?: Tone;
+  /** Shown in place of an icon badge. */
+  leading?: ReactElement;
 }
 
 interface OptionSheetProps<Value extends OptionValue> extends Pick<
@@ -48,6 +50,7 @@ export function OptionSheet<Value extends OptionValue>({
               subtitle={option.description}
               icon={option.icon}
               tone={option.tone}
+              leading={option.leading}
               trailing={
                 isSelected && <Check size={20} color={colors.primary} />
               }

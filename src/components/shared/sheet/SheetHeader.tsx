@@ -68,5 +68,5 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.lg,
     paddingRight: spacing.md,
   },
-  text: { flex: 1 },
+  text: { flex: 1, paddingVertical: spacing.xs },
 });
