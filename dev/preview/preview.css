@@ -35,6 +35,12 @@ body > div:not([id]) {
   pointer-events: none !important;
 }
 
+/* On Android a covered screen keeps its layout. Without one, its list would measure no heights and render every item. */
+#screen [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* Keep in step with WIDE_WINDOW_QUERY in panel/PhonePanel.tsx. */
 @media (min-width: 800px) {
   body {
