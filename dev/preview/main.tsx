@@ -22,7 +22,10 @@ function navigateBack(): void {
   }
 }
 
+const platformStartMs = performance.now();
 const platform = await createPreviewPlatform();
+// The launch benchmark subtracts this time, which a phone does not spend.
+performance.measure('createPlatform', { start: platformStartMs });
 const services = createAppServices(platform);
 await renderPreview({
   platform,
