@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { t } from '../../i18n';
 import { formatDayHeading } from '../../i18n/formatTime';
 import type { DailySum } from '../../services/tables/dailySums';
@@ -11,6 +11,7 @@ const CHART_HEIGHT = 80;
 const MIN_BAR_HEIGHT = 2;
 const BAR_RADIUS = 4;
 const UNSELECTED_OPACITY = 0.7;
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface DailyChartProps {
   days: DailySum[];
@@ -19,7 +20,7 @@ interface DailyChartProps {
   onPressDay(index: number): void;
 }
 
-/** One bar per day. Negative sums hang below the zero line. */
+/** One bar per day; negative sums hang below the zero line. A bar is too narrow for a touch target, so the chart is one control. */
 export function DailyChart({
   days,
   nowMs,
@@ -27,6 +28,7 @@ export function DailyChart({
   onPressDay,
 }: DailyChartProps): ReactElement {
   const { colors } = useTheme();
+  const [width, setWidth] = useState(0);
   const values = days.map(({ sum }) => sum.toNumber());
   const max = Math.max(0, ...values);
   const min = Math.min(0, ...values);
@@ -34,6 +36,13 @@ export function DailyChart({
     (value / (max - min)) * CHART_HEIGHT || 0;
   const zeroY = min < 0 ? getBarHeight(max) : CHART_HEIGHT;
   const labels = days.map(({ timeMs }) => formatDayHeading(timeMs, nowMs));
+  const highlightedDay = days[highlightedIndex];
+
+  function selectDay(index: number): void {
+    if (index >= 0 && index < days.length) {
+      onPressDay(index);
+    }
+  }
 
   function renderBar({ sum }: DailySum, index: number): ReactElement {
     const value = sum.toNumber();
@@ -41,19 +50,7 @@ export function DailyChart({
     const isDimmed = index !== highlightedIndex && value !== 0;
     const color = value < 0 ? colors.device : colors.data;
     return (
-      <Pressable
-        key={index}
-        role="button"
-        aria-label={t('data.summary.periodSum', {
-          period: labels[index],
-          sum: formatSum(sum),
-        })}
-        onPress={() => onPressDay(index)}
-        style={({ pressed }) => [
-          styles.day,
-          pressed && { backgroundColor: colors.pressed },
-        ]}
-      >
+      <View key={index} style={styles.day}>
         <View
           style={[
             value < 0 ? styles.negativeBar : styles.positiveBar,
@@ -65,13 +62,39 @@ export function DailyChart({
             },
           ]}
         />
-      </Pressable>
+      </View>
     );
   }
 
   return (
     <View style={styles.chart}>
-      <View style={styles.bars}>{days.map(renderBar)}</View>
+      <View
+        accessible
+        role="slider"
+        aria-label={t('data.summary.chart')}
+        aria-valuetext={
+          highlightedDay &&
+          t('data.summary.periodSum', {
+            period: labels[highlightedIndex],
+            sum: formatSum(highlightedDay.sum),
+          })
+        }
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={({ nativeEvent }) =>
+          selectDay(
+            highlightedIndex +
+              (nativeEvent.actionName === 'increment' ? 1 : -1),
+          )
+        }
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={({ nativeEvent }) =>
+          selectDay(Math.floor((nativeEvent.locationX / width) * days.length))
+        }
+        style={styles.bars}
+      >
+        {days.map(renderBar)}
+      </View>
       <View aria-hidden style={styles.axis}>
         <AppText variant="caption" tone="muted">
           {labels[0]}
@@ -87,7 +110,8 @@ export function DailyChart({
 const styles = StyleSheet.create({
   chart: { gap: spacing.xs },
   bars: { height: CHART_HEIGHT, flexDirection: 'row', marginHorizontal: -3 },
-  day: { flex: 1, paddingHorizontal: 3 },
+  // `locationX` is relative to the touched view, which must be the chart.
+  day: { flex: 1, paddingHorizontal: 3, pointerEvents: 'none' },
   positiveBar: {
     borderTopLeftRadius: BAR_RADIUS,
     borderTopRightRadius: BAR_RADIUS,

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { pressControl } from '../../../../dev/testing/controls';
 import {
   createManualWorkflow,
@@ -32,9 +32,25 @@ it('updates the sum and the chart when a run inserts', async () => {
   const app = await openExpenses();
   await act(() => runWorkflow(app, WORKFLOW, { amount: -50 }));
   expect(screen.getByTestId('table-sum')).toHaveTextContent('−7.50');
-  expect(
-    screen.getByRole('button', { name: 'Today: −7.50' }),
-  ).toBeOnTheScreen();
+  expect(screen.getByRole('slider')).toHaveAccessibilityValue({
+    text: 'Today: −7.50',
+  });
+});
+
+it('shows the sum of the tapped day', async () => {
+  await openExpenses();
+  const chart = screen.getByRole('slider');
+  fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 280 } } });
+  fireEvent(chart, 'responderRelease', { nativeEvent: { locationX: 250 } });
+  expect(screen.getByText('Yesterday: 0')).toBeOnTheScreen();
+});
+
+it("moves to the previous day on a screen reader's decrement action", async () => {
+  await openExpenses();
+  fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'decrement' },
+  });
+  expect(screen.getByText('Yesterday: 0')).toBeOnTheScreen();
 });
 
 it('sums the chosen column', async () => {
