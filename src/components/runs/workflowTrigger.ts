@@ -1,3 +1,4 @@
+import { findReachableNodeIds } from '../../model/graph';
 import type { JsonObject } from '../../model/json';
 import type { Workflow, WorkflowNode } from '../../model/workflow';
 import type { SummaryContext, TriggerDefinition } from '../../nodes/definition';
@@ -30,8 +31,13 @@ export function canSkipDelays(
   workflow: Workflow,
   origin: 'test' | 'manual',
 ): boolean {
+  const reachableIds = findReachableNodeIds(workflow.edges, [
+    getTrigger(workflow).node.id,
+  ]);
   return (
     origin === 'test' &&
-    workflow.nodes.some(({ type }) => getDefinition(type).canSuspend)
+    workflow.nodes.some(
+      ({ id, type }) => reachableIds.has(id) && getDefinition(type).canSuspend,
+    )
   );
 }
