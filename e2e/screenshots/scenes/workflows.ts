@@ -20,6 +20,15 @@ const saveUntestedWorkflows: Action = async ({ page }) => {
   await saveWorkflow(page, createWorkflow([], { name: 'Draft' }));
 };
 
+const saveWebhookWorkflow: Action = ({ page }) => {
+  const trigger = createNode('trigger.webhook', 'Webhook', { path: '/bell' });
+  const ask = createNode('ai.prompt', 'Ask', { prompt: '{{Webhook.body}}' });
+  return saveWorkflow(
+    page,
+    createWorkflow([trigger, ask], { name: 'Doorbell' }),
+  );
+};
+
 const fillDisk: Action = ({ page }) =>
   page.evaluate(() =>
     window.cuewirePreview.platform.keyValueStore.setDiskFull(true),
@@ -102,6 +111,19 @@ export const WORKFLOW_SCENES: Scenes = {
       permission: ['Switch on anyway'],
       corrupt: ['Not now', 'Not now', reportCorruptRecord],
       diskFull: [fillDisk, tapRole('switch', 'Wake')],
+    },
+  },
+  missingSetup: {
+    views: {
+      listenerPrompt: [
+        setPhoneState({ grants: createGrants(true) }),
+        saveWebhookWorkflow,
+        tapRole('switch', 'Doorbell'),
+        'Switch on anyway',
+        'Continue',
+        waitForText('Listen for webhooks?'),
+      ],
+      keyNeeded: ['Turn on', waitForText('Key needed')],
     },
   },
   longWorkflows: {

@@ -1,23 +1,10 @@
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import type { WorkflowNode } from '../../model/workflow';
-import { promptConfigSchema } from '../../nodes/ai/promptConfig';
-import { isAiNode } from '../../services/templates/templates';
 import { showConfirmation } from '../../store/dialogs';
 import { showErrorToast } from '../../store/showErrorToast';
-import { formatCostWarning, type AiStep } from './costWarningText';
-
-interface AcknowledgeableStep extends AiStep {
-  /** Includes the provider, so that a change of recipient asks again. */
-  acknowledgementId: string;
-}
-
-function listAiSteps(nodes: WorkflowNode[]): AcknowledgeableStep[] {
-  return nodes.filter(isAiNode).map(({ id, label, config }) => {
-    const provider = promptConfigSchema.shape.provider.parse(config.provider);
-    return { label, provider, acknowledgementId: `${provider}:${id}` };
-  });
-}
+import { listAiSteps } from './aiSteps';
+import { formatCostWarning } from './costWarningText';
 
 /** Returns a function that asks about the unacknowledged AI nodes in one dialog, and resolves to whether to go on. */
 export function useCostWarning(): (

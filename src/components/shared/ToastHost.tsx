@@ -115,6 +115,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     borderRadius: radii.floating,
   },
-  message: { flexShrink: 1, paddingVertical: spacing.md },
+  message: { flexShrink: 1, minWidth: 0, paddingVertical: spacing.md },
   action: { marginRight: -spacing.md },
 });

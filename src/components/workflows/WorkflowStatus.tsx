@@ -10,6 +10,7 @@ import { formatRelativeTime } from '../../i18n/formatTime';
 import type { Workflow } from '../../model/workflow';
 import { spacing } from '../../theme';
 import { getRunRefusal } from '../../workflow/validateWorkflow';
+import { useProviderWithoutKey } from '../ai/useProviderWithoutKey';
 import { useMissingPermissions } from '../permissions/useMissingPermissions';
 import { RunStatusChip } from '../runs/RunStatusChip';
 import { AppText, StatusChip } from '../shared';
@@ -29,6 +30,7 @@ export function WorkflowStatus({
 }: WorkflowStatusProps): ReactElement {
   const navigation = useAppNavigation();
   const [permission] = useMissingPermissions(workflow);
+  const provider = useProviderWithoutKey(workflow);
   const validationContext = useValidationContext();
   const lastRun = useStore(useServices().runs.state, ({ lastRuns }) =>
     lastRuns.get(workflow.id),
@@ -54,6 +56,15 @@ export function WorkflowStatus({
   }
   if (triggerProblem) {
     return <StatusChip tone="warning" {...triggerProblem} />;
+  }
+  if (workflow.enabled && provider) {
+    return (
+      <StatusChip
+        label={t('workflows.card.keyNeeded')}
+        tone="warning"
+        onPress={() => navigation.navigate('ProviderSettings', { provider })}
+      />
+    );
   }
   if (!lastRun) {
     return (

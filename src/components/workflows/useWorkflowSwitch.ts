@@ -8,6 +8,7 @@ import { showErrorToast } from '../../store/showErrorToast';
 import { useCostWarning } from '../ai/useCostWarning';
 import { usePermissionPrompt } from '../permissions/usePermissionPrompt';
 import { useRunLauncher } from '../runs/useRunLauncher';
+import { promptForListener } from '../webhooks/promptForListener';
 import { showRefusal } from './workflowDialogs';
 
 function offerTestRun(): Promise<'test' | 'enable' | 'cancel' | null> {
@@ -31,7 +32,8 @@ export function useWorkflowSwitch(): (
   workflow: Workflow,
   isEnabled: boolean,
 ) => Promise<void> {
-  const { workflows, runs } = useServices();
+  const services = useServices();
+  const { workflows, runs } = services;
   const navigation = useAppNavigation();
   const confirmCosts = useCostWarning();
   const promptForPermissions = usePermissionPrompt();
@@ -59,6 +61,7 @@ export function useWorkflowSwitch(): (
       await workflows.setEnabled(workflow.id, true);
       await workflows.updateLocalState(workflow.id, { hasBeenEnabled: true });
       await promptForPermissions(workflow, 'enable');
+      await promptForListener(services, workflow);
     }
   }
 

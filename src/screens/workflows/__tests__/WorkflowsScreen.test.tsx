@@ -132,6 +132,30 @@ describe('WorkflowsScreen', () => {
     expect(screen.queryByText('Test it first?')).toBeNull();
   });
 
+  it.each([
+    { answer: 'Turn on', isListening: true },
+    { answer: 'Not now', isListening: false },
+  ])(
+    'applies "$answer" to the listener after enabling a webhook workflow',
+    async ({ answer, isListening }) => {
+      const trigger = createNode('trigger.webhook', 'Hook', { path: '/door' });
+      const app = await renderList(createWorkflow([trigger], { name: 'Door' }));
+      await pressSwitch('Door');
+      await pressControl('Switch on anyway');
+      await pressControl(answer);
+      expect(app.settings.state.getState().webhookEnabled).toBe(isListening);
+    },
+  );
+
+  it('shows "Key needed" on an enabled workflow whose provider has no key', async () => {
+    const workflow = createManualWorkflow(
+      createNode('ai.prompt', 'Ask', { prompt: 'Hello' }),
+    );
+    const app = await renderList(workflow);
+    await act(() => app.workflows.setEnabled(workflow.id, true));
+    expect(screen.getByText('Key needed')).toBeOnTheScreen();
+  });
+
   it('reports a failed write', async () => {
     const app = await renderList(TORCH);
     app.platform.keyValueStore.setDiskFull(true);
