@@ -16,17 +16,16 @@ import {
   type Size,
 } from '../../workflow/layout/cardLayout';
 import { CanvasSurface, type CanvasContent } from './CanvasSurface';
-import { getWorkflowBounds } from './geometry/scene';
 import {
   centerRect,
   fitRect,
-  getBounds,
   getVisibleRect,
   READABLE_SCALE,
   revealRect,
   toCanvasPoint,
   type ViewportTransform,
 } from './geometry/viewportTransform';
+import { fitWorkflow } from './geometry/workflowFit';
 import { animateTransform, getTransform, useViewport } from './viewport';
 
 export interface CanvasControls {
@@ -59,7 +58,7 @@ function getInitialTransform(
   if (!startNode) {
     return { x: size.width / 2 - CARD_WIDTH / 2, y: 0, scale: 1 };
   }
-  const fitted = fitRect(getWorkflowBounds(workflow), size);
+  const fitted = fitWorkflow(workflow, size);
   if (fitted.scale >= READABLE_SCALE) {
     return fitted;
   }
@@ -82,10 +81,8 @@ function getRevealTransform(
   if (shallow(panned, transform)) {
     return transform;
   }
-  const fitted = fitRect(
-    getBounds([rect, ...workflow.nodes.map(getCardRect)]),
-    size,
-  );
+  const nodes = [...workflow.nodes.filter(({ id }) => id !== node.id), node];
+  const fitted = fitWorkflow({ ...workflow, nodes }, size, [rect]);
   return fitted.scale >= MIN_REVEAL_SCALE ? fitted : panned;
 }
 
@@ -108,10 +105,7 @@ function MeasuredCanvas({
         getTransform(viewport),
       ),
     fitWorkflow: workflow =>
-      animateTransform(
-        viewport,
-        fitRect(getWorkflowBounds(workflow), visibleSize),
-      ),
+      animateTransform(viewport, fitWorkflow(workflow, visibleSize)),
     centerNode(node) {
       const scale = viewport.scale.get();
       animateTransform(

@@ -71,12 +71,16 @@ export function isIntersecting(first: Rect, second: Rect): boolean {
   );
 }
 
-export function getVisibleRect(transform: ViewportTransform, size: Size): Rect {
+export function toCanvasRect(rect: Rect, transform: ViewportTransform): Rect {
   return {
-    ...toCanvasPoint({ x: 0, y: 0 }, transform),
-    width: size.width / transform.scale,
-    height: size.height / transform.scale,
+    ...toCanvasPoint(rect, transform),
+    width: rect.width / transform.scale,
+    height: rect.height / transform.scale,
   };
+}
+
+export function getVisibleRect(transform: ViewportTransform, size: Size): Rect {
+  return toCanvasRect({ x: 0, y: 0, ...size }, transform);
 }
 
 export function centerRect(
