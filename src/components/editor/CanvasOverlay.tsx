@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { t } from '../../i18n';
 import { getTint, radii, spacing, useTheme } from '../../theme';
+import { MIN_FINDABLE_NODE_COUNT } from '../canvas/geometry/workflowFit';
 import { AppText, IconBadge, IconButton } from '../shared';
 import type { EditorCommands } from './editorCommands';
 
@@ -15,9 +16,6 @@ interface CanvasOverlayProps {
   commands: EditorCommands;
   onFindNode(): void;
 }
-
-/** From this size on, a workflow may not fit on the screen. */
-const MIN_FINDABLE_NODE_COUNT = 7;
 
 /** The view's buttons or, on an empty canvas, the first step. */
 export function CanvasOverlay({
