@@ -13,19 +13,33 @@ const APACHE_LICENSE_PATH = 'scripts/Apache-2.0.txt';
 const ANDROID_LIBRARIES_BY_LICENSE = {
   'Apache-2.0': [
     'AndroidX',
+    'Apache Commons Lang',
     'EventBus',
     'fbjni',
     'Folly',
     'Guava',
+    'javax.inject',
+    'JSpecify',
+    'JSR 305 annotations',
     'Kotlin',
+    'kotlinx.coroutines',
     'Material Components for Android',
     'OkHttp',
     'Okio',
     'SoLoader',
   ],
-  MIT: ['Bouncy Castle', 'fast_float', 'fmt', 'Fresco', 'Hermes', 'Yoga'],
-  'BSD-3-Clause': ['double-conversion', 'glog'],
+  MIT: [
+    'Bouncy Castle',
+    'fast_float',
+    'fmt',
+    'Fresco',
+    'Hermes',
+    'Infer annotations',
+    'Yoga',
+  ],
+  'BSD-3-Clause': ['Bolts', 'double-conversion', 'glog'],
   'BSL-1.0': ['Boost'],
+  'Apache-2.0 WITH LLVM-exception': ['libc++'],
 };
 
 interface Notice {
@@ -34,6 +48,20 @@ interface Notice {
   /** `null` when the package publishes no license file. */
   text: string | null;
 }
+
+/** Parts of Fresco and OkHttp whose licenses require a particular statement. */
+const EMBEDDED_LIBRARY_NOTICES: Notice[] = [
+  {
+    name: 'libjpeg-turbo',
+    license: 'IJG',
+    text: 'This software is based in part on the work of the Independent JPEG Group.',
+  },
+  {
+    name: 'Public Suffix List',
+    license: 'MPL-2.0',
+    text: 'The source of this list is at https://publicsuffix.org/list/, and its license at https://mozilla.org/MPL/2.0/.',
+  },
+];
 
 /** Joins hard-wrapped lines, so that paragraphs reflow on a phone. */
 function readLicenseText(path: string): string {
@@ -94,6 +122,7 @@ const noticesByName = new Map(
     ...[...new Set(listPackageDirectories())].map(readPackageNotice),
     ...FONT_NAMES.map(readFontNotice),
     ...listAndroidNotices(),
+    ...EMBEDDED_LIBRARY_NOTICES,
   ].map(notice => [notice.name, notice]),
 );
 const notices = [...noticesByName.values()].sort((first, second) =>
