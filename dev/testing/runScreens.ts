@@ -5,11 +5,8 @@ import type { Run } from '../../src/model/run';
 import { useDialogStore } from '../../src/store/dialogs';
 import type { TestApp } from './testApp';
 
-/** For `beforeEach`: holds the navigators' timers, and closes the previous test's dialogs. */
+/** For `beforeEach`: closes the previous test's dialogs. */
 export function resetScreens(): void {
-  jest.useFakeTimers({
-    doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'],
-  });
   useDialogStore.setState(useDialogStore.getInitialState());
 }
 

@@ -24,7 +24,6 @@ function HomeScreen({ isInSheet }: { isInSheet: boolean }) {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   // React logs each error that a boundary catches.
   jest.spyOn(console, 'error').mockImplementation();
 });

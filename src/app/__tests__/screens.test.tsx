@@ -37,8 +37,6 @@ beforeAll(async () => {
   app = await startApp(await createSamplePhone(NOW_MS, HISTORY_DAY_COUNT));
 });
 
-beforeEach(() => jest.useFakeTimers());
-
 it.each([
   ['Workflows', 'Front door'],
   ['Runs', 'Front door'],

@@ -2,7 +2,6 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderApp } from '../../../../dev/testing/renderApp';
 
 it('selects the tab that is pressed', async () => {
-  jest.useFakeTimers();
   await renderApp();
   expect(screen.getByRole('tab', { name: 'Workflows' })).toBeSelected();
 

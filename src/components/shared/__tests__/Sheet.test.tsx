@@ -56,8 +56,6 @@ function FormScreen() {
   );
 }
 
-beforeEach(() => jest.useFakeTimers());
-
 it('hides the screen behind it from screen readers', () => {
   renderInShell(<FormScreen />);
   expect(screen.getByText('Request')).toBeOnTheScreen();

@@ -9,8 +9,6 @@ import {
 } from '..';
 import { lightTheme } from '../../../theme/themes';
 
-beforeEach(() => jest.useFakeTimers());
-
 it('requests the opposite value when a switch is pressed', () => {
   const onValueChange = jest.fn();
   render(<Switch label="Enabled" value onValueChange={onValueChange} />);

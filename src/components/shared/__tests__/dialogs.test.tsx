@@ -52,7 +52,6 @@ function pressBackdrop() {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   useDialogStore.setState(useDialogStore.getInitialState());
   renderInShell(<AppText>Workflows</AppText>);
 });

@@ -15,8 +15,6 @@ const WORKFLOW = createManualWorkflow(
   }),
 );
 
-beforeEach(() => jest.useFakeTimers());
-
 async function openExpenses() {
   const app = await startApp();
   await app.workflows.saveWorkflow(WORKFLOW);
