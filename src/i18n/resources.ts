@@ -10,6 +10,7 @@ import permissions from './locales/permissions/en.json';
 import runs from './locales/runs/en.json';
 import settings from './locales/settings/en.json';
 import shell from './locales/shell/en.json';
+import templateNodes from './locales/templateNodes/en.json';
 import templates from './locales/templates/en.json';
 import transfer from './locales/transfer/en.json';
 import triggers from './locales/triggers/en.json';
@@ -31,6 +32,7 @@ export const englishTranslation = {
   runs,
   settings,
   shell,
+  templateNodes,
   templates,
   transfer,
   triggers,

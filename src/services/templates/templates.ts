@@ -1,4 +1,6 @@
 import { t } from '../../i18n';
+import { mapStrings, type JsonObject } from '../../model/json';
+import { renameTokens } from '../../model/template';
 import {
   createBlankWorkflow,
   type Workflow,
@@ -16,7 +18,7 @@ import sortMessages from './files/sortMessages.json';
 import summarizeMessages from './files/summarizeMessages.json';
 import webhookToNotification from './files/webhookToNotification.json';
 
-/** Export files of one workflow each, in gallery order. */
+/** The nodes and edges of each template, in gallery order. Their tokens name nodes by id. */
 const FILES_BY_TEMPLATE_ID = {
   logSpending,
   summarizeMessages,
@@ -38,8 +40,33 @@ export type TemplateId = keyof typeof FILES_BY_TEMPLATE_ID;
 
 export const TEMPLATE_IDS = Object.keys(FILES_BY_TEMPLATE_ID) as TemplateId[];
 
+/** A node's label, and the fields of its config that depend on the language. */
+type NodeTranslation = JsonObject & { label: string };
+
+/** Merges the template's file with its translation. */
 export function getTemplateWorkflow(templateId: TemplateId): Workflow {
-  return workflowSchema.parse(FILES_BY_TEMPLATE_ID[templateId].workflows[0]);
+  const { nodes, edges } = FILES_BY_TEMPLATE_ID[templateId];
+  const translationsById: Record<string, NodeTranslation> = t(
+    `templateNodes.${templateId}`,
+    // i18next's placeholders have the syntax of workflow tokens.
+    { returnObjects: true, skipInterpolation: true },
+  );
+  const labelsById = new Map(
+    Object.entries(translationsById).map(([id, { label }]) => [id, label]),
+  );
+  return workflowSchema.parse({
+    ...createBlankWorkflow(t(`templates.items.${templateId}.title`), 0),
+    nodes: nodes.map(node => {
+      const { label, ...translatedConfig } = translationsById[node.id] ?? {};
+      const config = { ...node.config, ...translatedConfig } as JsonObject;
+      return {
+        ...node,
+        label,
+        config: mapStrings(config, text => renameTokens(text, labelsById)),
+      };
+    }),
+    edges,
+  });
 }
 
 export function isAiNode({ type }: WorkflowNode): boolean {
