@@ -80,7 +80,7 @@ export async function executeRequest(
   const redactResponse = createTextRedactor(secretValues, 'response');
   const parsedBody = parseResponseBody(response, onWarning);
   const body = redactJson(parsedBody, redactResponse);
-  if (body !== parsedBody && formatValue(body) !== formatValue(parsedBody)) {
+  if (body !== parsedBody) {
     onWarning(t('web.warnings.redactedResponse'));
   }
   const logged = {

@@ -1,6 +1,10 @@
 import { Buffer } from 'buffer';
 import { REDACTED, removeAuthorizationScheme } from '../../model/credentials';
-import { isJsonObject, type JsonValue } from '../../model/json';
+import {
+  isJsonObject,
+  type JsonObject,
+  type JsonValue,
+} from '../../model/json';
 import { encodePercent, parseHttpUrl } from '../../model/url';
 
 /** A shorter value is redacted as a whole word only, because it occurs in unrelated text. */
@@ -131,7 +135,39 @@ export function createTextRedactor(
   return text => text.replace(pattern, REDACTED);
 }
 
-/** Redacts the strings, keys and numbers of `value`. An affected number becomes text. */
+function redactItems(
+  items: JsonValue[],
+  redactText: TextRedactor,
+): JsonValue[] {
+  const redactedItems = items.map(item => redactJson(item, redactText));
+  return redactedItems.every((item, index) => item === items[index])
+    ? items
+    : redactedItems;
+}
+
+function redactObject(
+  object: JsonObject,
+  redactText: TextRedactor,
+): JsonObject {
+  const keys = Object.keys(object);
+  // A short key that equals a secret, such as "name", is part of the structure.
+  const redactedKeys = keys.map(key =>
+    key.length < MIN_SUBSTRING_LENGTHS.response ? key : redactText(key),
+  );
+  const values = Object.values(object);
+  const redactedValues = redactItems(values, redactText);
+  return redactedValues === values &&
+    redactedKeys.every((key, index) => key === keys[index])
+    ? object
+    : Object.fromEntries(
+        redactedKeys.map((key, index) => [key, redactedValues[index] ?? null]),
+      );
+}
+
+/**
+ * Redacts the strings, keys and numbers of `value`. An affected number becomes
+ * text. A value without a secret is returned itself.
+ */
 export function redactJson(
   value: JsonValue,
   redactText: TextRedactor,
@@ -140,16 +176,10 @@ export function redactJson(
     return value;
   }
   if (Array.isArray(value)) {
-    return value.map(item => redactJson(item, redactText));
+    return redactItems(value, redactText);
   }
   if (isJsonObject(value)) {
-    return Object.fromEntries(
-      Object.entries(value).map(([key, item]) => [
-        // A short key that equals a secret, such as "name", is part of the structure.
-        key.length < MIN_SUBSTRING_LENGTHS.response ? key : redactText(key),
-        redactJson(item, redactText),
-      ]),
-    );
+    return redactObject(value, redactText);
   }
   if (typeof value !== 'string' && typeof value !== 'number') {
     return value;
