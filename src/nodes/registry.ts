@@ -54,12 +54,16 @@ export function getVariantId(node: WorkflowNode): string {
   );
 }
 
+const listVariants = memoizeByIdentity((definition: NodeDefinition) =>
+  definition.getVariants(),
+);
+
 /** Returns the palette entry with `variantId`, or the type's first. */
 export function getVariant(
   type: string,
   variantId: string = DEFAULT_VARIANT_ID,
 ): NodeVariant {
-  const variants = getDefinition(type).getVariants();
+  const variants = listVariants(getDefinition(type));
   return variants.find(({ id }) => id === variantId) ?? variants[0];
 }
 
