@@ -158,8 +158,11 @@ export function insertNode(
     0,
   );
   const downstreamIds = findReachableNodeIds(workflow.edges, [target.id]);
+  // The cards of other branches move too, so that none ends up under a moved one.
+  const shouldMove = ({ id, y }: WorkflowNode): boolean =>
+    downstreamIds.has(id) || (y > source.y && y >= target.y);
   const nodes = workflow.nodes.map(other =>
-    downstreamIds.has(other.id) ? { ...other, y: other.y + shiftY } : other,
+    shouldMove(other) ? { ...other, y: other.y + shiftY } : other,
   );
   const workflowWithNode = addNodeAfter(
     { ...workflow, nodes },

@@ -5,7 +5,8 @@ import { normalizeText } from '../../model/text';
 import type { Edge, Workflow, WorkflowNode } from '../../model/workflow';
 import { getConfig, getDefinition } from '../../nodes/registry';
 import { getTokenNameProblem } from '../../nodes/tokenName';
-import { getPortIndex } from '../layout/cardLayout';
+import { getCardLayout, getPortIndex } from '../layout/cardLayout';
+import { clearRow } from '../layout/placement';
 import { getLabelProblem, getVariableName } from '../names';
 import { getNode, replaceConfig, replaceNode } from './nodeEdits';
 
@@ -115,12 +116,14 @@ export function updateNode(
     throw new AppError('validation.refused', { reason });
   }
   const renames = findRenames(oldNode, newNode, workflow.nodes);
+  const isWidened = getCardLayout(newNode).width > getCardLayout(oldNode).width;
+  const placedNodes = isWidened ? clearRow(nodes, newNode) : nodes;
   return {
     ...workflow,
     nodes:
       renames.size > 0
-        ? nodes.map(node => rewriteTokens(node, renames))
-        : nodes,
+        ? placedNodes.map(node => rewriteTokens(node, renames))
+        : placedNodes,
     edges: remapEdges(workflow.edges, oldNode, newNode),
   };
 }

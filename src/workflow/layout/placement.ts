@@ -68,6 +68,32 @@ export function placeCard(
   return { ...centeredNode, x: rect.x + offset.x, y: rect.y + offset.y };
 }
 
+/** Moves the cards on either side of `widenedNode` outward, as far as the nearest one needs. */
+export function clearRow(
+  nodes: WorkflowNode[],
+  widenedNode: WorkflowNode,
+): WorkflowNode[] {
+  const rect = getCardRect(widenedNode);
+  const centerX = getCardCenter(widenedNode).x;
+  const rowNodes = nodes.filter(
+    ({ id, y }) => id !== widenedNode.id && Math.abs(y - rect.y) < CARD_HEIGHT,
+  );
+  const offsetsById = new Map<string, number>();
+  for (const sign of [-1, 1]) {
+    const sideNodes = rowNodes.filter(
+      node => Math.sign(getCardCenter(node).x - centerX) === sign,
+    );
+    // Moving the widened card away from a side takes the opposite offset.
+    const step = { x: -sign * GRID_SIZE, y: 0 };
+    const { x } = findClearOffset(rect, sideNodes.map(getCardRect), step);
+    sideNodes.forEach(({ id }) => offsetsById.set(id, -x));
+  }
+  return nodes.map(node => {
+    const offsetX = offsetsById.get(node.id);
+    return offsetX ? { ...node, x: node.x + offsetX } : node;
+  });
+}
+
 /** Returns the center for a card that follows `port`: one row down, in the port's column. */
 export function getCenterAfterPort(source: WorkflowNode, port: Port): Point {
   const { x, y } = getCardCenter(source);

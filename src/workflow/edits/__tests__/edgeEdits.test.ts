@@ -13,6 +13,7 @@ import { getCardCenter } from '../../layout/cardLayout';
 import {
   addNodeAfter,
   connectNodes,
+  deleteEdge,
   insertNode,
   listValidTargets,
 } from '../edgeEdits';
@@ -88,6 +89,16 @@ describe('insertNode', () => {
     expect(['A', 'New', 'B', 'C'].map(id => getNode(edited, id).y)).toEqual([
       120, 240, 360, 480,
     ]);
+  });
+
+  it("moves another branch's card that a moved card would cover", () => {
+    const workflow = deleteEdge(CHAIN, CHAIN.edges[2]!.id);
+    const result = insertNode(
+      workflow,
+      createValueNode('New'),
+      CHAIN.edges[1]!,
+    );
+    expect(['B', 'C'].map(id => getNode(result, id).y)).toEqual([360, 480]);
   });
 });
 

@@ -11,6 +11,7 @@ import {
 import type { JsonObject } from '../../../model/json';
 import type { Workflow } from '../../../model/workflow';
 import { getConfig } from '../../../nodes/registry';
+import { getCardRect } from '../../layout/cardLayout';
 import { getNode } from '../nodeEdits';
 import { updateNode } from '../updateNode';
 
@@ -134,6 +135,23 @@ it("keeps a switch's edges on their cases when one is removed", () => {
     { fromPort: 'case:1', toNodeId: 'C' },
     { fromPort: 'default', toNodeId: 'D' },
   ]);
+});
+
+it('moves the cards beside a switch outward when new cases widen it', () => {
+  const row = [
+    createValueNode('Left'),
+    createNode('logic.switch', 'S', { cases: ['a'] }),
+    createValueNode('Near'),
+    createValueNode('Far'),
+  ].map((node, index) => ({ ...node, x: 200 * index, y: 0 }));
+  const { nodes } = changeConfig(createWorkflow([], { nodes: row }), 'S', {
+    cases: ['a', 'b', 'c', 'd', 'e'],
+  });
+  const rects = nodes.map(getCardRect);
+  const gaps = rects
+    .slice(1)
+    .map(({ x }, index) => x - rects[index]!.x - rects[index]!.width);
+  expect(gaps).toEqual([32, 32, 16]);
 });
 
 it('changes nothing when the config only gains its defaults', () => {
