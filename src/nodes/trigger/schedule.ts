@@ -41,7 +41,14 @@ export const scheduleTriggerNode = defineNode({
   configSchema: scheduleConfigSchema,
   trigger: {
     payloadEditor: 'none',
-    createSamplePayload: (_config, { nowMs }) => createSchedulePayload(nowMs),
+    createSamplePayload({ time }, { nowMs }) {
+      const timeOfDay = parseTimeOfDay(time);
+      return createSchedulePayload(
+        timeOfDay
+          ? new Date(nowMs).setHours(timeOfDay.hour, timeOfDay.minute, 0, 0)
+          : nowMs,
+      );
+    },
     getDescription: formatSchedule,
   },
   getVariants: () => [

@@ -47,6 +47,16 @@ describe('trigger.schedule', () => {
     ]);
   });
 
+  it("has a sample of today at the schedule's time", () => {
+    const nowMs = new Date(2027, 0, 11, 16, 45, 12).getTime();
+    expect(
+      getDefinition('trigger.schedule').trigger?.createSamplePayload(
+        { time: '07:30', days: [1] },
+        { ...CONTEXT, nowMs },
+      ),
+    ).toEqual({ scheduledAt: new Date(2027, 0, 11, 7, 30).toISOString() });
+  });
+
   it('needs a day', () => {
     expect(listProblems('trigger.schedule', { days: [] })).toEqual([
       'Choose at least one day',
