@@ -124,7 +124,7 @@ export interface NodeDefinition<Config extends JsonObject = JsonObject> {
   listExternalResources?(config: Config): ExternalResource[];
   /** The card's second line. */
   getSummary(config: Config, context: SummaryContext): string;
-  /** One line on an `ok` step, such as "42.5 > 100 is false". The log may be truncated. */
+  /** One line on an `ok` step, such as "False: 42.5 ≤ 100". The log may be truncated. */
   getStepSummary(step: Step): string;
   /** Runs before the form is saved or tried, to move credentials into secrets. */
   prepareConfig?(config: Config, services: NodeServices): Promise<Config>;

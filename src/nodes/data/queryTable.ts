@@ -7,8 +7,11 @@ import type { DataTable } from '../../storage/tables/tableRecords';
 import { listConfigProblems } from '../configProblems';
 import { defineNode } from '../definition';
 import type { ExecutionContext } from '../execution';
-import { OPERATORS, resolveOperand } from '../logic/comparison';
-import { isValidRegexTemplate } from '../logic/regex';
+import {
+  getOperandProblem,
+  OPERATORS,
+  resolveOperand,
+} from '../logic/comparison';
 import { textSchema } from '../configSchemas';
 import { formatTemplateSummary } from '../summaryText';
 import { getPeriodStart, PERIODS } from './periods';
@@ -44,9 +47,7 @@ export function getConditionProblem({
   if (!isValueOptional && value.trim() === '') {
     return t('logic.if.rightRequired');
   }
-  return operator === 'matchesRegex' && !isValidRegexTemplate(value)
-    ? t('logic.invalidPattern')
-    : null;
+  return getOperandProblem(operator, value);
 }
 
 /** Returns the table's spelling of `name`, and warns if no row has that column. */

@@ -4,11 +4,12 @@ import { t } from '../../i18n';
 import { AppError } from '../../model/appError';
 import { toBig, toNumber } from '../../model/decimal';
 import { formatValue, type JsonValue } from '../../model/json';
+import { listTokens } from '../../model/template';
 import type { ExecutionContext } from '../execution';
 import type { ChoiceOption } from '../fields';
 import { formatLine } from '../summaryText';
 import { foldCase, normalizeUnicode } from '../textFolding';
-import { compileRegex, escapeRegex } from './regex';
+import { compileRegex, escapeRegex, isValidRegexTemplate } from './regex';
 
 export const OPERATORS = [
   'equals',
@@ -80,13 +81,30 @@ function compareOrder(left: JsonValue, right: JsonValue): number | null {
     : null;
 }
 
+function isOrderable(value: JsonValue): boolean {
+  return compareOrder(value, value) !== null;
+}
+
+/** Returns why `template` can never be the right side of `operator`, or `null`. */
+export function getOperandProblem(
+  operator: Operator,
+  template: string,
+): string | null {
+  if (operator === 'matchesRegex') {
+    return isValidRegexTemplate(template) ? null : t('logic.invalidPattern');
+  }
+  const isOrdering = operator === '>' || operator === '<';
+  const isLiteral = template.trim() !== '' && listTokens(template).length === 0;
+  return isOrdering && isLiteral && !isOrderable(template)
+    ? t('logic.errors.notOrderable', { value: formatLine(template) })
+    : null;
+}
+
 /** Returns the error for two values that `>` or `<` could not order. */
 export function createOrderError(left: JsonValue, right: JsonValue): AppError {
   const [leftText = '', rightText = ''] = [left, right].map(value =>
     formatLine(formatValue(value)),
   );
-  const isOrderable = (value: JsonValue): boolean =>
-    compareOrder(value, value) !== null;
   if (isOrderable(left) && isOrderable(right)) {
     return new AppError('logic.differentKinds', {
       left: leftText,

@@ -1,31 +1,35 @@
 import { z } from 'zod';
 import { t } from '../../i18n';
+import { toNumber } from '../../model/decimal';
 import { formatValue, type JsonValue } from '../../model/json';
 import { truncateText } from '../../model/text';
 import { defineNode } from '../definition';
 import type { FieldDescriptor } from '../fields';
+import { listConfigProblems } from '../configProblems';
 import { textSchema } from '../configSchemas';
 import { formatLine, formatTemplateSummary } from '../summaryText';
 import {
   createOrderError,
   evaluateCondition,
   formatCondition,
+  getOperandProblem,
   getOperatorOptions,
   OPERATORS,
   resolveOperand,
   type Operator,
 } from './comparison';
-import { isValidRegexTemplate } from './regex';
 
-/** Leaves room for the outcome, which ends the step's summary. */
+/** Leaves room for both operands in the step's summary. */
 const MAX_OPERAND_LENGTH = 24;
 /** A card shows the pattern `\b(spent|paid)` as "spent|paid". */
 const WORD_LIST_PATTERN = /^\\b\((.*)\)$/;
 
-function formatOperand(value: JsonValue | undefined): string {
-  return (
-    truncateText(formatLine(formatValue(value)), MAX_OPERAND_LENGTH) || '“”'
-  );
+/** Quotes `value` unless it is a number or a boolean. */
+function formatOperand(value: JsonValue = ''): string {
+  const text = truncateText(formatLine(formatValue(value)), MAX_OPERAND_LENGTH);
+  return typeof value === 'boolean' || toNumber(value) !== null
+    ? text
+    : t('logic.if.quotedText', { text });
 }
 
 function getRightFields(operator: Operator): FieldDescriptor[] {
@@ -111,9 +115,7 @@ export const ifNode = defineNode({
     ...getRightFields(operator),
   ],
   validateConfig: ({ operator, right }) =>
-    operator === 'matchesRegex' && !isValidRegexTemplate(right)
-      ? [{ fieldName: 'right', message: t('logic.invalidPattern') }]
-      : [],
+    listConfigProblems({ right: getOperandProblem(operator, right) }),
   getPorts: () => [
     { id: 'true', label: t('logic.ports.true') },
     { id: 'false', label: t('logic.ports.false') },
@@ -131,15 +133,16 @@ export const ifNode = defineNode({
         ),
   getStepSummary({ input, output }) {
     const outcome = output.result ? 'True' : 'False';
-    return input.operator === 'matchesRegex'
-      ? t(`logic.if.pattern${outcome}`)
-      : t(`logic.if.result${outcome}`, {
-          condition: formatCondition(
-            formatOperand(input.left),
-            input.operator as Operator,
-            formatOperand(input.right),
-          ),
-        });
+    const operator = input.operator as Operator;
+    if (operator === 'matchesRegex') {
+      return t(`logic.if.pattern${outcome}`);
+    }
+    const phraseKey = output.result ? 'phrase' : 'negatedPhrase';
+    const fact = t(`logic.operators.${operator}.${phraseKey}`, {
+      left: formatOperand(input.left),
+      right: formatOperand(input.right),
+    });
+    return t(`logic.if.verdict${outcome}`, { fact });
   },
   executeNode(config, context) {
     const { operator } = config;

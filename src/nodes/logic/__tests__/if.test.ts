@@ -77,7 +77,7 @@ describe('logic.if', () => {
 
   it.each([
     ['matchesRegex', "False: the text doesn't match the pattern"],
-    ['contains', `${'a'.repeat(23)}… contains b is false`],
+    ['contains', `False: “${'a'.repeat(23)}…” doesn't contain “b”`],
   ])(
     'keeps the outcome of %s in a short summary',
     async (operator, expectedSummary) => {
@@ -86,11 +86,31 @@ describe('logic.if', () => {
     },
   );
 
+  it.each<[JsonValue, string, JsonValue, string]>([
+    [42.5, '>', '100', 'False: 42.5 ≤ 100'],
+    ['Hello', 'isEmpty', '', "False: “Hello” isn't empty"],
+    ['Food', 'equals', 'food', 'True: “Food” = “food”'],
+  ])(
+    'summarizes %j %s %j as "%s"',
+    async (left, operator, right, expectedSummary) => {
+      expect(
+        ifNode.getStepSummary(await runCondition(left, operator, right)),
+      ).toBe(expectedSummary);
+    },
+  );
+
   it('finishes a pattern on which a backtracking matcher would hang', async () => {
     expect(
       (await runCondition(`${'a'.repeat(20_000)}!`, 'matchesRegex', '(a+)+$'))
         .output,
     ).toEqual({ result: false });
+  });
+
+  it('refuses to run with a typed operand that cannot be ordered', async () => {
+    const config = { left: '{{T.amount}}', operator: '>', right: '$40' };
+    await expect(
+      runNode(await startApp(), createNode('logic.if', 'If', config)),
+    ).rejects.toThrow("“$40” isn't a number");
   });
 
   it('refuses to run with an invalid pattern', async () => {
