@@ -26,7 +26,7 @@ export const AI_FORM_SCENES: Scenes = {
       refusedKey: [setAiMode('401'), 'Try it', waitForText('refused the key')],
       loading: [setAiMode('noResponse'), 'Try it'],
       options: [pressBack, openNode('Category'), 'More options', scrollToEnd],
-      model: ['Model:'],
+      model: [setAiMode('ok'), 'Model:'],
       offline: [
         pressBack,
         setPhoneState({ isConnected: false }),

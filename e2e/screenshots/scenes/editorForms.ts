@@ -80,8 +80,13 @@ export const FORM_SCENES: Scenes = {
         'More options',
         scrollToEnd,
       ],
-      errors: [pressBack, openNode('If'), 'Save'],
-      condition: [pressBack, openNode('Query'), 'Add condition'],
+      rangeError: [
+        pressBack,
+        openNode('Delay'),
+        fillInput('Wait for', '0'),
+        'Save',
+      ],
+      condition: [pressBack, 'Discard', openNode('Query'), 'Add condition'],
     },
   },
   formStates: {

@@ -55,7 +55,7 @@ export function NamePicker({
   }
 
   return (
-    <Field label={label} hint={hint} error={error}>
+    <Field label={label} {...(!isTyping && { hint, error })}>
       {names.length > 0 && (
         <ChipRow role="radiogroup" aria-label={label}>
           {noneLabel !== undefined && renderChip('', noneLabel)}
@@ -75,6 +75,8 @@ export function NamePicker({
       {isTyping && (
         <TextField
           aria-label={label}
+          hint={hint}
+          error={error}
           placeholder={formatExample(example)}
           autoCapitalize="none"
           autoFocus={isOtherChosen}

@@ -55,8 +55,8 @@ export function ConnectAfterButton({
       />
       {isSheetOpen && (
         <NodeListSheet
-          title={t('canvas.connect.sourceTitle')}
-          subtitle={getNode(workflow, nodeId).label}
+          subtitle={t('canvas.connect.sourceTitle')}
+          title={getNode(workflow, nodeId).label}
           onClose={() => setIsSheetOpen(false)}
           items={PORT_STATES.flatMap(state =>
             sources

@@ -114,7 +114,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
   fill: { flex: 1 },
-  value: { flex: 1, paddingVertical: spacing.xs },
+  value: { flex: 1, paddingVertical: spacing.sm },
   label: { flexShrink: 1 },
   icon: { width: TOUCH_TARGET_SIZE, alignItems: 'center' },
 });

@@ -41,7 +41,7 @@ export function AppPickerSheet({
         onRetry={retry}
       />
     ) : (
-      <LoadingState />
+      <LoadingState message={t('triggers.appPicker.loading')} />
     );
   }
 
@@ -58,13 +58,16 @@ export function AppPickerSheet({
           : undefined
       }
       toolbar={
-        <SearchField
-          placeholder={t('triggers.appPicker.search')}
-          value={query}
-          onChangeText={setQuery}
-        />
+        apps && (
+          <SearchField
+            placeholder={t('triggers.appPicker.search')}
+            value={query}
+            onChangeText={setQuery}
+          />
+        )
       }
       footer={
+        apps &&
         isMultiple && (
           <Button label={t('common.done')} onPress={onRequestClose} />
         )

@@ -46,7 +46,7 @@ export function WeekdaysField({
           )
         }
       />
-      <ChipRow isScrollable>
+      <ChipRow>
         {WEEKDAY_PRESETS.map(preset => (
           <Chip
             key={preset.name}

@@ -68,7 +68,6 @@ export function JsonPathField({
           />
           <Sheet
             isOpen={isPicking}
-            size="tall"
             title={t('web.parse.pickTitle')}
             subtitle={t('web.parse.pickSubtitle')}
             icon={Braces}

@@ -2,9 +2,10 @@ import { useRef, type ReactElement } from 'react';
 import {
   useWindowDimensions,
   View,
-  type LayoutChangeEvent,
+  type LayoutRectangle,
   type ScrollView,
 } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { formatValue } from '../../../model/json';
 import { spacing } from '../../../theme';
 import { Chip, ChipRow, Field, SegmentedControl } from '../../shared';
@@ -21,13 +22,24 @@ export function ChoiceField({
   const { label, hint, options, isSingleLine } = field;
   const { width } = useWindowDimensions();
   const scrollRef = useRef<ScrollView>(null);
+  const chipCentersRef = useRef(new Map<string, number>());
+  const isMotionReduced = useReducedMotion();
 
-  function revealChip({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    if (layout.x + layout.width > width - spacing.lg) {
-      scrollRef.current?.scrollTo({
-        x: layout.x + (layout.width - width) / 2,
-        animated: false,
-      });
+  function centerChip(optionValue: string, animated: boolean): void {
+    const center = chipCentersRef.current.get(optionValue) ?? 0;
+    scrollRef.current?.scrollTo({
+      x: Math.max(0, center - width / 2),
+      animated,
+    });
+  }
+
+  function handleChipLayout(
+    optionValue: string,
+    layout: LayoutRectangle,
+  ): void {
+    chipCentersRef.current.set(optionValue, layout.x + layout.width / 2);
+    if (optionValue === value && layout.x + layout.width > width - spacing.lg) {
+      centerChip(optionValue, false);
     }
   }
 
@@ -50,13 +62,18 @@ export function ChoiceField({
           {options.map(option => (
             <View
               key={option.value}
-              onLayout={event => option.value === value && revealChip(event)}
+              onLayout={event =>
+                handleChipLayout(option.value, event.nativeEvent.layout)
+              }
             >
               <Chip
                 role="radio"
                 label={option.label}
                 isSelected={option.value === value}
-                onPress={() => onChange(option.value)}
+                onPress={() => {
+                  onChange(option.value);
+                  centerChip(option.value, !isMotionReduced);
+                }}
               />
             </View>
           ))}

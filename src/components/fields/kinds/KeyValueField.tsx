@@ -38,12 +38,15 @@ export function KeyValueField({
     savedRows.length === 0 && suggestions.length === 0 && field.requiredMessage;
   const rows =
     rowDrafts[field.name] ?? (needsBlankRow ? [BLANK_ROW] : savedRows);
-  const unusedSuggestions = suggestions.filter(({ token, columnName }) =>
-    rows.every(
-      row =>
-        row.value !== token &&
-        normalizeText(row.name) !== normalizeText(columnName),
-    ),
+  const unusedSuggestions = suggestions.filter(
+    ({ token, columnName }, index) =>
+      suggestions.findIndex(other => other.columnName === columnName) ===
+        index &&
+      rows.every(
+        row =>
+          row.value !== token &&
+          normalizeText(row.name) !== normalizeText(columnName),
+      ),
   );
   const rowProblems = listRowProblems(rows);
   const isRowError = error !== undefined && rowProblems.includes(error);

@@ -58,20 +58,18 @@ export function TextListField({
     }
   }
 
+  const hasInput = remainingItemCount > 0 || text !== '';
+  const messages = {
+    hint:
+      remainingItemCount > 0
+        ? field.hint
+        : t('forms.list.full', { limit: field.maxCount }),
+    error: isDuplicateReported
+      ? t('forms.list.duplicate', { item: text.trim() })
+      : error,
+  };
   return (
-    <Field
-      label={field.label}
-      hint={
-        remainingItemCount > 0
-          ? field.hint
-          : t('forms.list.full', { limit: field.maxCount })
-      }
-      error={
-        isDuplicateReported
-          ? t('forms.list.duplicate', { item: text.trim() })
-          : error
-      }
-    >
+    <Field label={field.label} {...(!hasInput && messages)}>
       {items.length > 0 && (
         <ChipRow>
           {items.map((item, index) => (
@@ -89,8 +87,9 @@ export function TextListField({
           ))}
         </ChipRow>
       )}
-      {(remainingItemCount > 0 || text !== '') && (
+      {hasInput && (
         <TextField
+          {...messages}
           aria-label={field.label}
           placeholder={
             items.length > 0

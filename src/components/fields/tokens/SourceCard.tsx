@@ -56,6 +56,6 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.md,
     paddingVertical: spacing.xs,
   },
-  text: { flex: 1 },
+  text: { flex: 1, paddingVertical: spacing.xs },
   values: { paddingLeft: spacing.md },
 });

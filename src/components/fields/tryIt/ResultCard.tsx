@@ -40,7 +40,7 @@ function formatStepUsage({ ms, usage }: Step): string {
     : formatDuration(ms);
 }
 
-/** One of fixed options as a chip, extracted fields as rows, prose in full, and anything else as a summary and a tree. */
+/** One of fixed options as a chip, extracted fields as rows, prose in full, and anything else as a tree, with a summary if it has several values. */
 function StepAnswer({ node, step }: StepResultProps): ReactElement {
   const definition = getDefinition(node.type);
   const { output } = step;
@@ -59,14 +59,22 @@ function StepAnswer({ node, step }: StepResultProps): ReactElement {
   if (isJsonObject(output.fields)) {
     return <ExtractedFields fields={output.fields} />;
   }
-  if (typeof output.text === 'string' && Object.keys(output).length === 1) {
-    return <AppText selectable>{output.text}</AppText>;
+  const hasOneValue = Object.keys(output).length === 1;
+  if (hasOneValue && typeof output.text === 'string') {
+    return (
+      <>
+        <Divider />
+        <AppText selectable>{output.text}</AppText>
+      </>
+    );
   }
   return (
     <>
-      <AppText variant="bodyStrong" numberOfLines={1}>
-        {getStepSummary(step)}
-      </AppText>
+      {!hasOneValue && (
+        <AppText variant="bodyStrong" numberOfLines={1}>
+          {getStepSummary(step)}
+        </AppText>
+      )}
       <Divider />
       <JsonTree value={sortOutput(output, fields)} />
     </>

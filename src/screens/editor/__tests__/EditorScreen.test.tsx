@@ -25,9 +25,6 @@ import { navigationRef } from '../../../app/navigationRef';
 
 const SCHEDULE = createNode('trigger.schedule', 'Morning');
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 describe('with a screen reader', () => {
   it('connects a chosen port', async () => {
     const app = await openEditor(

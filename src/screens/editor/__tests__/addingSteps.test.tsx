@@ -16,9 +16,6 @@ async function addNode(title: string) {
   await pressControl(title);
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 describe('an unconnected step', () => {
   it('connects to the only free output in one tap', async () => {
     const app = await openEditor(createManualWorkflow());
@@ -85,6 +82,19 @@ it('fills a column from a suggested upstream value', async () => {
   expect((await saveAndGetWorkflow(app)).nodes[2]?.config.values).toEqual({
     amount: '{{Amount.value}}',
   });
+});
+
+it('suggests a column name once when two upstream steps share it', async () => {
+  const config = { url: 'https://example.com' };
+  await openEditor(
+    createManualWorkflow(
+      createNode('http.request', 'First', config),
+      createNode('http.request', 'Second', config),
+      createNode('store.insert', 'Row', { table: 'responses' }),
+    ),
+  );
+  performAction('Row', 'activate');
+  expect(screen.getAllByRole('button', { name: 'Add body' })).toHaveLength(1);
 });
 
 it('deletes a node from the menu in its form', async () => {
