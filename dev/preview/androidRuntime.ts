@@ -127,3 +127,24 @@ export function installClickFilter(): void {
   window.addEventListener('pointerdown', recordPress, { capture: true });
   window.addEventListener('click', filterClick, { capture: true });
 }
+
+/**
+ * Sets `data-covered` on the screens that the stack hides, for preview.css.
+ * A `[style]` selector in the style sheet would double the cost of every animated style change.
+ */
+export function installCoveredScreenMarker(screenElement: HTMLElement): void {
+  new MutationObserver(() => {
+    screenElement
+      .querySelectorAll<HTMLElement>("[aria-hidden='true'], [data-covered]")
+      .forEach(element =>
+        element.toggleAttribute(
+          'data-covered',
+          element.style.display === 'none',
+        ),
+      );
+  }).observe(screenElement, {
+    subtree: true,
+    childList: true,
+    attributeFilter: ['aria-hidden'],
+  });
+}

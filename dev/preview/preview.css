@@ -36,7 +36,7 @@ body > div:not([id]) {
 }
 
 /* On Android a covered screen keeps its layout. Without one, its list would measure no heights and render every item. */
-#screen [aria-hidden='true'][style*='display: none'] {
+#screen [data-covered] {
   display: flex !important;
   visibility: hidden;
 }

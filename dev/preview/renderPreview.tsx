@@ -5,6 +5,7 @@ import {
   installAppState,
   installBackHandler,
   installClickFilter,
+  installCoveredScreenMarker,
   installDimensions,
   installTextInputState,
 } from './androidRuntime';
@@ -52,6 +53,7 @@ export async function renderPreview({
   installAppState(platform.phone);
   installTextInputState();
   installClickFilter();
+  installCoveredScreenMarker(screenElement);
   createRoot(screenElement).render(app);
   createRoot(appendContainer('panel')).render(
     <PhonePanel platform={platform} />,
