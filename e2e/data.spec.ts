@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 import { createGrants } from '../dev/fakes/phoneState';
-import { openTab, tapButton } from './support/actions';
+import { openTab, scrollToText, tapButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { fillField, getForm, saveForm, tapFormButton } from './support/forms';
 import { submitSamplePayload, waitForRunStatus } from './support/runs';
@@ -77,13 +77,7 @@ test('mounts only a few of many rows', async ({ page }) => {
 test('scrolls to the oldest of many rows', async ({ page }) => {
   await openExpenses(page, 240);
   await expect(page.getByText('Shop 240')).toBeVisible();
-  await page.mouse.move(200, 700);
-  await expect(async () => {
-    await page.mouse.wheel(0, 3000);
-    await expect(page.getByText('Shop 1', { exact: true })).toBeInViewport({
-      timeout: 500,
-    });
-  }).toPass();
+  await scrollToText(page, 'Shop 1');
 });
 
 test('keeps the focus while a search narrows the rows', async ({ page }) => {

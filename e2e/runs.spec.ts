@@ -5,7 +5,12 @@ import {
   createNode,
   createWorkflow,
 } from '../dev/testing/factories';
-import { openTab, saveWorkflow, tapButton } from './support/actions';
+import {
+  openTab,
+  saveWorkflow,
+  scrollToText,
+  tapButton,
+} from './support/actions';
 import { expect, test } from './support/fixtures';
 import type { PreviewApp } from './support/previewApp';
 import {
@@ -143,11 +148,5 @@ test('pages to the oldest run while scrolling', async ({ page }) => {
   await openTab(page, 'Runs');
   await expect(getRunRows(page).filter({ hasText: 'Run 119' })).toBeVisible();
 
-  await page.mouse.move(200, 400);
-  await expect(async () => {
-    await page.mouse.wheel(0, 4000);
-    await expect(page.getByText('Run 0', { exact: true })).toBeInViewport({
-      timeout: 500,
-    });
-  }).toPass();
+  await scrollToText(page, 'Run 0');
 });

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import type { Workflow } from '../../src/model/workflow';
 
 export function tapButton(page: Page, name: string | RegExp): Promise<void> {
@@ -17,4 +17,15 @@ export function saveWorkflow(page: Page, workflow: Workflow): Promise<void> {
     await workflows.saveWorkflow(draft);
     await workflows.setEnabled(draft.id, draft.enabled);
   }, JSON.stringify(workflow));
+}
+
+/** Scrolls a list that loads in pages until `text` is in the viewport. */
+export async function scrollToText(page: Page, text: string): Promise<void> {
+  await page.mouse.move(200, 700);
+  await expect(async () => {
+    await page.mouse.wheel(0, 4000);
+    await expect(page.getByText(text, { exact: true })).toBeInViewport({
+      timeout: 500,
+    });
+  }).toPass();
 }

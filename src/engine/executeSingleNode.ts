@@ -38,5 +38,6 @@ export async function executeSingleNode(
     onProgress: () => undefined,
     saveCheckpoint: () => Promise.resolve(),
   });
+  // The list has one step per node, started or not.
   return progress.listSteps('skipped')[0] as Step;
 }

@@ -9,6 +9,7 @@ import {
   type TestApp,
 } from '../../../../dev/testing/testApp';
 import { sumUsage } from '../../../storage/ai/usageRepository';
+import { getTokenCount } from '../../../model/run';
 
 async function startAppWithLimit(dailyAiCallLimit: number) {
   const app = await startAppWithKeys();
@@ -83,7 +84,7 @@ it("sums each provider's calls and tokens by day and month", async () => {
     app.platform.clock.setTime(date);
     await runAiNode(app, { provider: 'openai' });
     const { usage } = await runAiNode(app);
-    tokenCounts.push(usage!.inputTokenCount + usage!.outputTokenCount);
+    tokenCounts.push(getTokenCount(usage!));
   }
 
   expect(getUsage(app, 'day')).toEqual({
