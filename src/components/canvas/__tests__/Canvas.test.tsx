@@ -106,9 +106,6 @@ function getRenderOutputs() {
   );
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 describe('a canvas of 200 nodes', () => {
   it('pans without a React render', async () => {
     const { onRender } = await renderLargeCanvas();
