@@ -8,6 +8,27 @@ function measureJson(value: JsonValue): number {
   return getByteCount(JSON.stringify(value));
 }
 
+/** Subtracts a lower bound of the JSON length of `value`, and stops once the result is negative. */
+function subtractMinLength(value: JsonValue, length: number): number {
+  if (typeof value !== 'object' || value === null) {
+    return length - (typeof value === 'string' ? value.length : 1);
+  }
+  const items = Array.isArray(value) ? value : Object.values(value);
+  let remainingLength = length;
+  for (let index = 0; index < items.length && remainingLength >= 0; index++) {
+    remainingLength = subtractMinLength(
+      items[index] ?? null,
+      remainingLength - 1,
+    );
+  }
+  return remainingLength;
+}
+
+/** Returns `null` for a value that is certainly longer than `maxLength`, without serializing it. */
+function stringifyWithin(value: JsonValue, maxLength: number): string | null {
+  return subtractMinLength(value, maxLength) < 0 ? null : JSON.stringify(value);
+}
+
 function truncateString(text: string, maxByteCount: number): string {
   let prefix = truncateText(text, maxByteCount);
   for (
@@ -47,7 +68,7 @@ function truncateObject(object: JsonObject, maxByteCount: number): JsonObject {
     .map(([key, value]) => ({
       key,
       value,
-      length: JSON.stringify(value).length,
+      length: stringifyWithin(value, maxByteCount)?.length ?? maxByteCount,
     }))
     .sort((first, second) => first.length - second.length);
   const keptValues = new Map<string, JsonValue>();
@@ -79,7 +100,8 @@ export function truncateJson<Value extends JsonValue>(
   value: Value,
   maxByteCount: number,
 ): Value {
-  if (!exceedsByteCount(JSON.stringify(value), maxByteCount)) {
+  const text = stringifyWithin(value, maxByteCount);
+  if (text !== null && !exceedsByteCount(text, maxByteCount)) {
     return value;
   }
   if (typeof value === 'string') {
