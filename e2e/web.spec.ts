@@ -147,6 +147,12 @@ test("starts a workflow with the curl command from the trigger's form", async ({
   await editor.addNode('Webhook');
   await fillField(page, 'Path', 'doorbell');
   await tapFormButton(page, 'Turn on');
+  // The sheet grows now. A tap below the viewport would make Playwright scroll its clipped container.
+  for (const name of ['Copy curl command', 'Save']) {
+    await expect(
+      getForm(page).getByRole('button', { name, exact: true }),
+    ).toBeInViewport({ ratio: 1 });
+  }
   await tapFormButton(page, 'Copy curl command');
   await saveForm(page);
   await editor.addNodeAfter('Webhook', 'Flashlight');
