@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
 /** In dp at a font scale of 1. */
-const MIN_REGULAR_WIDTH = 330;
+const MIN_REGULAR_WIDTH = 300;
 
 /** Returns whether the window is too narrow, for the font scale, to fit text beside a chip or badge. */
 export function useIsNarrowLayout(): boolean {

@@ -4,6 +4,7 @@ import {
   pressBack,
   scrollBy,
   setReadMode,
+  tapRole,
   tapTestId,
 } from '../actions';
 import type { Scenes } from '../scene';
@@ -13,6 +14,7 @@ export const DATA_SCENES: Scenes = {
     dataset: 'sample',
     views: {
       rows: [openTab('Data'), 'expenses'],
+      day: [tapRole('slider', 'Sum per day')],
       row: [tapTestId('table-row')],
       deleteRow: ['Delete row'],
       addRow: ['Cancel', pressBack, 'Add row'],

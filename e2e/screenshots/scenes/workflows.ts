@@ -124,6 +124,14 @@ export const WORKFLOW_SCENES: Scenes = {
         waitForText('Listen for webhooks?'),
       ],
       keyNeeded: ['Turn on', waitForText('Key needed')],
+      longToast: [
+        'More actions',
+        'Rename',
+        fillInput('Name', 'W'.repeat(60)),
+        'Rename',
+        'More actions',
+        'Duplicate',
+      ],
     },
   },
   longWorkflows: {

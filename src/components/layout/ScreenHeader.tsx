@@ -3,6 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { t } from '../../i18n';
 import {
   PRESSED_OPACITY,
@@ -36,13 +37,14 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  // With enlarged text, the title is smaller and the status moves below it.
+  // Enlarged text beside a control would leave room for only a word or two.
   const isCompact = useWindowDimensions().fontScale > 1 && Boolean(onBack);
+  const isStatusBelowTitle = useIsNarrowLayout();
   const statusView = status && (
     <View
       accessible
       aria-live="polite"
-      style={isCompact ? styles.inlineStatus : styles.trailingStatus}
+      style={isStatusBelowTitle ? styles.inlineStatus : styles.trailingStatus}
     >
       {status}
     </View>
@@ -75,7 +77,7 @@ export function ScreenHeader({
             {subtitle}
           </AppText>
         ) : null}
-        {isCompact && statusView}
+        {isStatusBelowTitle && statusView}
       </View>
     </>
   );
@@ -110,7 +112,7 @@ export function ScreenHeader({
       ) : (
         <View style={styles.title}>{titleText}</View>
       )}
-      {!isCompact && statusView}
+      {!isStatusBelowTitle && statusView}
       {trailing}
     </View>
   );

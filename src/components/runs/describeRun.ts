@@ -37,11 +37,12 @@ export function formatRunDuration(
 ): string {
   const endMs = endedAt === null ? nowMs : Date.parse(endedAt);
   const durationMs = Math.max(0, endMs - Date.parse(startedAt));
-  return formatDuration(
-    endedAt === null
-      ? durationMs - (durationMs % millisecondsInSecond)
-      : durationMs,
-  );
+  if (endedAt !== null) {
+    return formatDuration(durationMs);
+  }
+  return durationMs < millisecondsInSecond
+    ? t('common.time.seconds', { value: 0 })
+    : formatDuration(durationMs - (durationMs % millisecondsInSecond));
 }
 
 /** Returns the step whose error is the run's error. */

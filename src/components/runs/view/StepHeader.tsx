@@ -49,6 +49,9 @@ export function StepHeader({
   const { usage } = step;
   const status = getDisplayStatus(step);
   const hasStarted = hasStepStarted(step);
+  const hasDuration =
+    (status === 'ok' || status === 'error') &&
+    step.errorCode !== 'engine.interrupted';
   const summary = getStepSummary(step);
   return (
     <Pressable
@@ -76,7 +79,7 @@ export function StepHeader({
             </View>
           )}
         </View>
-        {(status === 'ok' || status === 'error') && (
+        {hasDuration && (
           <AppText variant="mono" tone="muted">
             {formatDuration(step.ms)}
           </AppText>
