@@ -8,7 +8,6 @@ export interface ToastOptions {
   message: string;
   /** Defaults to `success`. */
   tone?: ToastTone;
-  action?: { label: string; onPress: () => void };
 }
 
 /** What the focused screen asks of toasts. */
@@ -37,24 +36,17 @@ export function addToastConstraint(constraint: ToastConstraint): () => void {
 const SHORT_VISIBILITY_MS = 2500;
 const LONG_VISIBILITY_MS = 6000;
 
-let isLatestToastConfirmation = false;
-
 /** Shows a message above every screen, sheet and dialog, replacing the current one. */
 export function showToast(options: ToastOptions): void {
-  const { tone = 'success', action } = options;
-  isLatestToastConfirmation = tone === 'success' && !action;
+  const { tone = 'success' } = options;
   Toast.show({
     type: 'themed',
     props: options,
-    visibilityTime: isLatestToastConfirmation
-      ? SHORT_VISIBILITY_MS
-      : LONG_VISIBILITY_MS,
+    visibilityTime:
+      tone === 'success' ? SHORT_VISIBILITY_MS : LONG_VISIBILITY_MS,
   });
 }
 
-/** Hides a success message without an action. Any other toast stays until its timeout. */
-export function hideConfirmationToast(): void {
-  if (isLatestToastConfirmation) {
-    Toast.hide();
-  }
+export function hideToast(): void {
+  Toast.hide();
 }

@@ -79,6 +79,7 @@ export const SETTINGS_SCENES: Scenes = {
       aboutEnd: [scrollToEnd],
       licenses: ['Open source licenses'],
       license: ['@dagrejs'],
+      licenseEnd: [scrollToEnd],
     },
   },
   permissions: {

@@ -73,6 +73,7 @@ export const WORKFLOW_SCENES: Scenes = {
       detail: ['Sort my messages'],
       steps: [scrollToEnd],
       webhook: [pressBack, 'Webhook to notification'],
+      webhookSteps: [scrollToEnd],
       guidedForm: [
         pressBack,
         'Log my spending',

@@ -16,14 +16,9 @@ import {
   useTheme,
 } from '../../theme';
 import { AppText } from './AppText';
-import { Button } from './Button';
 import { getStatusIcon } from './statusIcons';
 
-function ToastCard({
-  message,
-  tone = 'success',
-  action,
-}: ToastOptions): ReactElement {
+function ToastCard({ message, tone = 'success' }: ToastOptions): ReactElement {
   const { colors, shadows } = useTheme();
   const Icon = getStatusIcon(tone);
   return (
@@ -48,17 +43,6 @@ function ToastCard({
       >
         {message}
       </AppText>
-      {action && (
-        <Button
-          variant="text"
-          label={action.label}
-          style={styles.action}
-          onPress={() => {
-            Toast.hide();
-            action.onPress();
-          }}
-        />
-      )}
     </View>
   );
 }
@@ -116,5 +100,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.floating,
   },
   message: { flexShrink: 1, minWidth: 0, paddingVertical: spacing.md },
-  action: { marginRight: -spacing.md },
 });

@@ -58,7 +58,7 @@ export function StepsDiagram({
   workflow: Workflow;
 }): ReactElement {
   const { colors } = useTheme();
-  const badgeSize = useIsNarrowLayout() ? 22 : 32;
+  const isNarrow = useIsNarrowLayout();
   const [width, setWidth] = useState(0);
   const stepHeight = STEP_HEIGHT * Math.max(1, useWindowDimensions().fontScale);
   const rowCount = new Set(nodes.map(({ y }) => y)).size;
@@ -96,10 +96,13 @@ export function StepsDiagram({
               <NodeIconBadge
                 type={node.type}
                 variantId={getVariantId(node)}
-                size={badgeSize}
+                size={isNarrow ? 22 : 32}
               />
               <View style={styles.text}>
-                <AppText variant="label" numberOfLines={1}>
+                <AppText
+                  variant={isNarrow ? 'captionStrong' : 'label'}
+                  numberOfLines={1}
+                >
                   {node.label}
                 </AppText>
                 {getTypeTitle(node) !== node.label && (

@@ -1,8 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../../hooks/useNow';
+import { useScrollBorder } from '../../../hooks/useScrollBorder';
 import type { RunSummary } from '../../../model/run';
-import { spacing, useTheme } from '../../../theme';
+import { spacing } from '../../../theme';
 import { DayGroupedList } from '../../shared/DayGroupedList';
 import { RunRow } from './RunRow';
 
@@ -19,16 +20,10 @@ export function RunRows({
   summaries,
   onEndReached,
 }: RunRowsProps): ReactElement {
-  const { colors } = useTheme();
   const nowMs = useNow();
-  const [isScrolled, setIsScrolled] = useState(false);
+  const { borderStyle, handleScroll } = useScrollBorder();
   return (
-    <View
-      style={[
-        styles.list,
-        { borderColor: isScrolled ? colors.border : colors.background },
-      ]}
-    >
+    <View style={[styles.list, borderStyle]}>
       <DayGroupedList
         entries={summaries}
         nowMs={nowMs}
@@ -37,9 +32,7 @@ export function RunRows({
           <RunRow run={run} position={position} nowMs={nowMs} />
         )}
         onEndReached={onEndReached}
-        onScroll={({ nativeEvent }) =>
-          setIsScrolled(nativeEvent.contentOffset.y > 0)
-        }
+        onScroll={handleScroll}
         contentContainerStyle={styles.content}
       />
     </View>
@@ -47,7 +40,6 @@ export function RunRows({
 }
 
 const styles = StyleSheet.create({
-  // The border separates scrolled rows from the filters above.
-  list: { flex: 1, borderTopWidth: 1 },
+  list: { flex: 1 },
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xxl },
 });

@@ -11,7 +11,7 @@ import {
   type ReactElement,
 } from 'react';
 import { Keyboard } from 'react-native';
-import { hideConfirmationToast } from '../../../store/toasts';
+import { hideToast } from '../../../store/toasts';
 import type { SheetOptions } from './SheetContext';
 import { addSheet, updateSheet } from './sheetStore';
 
@@ -38,7 +38,7 @@ function SheetPortal(options: SheetOptions): null {
   const isScreenFocused = useIsFocused();
 
   // A toast would cover the sheet's last rows.
-  useEffect(hideConfirmationToast, []);
+  useEffect(hideToast, []);
 
   // The keyboard belongs to whatever was on top before this sheet appeared or disappeared.
   useLayoutEffect(() => {

@@ -10,6 +10,7 @@ import {
   useSafeAreaFrame,
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
+import { useScrollBorder } from '../../../hooks/useScrollBorder';
 import { radii, spacing, useTheme } from '../../../theme';
 import { SLIDE_TIMING } from '../../../theme/motion';
 import { Backdrop } from '../Backdrop';
@@ -60,10 +61,15 @@ export const SheetPanel = memo(function SheetPanelContent(
   const [toolbarHeight, setToolbarHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
   const [footerHeight, setFooterHeight] = useState(0);
+  const { borderStyle, handleScroll } = useScrollBorder();
   const topInset = insets.top + spacing.xl;
   const maxHeight = frame.height - topInset;
   const naturalHeight = Math.ceil(
-    headerHeight + toolbarHeight + contentHeight + footerHeight,
+    headerHeight +
+      toolbarHeight +
+      borderStyle.borderTopWidth +
+      contentHeight +
+      footerHeight,
   );
   const height =
     size === 'tall' || body === 'list'
@@ -116,7 +122,9 @@ export const SheetPanel = memo(function SheetPanelContent(
             <BodyScrollView
               ref={scrollRef}
               keyboardShouldPersistTaps="handled"
-              style={styles.fill}
+              onScroll={handleScroll}
+              scrollEventThrottle={16}
+              style={[styles.fill, borderStyle]}
             >
               <View
                 onLayout={event =>
