@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { t } from '../../i18n';
 import type { Permission } from '../../platform/device';
 import { ListRow } from '../shared';
@@ -16,19 +17,22 @@ export function PermissionRow({
   const navigation = useAppNavigation();
   const isGranted = useIsGranted(permission);
   const { icon, tone } = PERMISSION_DETAILS[permission];
+  const isStatusBelow = useIsNarrowLayout() && isGranted;
+  const status = (
+    <SetupStatus
+      isReady={isGranted}
+      readyLabel={t('permissions.granted')}
+      actionLabel={t('permissions.grant')}
+    />
+  );
   return (
     <ListRow
       icon={icon}
       tone={tone}
       title={t(`permissions.${permission}.title`)}
       subtitle={t(`permissions.${permission}.purpose`)}
-      trailing={
-        <SetupStatus
-          isReady={isGranted}
-          readyLabel={t('permissions.granted')}
-          actionLabel={t('permissions.grant')}
-        />
-      }
+      trailing={!isStatusBelow && status}
+      footer={isStatusBelow && status}
       onPress={() => navigation.navigate('Permission', { permission })}
     />
   );

@@ -9,13 +9,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import {
-  DISABLED_OPACITY,
-  radii,
-  spacing,
-  useTheme,
-  type Tone,
-} from '../../theme';
+import { radii, spacing, useTheme, type Tone } from '../../theme';
 import { AppText } from './AppText';
 import { IconBadge } from './IconBadge';
 
@@ -45,6 +39,7 @@ interface ListRowProps extends Pick<
   hasChevron?: boolean;
   /** Draws the row as that part of a card, for FlashList items. Omit inside a `ListGroup`. */
   position?: RowPosition;
+  /** Mutes the row without fading it, since its subtitle may give the reason. */
   isDisabled?: boolean;
   onPress?: () => void;
   onLongPress?: () => void;
@@ -82,14 +77,17 @@ export function ListRow({
   ...accessibilityProps
 }: ListRowProps): ReactElement {
   const { colors } = useTheme();
-  const contentStyle = [styles.content, isDisabled && styles.disabled];
   const content = (
     <>
-      {icon ? <IconBadge icon={icon} tone={tone} /> : leading}
+      {icon ? (
+        <IconBadge icon={icon} tone={isDisabled ? 'muted' : tone} />
+      ) : (
+        leading
+      )}
       <View style={styles.text}>
         <AppText
           variant="bodyStrong"
-          tone={titleTone}
+          tone={isDisabled ? 'muted' : titleTone}
           numberOfLines={maxLineCount}
         >
           {title}
@@ -106,7 +104,9 @@ export function ListRow({
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>
       {trailing}
-      {hasChevron && <ChevronRight size={18} color={colors.muted} />}
+      {hasChevron && !isDisabled && (
+        <ChevronRight size={18} color={colors.muted} />
+      )}
     </>
   );
 
@@ -131,14 +131,14 @@ export function ListRow({
           onPress={() => onPress()}
           onLongPress={onLongPress}
           style={({ pressed }) => [
-            contentStyle,
+            styles.content,
             pressed && { backgroundColor: colors.pressed },
           ]}
         >
           {content}
         </Pressable>
       ) : (
-        <View accessible {...accessibilityProps} style={contentStyle}>
+        <View accessible {...accessibilityProps} style={styles.content}>
           {content}
         </View>
       )}
@@ -176,5 +176,4 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: radii.card,
     borderBottomRightRadius: radii.card,
   },
-  disabled: { opacity: DISABLED_OPACITY },
 });

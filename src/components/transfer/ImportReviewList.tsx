@@ -96,6 +96,6 @@ export function ImportReviewList({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  content: { padding: spacing.lg, paddingTop: spacing.xs },
   section: { marginTop: spacing.md },
 });
