@@ -99,5 +99,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     borderRadius: radii.floating,
   },
-  message: { flexShrink: 1, minWidth: 0, paddingVertical: spacing.md },
+  message: { flexShrink: 1, minWidth: 0, marginVertical: spacing.md },
 });

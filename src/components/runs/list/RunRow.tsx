@@ -21,7 +21,8 @@ function describeSteps(run: RunSummary, nowMs: number): string {
   return isRunFinished(run)
     ? joinDetails([
         t('runs.stepCount', { count: run.executedStepCount }),
-        formatRunDuration(run, nowMs),
+        // A no-break space keeps the unit on its number's line.
+        formatRunDuration(run, nowMs).replaceAll(' ', '\u00a0'),
       ])
     : t('runs.list.inProgress');
 }
