@@ -1,14 +1,16 @@
 import { createGrants } from '../../../dev/fakes/phoneState';
+import { startHttpServer } from '../../../dev/node/startHttpServer';
 import {
   fillInput,
   openNode,
+  performAction,
   pressBack,
   scrollToEnd,
   setPhoneState,
   tapRole,
   waitForText,
 } from '../actions';
-import type { Action, Scenes } from '../scene';
+import type { Action, SceneFunction, Scenes } from '../scene';
 import {
   MESSAGE,
   NODE_ROWS,
@@ -25,6 +27,16 @@ function setAppListMode(mode: 'pending' | 'rejected'): Action {
           : Promise.reject(new Error('Package manager has died'));
     }, mode === 'pending');
 }
+
+/** Points the open request form at a loopback server that answers with JSON. */
+const fillServerUrl: SceneFunction = async context => {
+  const server = await startHttpServer((_request, response) => {
+    response.setHeader('content-type', 'application/json');
+    response.end(JSON.stringify({ total: 1284.3, currency: 'USD' }));
+  });
+  context.page.once('close', () => server.close());
+  await performAction(fillInput('URL', `${server.origin}/spend`), context);
+};
 
 function openNodeByPrefix(labelPrefix: string): Action {
   return ({ page, touch }) =>
@@ -146,6 +158,12 @@ export const FORM_SCENES: Scenes = {
         openNode('Request'),
         'Try it',
         waitForText('No connection'),
+      ],
+      response: [
+        setPhoneState({ isConnected: true }),
+        fillServerUrl,
+        'Try it',
+        waitForText('Result'),
       ],
     },
   },

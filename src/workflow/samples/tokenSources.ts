@@ -29,7 +29,7 @@ export interface TokenSource {
   /** `null` for `now`, which belongs to no node. */
   category: NodeCategory | null;
   iconName: NodeIconName;
-  origin: 'tried' | 'run' | 'example' | 'variable' | 'now';
+  origin: 'tried' | 'run' | 'truncatedRun' | 'example' | 'variable' | 'now';
   value: JsonValue;
   /** The outputs to suggest, likeliest first. */
   fields: OutputField[];
@@ -48,14 +48,20 @@ export interface SampleData {
 
 type Sample = Pick<TokenSource, 'origin' | 'value'>;
 
-function findStepOutput(
+function findRunSample(
   run: Run | null,
   nodeId: string,
   status: 'ok' | 'error',
-): JsonObject | undefined {
-  return run?.steps.find(
-    step => step.nodeId === nodeId && step.status === status,
-  )?.output;
+): Sample | undefined {
+  const step = run?.steps.find(
+    other => other.nodeId === nodeId && other.status === status,
+  );
+  return (
+    step && {
+      origin: step.isTruncated ? 'truncatedRun' : 'run',
+      value: step.output,
+    }
+  );
 }
 
 function getSuccessSample(node: WorkflowNode, data: SampleData): Sample {
@@ -63,9 +69,9 @@ function getSuccessSample(node: WorkflowNode, data: SampleData): Sample {
   if (triedOutput) {
     return { origin: 'tried', value: triedOutput };
   }
-  const runOutput = findStepOutput(data.latestRun, node.id, 'ok');
-  if (runOutput) {
-    return { origin: 'run', value: runOutput };
+  const runSample = findRunSample(data.latestRun, node.id, 'ok');
+  if (runSample) {
+    return runSample;
   }
   const { trigger } = getDefinition(node.type);
   return {
@@ -93,10 +99,12 @@ function createNodeSource(
   data: SampleData,
 ): TokenSource {
   const definition = getDefinition(node.type);
-  const errorOutput = findStepOutput(data.latestRun, node.id, 'error');
   const sample: Sample = canSucceed
     ? getSuccessSample(node, data)
-    : { origin: errorOutput ? 'run' : 'example', value: errorOutput ?? {} };
+    : (findRunSample(data.latestRun, node.id, 'error') ?? {
+        origin: 'example',
+        value: {},
+      });
   return {
     name: node.label,
     key: normalizeText(node.label),

@@ -58,6 +58,16 @@ describe('listTokenSources', () => {
     expect(resolveSample(sources, '{{Price.value}}')).toBe(7.25);
   });
 
+  it('marks a value that the log of the latest run truncated', async () => {
+    const latestRun = await runAmountWorkflow(
+      `Paid $7.25 ${'x'.repeat(40_000)}`,
+    );
+    const sources = listSources(workflow, { latestRun });
+    expect(sources.find(({ name }) => name === 'T')?.origin).toBe(
+      'truncatedRun',
+    );
+  });
+
   it('prefers the output of Try it to the latest run', async () => {
     const sources = listSources(workflow, {
       latestRun: await runAmountWorkflow('Paid $7.25'),
