@@ -146,13 +146,14 @@ test("starts a workflow with the curl command from the trigger's form", async ({
   await editor.createWorkflow();
   await editor.addNode('Webhook');
   await fillField(page, 'Path', 'doorbell');
+  // The sheet resizes for the URL, and again for the listener. A tap during a resize can miss.
+  const form = getForm(page);
+  const saveButton = form.getByRole('button', { name: 'Save', exact: true });
+  await expect(form.getByText('/doorbell').first()).toBeVisible();
+  await expect(saveButton).toBeInViewport({ ratio: 1 });
   await tapFormButton(page, 'Turn on');
-  // The sheet grows now. A tap below the viewport would make Playwright scroll its clipped container.
-  for (const name of ['Copy curl command', 'Save']) {
-    await expect(
-      getForm(page).getByRole('button', { name, exact: true }),
-    ).toBeInViewport({ ratio: 1 });
-  }
+  await expect(form.getByRole('button', { name: 'Turn on' })).toBeHidden();
+  await expect(saveButton).toBeInViewport({ ratio: 1 });
   await tapFormButton(page, 'Copy curl command');
   await saveForm(page);
   await editor.addNodeAfter('Webhook', 'Flashlight');
@@ -166,7 +167,7 @@ test("starts a workflow with the curl command from the trigger's form", async ({
 
   const { clipboardText } = await app.getPhoneState();
   const { stdout } = await promisify(exec)(
-    `${clipboardText} --silent --noproxy '*'`,
+    `${clipboardText} --silent --show-error --noproxy '*'`,
   );
   expect(JSON.parse(stdout)).toEqual({ runId: expect.any(String) });
   await expect
