@@ -11,6 +11,8 @@ export function StartedApp(): ReactNode {
   const [isNavigationReady, setIsNavigationReady] = useState(false);
 
   useEffect(() => {
+    // The services may have started long before this subscription, as in a headless task.
+    void permissions.load();
     const subscription = AppState.addEventListener('change', appState => {
       if (appState === 'active') {
         void permissions.load();
