@@ -162,6 +162,7 @@ export const FORM_SCENES: Scenes = {
       response: [
         setPhoneState({ isConnected: true }),
         fillServerUrl,
+        tapRole('checkbox', 'Allow http'),
         'Try it',
         waitForText('Result'),
       ],
