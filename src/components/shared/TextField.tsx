@@ -25,6 +25,8 @@ export interface TextFieldProps
   isMono?: boolean;
   /** Masks the text and adds a button that reveals it. */
   isSecure?: boolean;
+  /** Draws the error border, where an enclosing `Field` shows the message. */
+  isInvalid?: boolean;
   icon?: LucideIcon;
   /** Shown inside the border after the text, such as a plain `IconButton`. */
   trailing?: ReactNode;
@@ -41,6 +43,7 @@ export function TextField({
   error,
   isMono = false,
   isSecure = false,
+  isInvalid = Boolean(error),
   icon: Icon,
   trailing,
   children,
@@ -74,7 +77,7 @@ export function TextField({
           styles.frame,
           {
             backgroundColor: colors.input,
-            borderColor: error ? colors.error : focusColor,
+            borderColor: isInvalid ? colors.error : focusColor,
           },
         ]}
       >

@@ -59,6 +59,7 @@ export function DurationField({
         <TextField
           aria-label={field.label}
           keyboardType="decimal-pad"
+          isInvalid={Boolean(error)}
           value={entry.text}
           onChangeText={text => updateEntry({ text })}
           style={styles.amount}
