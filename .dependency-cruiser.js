@@ -11,8 +11,9 @@ const LAYERS = [
   ['nodes'],
   ['api'],
   ['storage'],
+  ['i18n'],
 ];
-const INDEPENDENT_LAYERS = ['model', 'i18n', 'platform'];
+const INDEPENDENT_LAYERS = ['model', 'platform'];
 const TEST_FILES = '(__tests__|^dev/testing)/';
 
 function createPathPattern(directories) {
@@ -38,7 +39,6 @@ const directionRules = LAYERS.slice(1).map((directories, index) =>
 const headlessDirectories = [
   ...LAYERS.slice(LAYERS.findIndex(([name]) => name === 'services')).flat(),
   'model',
-  'i18n',
 ];
 
 module.exports = {

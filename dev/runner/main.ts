@@ -1,7 +1,7 @@
 import { createAppServices } from '../../src/app/createAppServices';
 import { AI_PROVIDERS } from '../../src/model/aiProvider';
 import { AppError } from '../../src/model/appError';
-import { getErrorMessage } from '../../src/nodes/getErrorMessage';
+import { getErrorMessage } from '../../src/i18n/getErrorMessage';
 import { createValidationContext } from '../../src/services/validationContext';
 import { getRunRefusal } from '../../src/workflow/validateWorkflow';
 import { createSystemClock } from '../fakes/clocks';

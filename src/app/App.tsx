@@ -4,7 +4,7 @@ import { Screen } from '../components/layout';
 import { ErrorState, LoadingState } from '../components/shared';
 import { ServicesContext } from '../hooks/useServices';
 import { t } from '../i18n';
-import { getErrorMessage } from '../nodes/getErrorMessage';
+import { getErrorMessage } from '../i18n/getErrorMessage';
 import type { AppServices } from '../services/appServices';
 import { AppProviders } from './AppProviders';
 import { StartedApp } from './StartedApp';

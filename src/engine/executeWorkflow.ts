@@ -1,7 +1,7 @@
 import { AppError, toAppError } from '../model/appError';
 import { MAX_EXECUTED_STEP_COUNT, MAX_EXECUTION_MS } from '../model/limits';
 import type { RunStatus } from '../model/run';
-import { getErrorMessage } from '../nodes/getErrorMessage';
+import { getErrorMessage } from '../i18n/getErrorMessage';
 import { executeStep, type ExecutionHost } from './executeStep';
 import type { RunProgress } from './runProgress';
 import { markStepFailed } from './steps';

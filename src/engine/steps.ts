@@ -3,7 +3,7 @@ import type { AppError } from '../model/appError';
 import type { JsonObject } from '../model/json';
 import { memoizeByIdentity } from '../model/memoize';
 import type { Step, StepStatus } from '../model/run';
-import { getErrorMessage } from '../nodes/getErrorMessage';
+import { getErrorMessage } from '../i18n/getErrorMessage';
 import type { PlannedNode } from './executionPlan';
 
 const EMPTY_OBJECT: JsonObject = Object.freeze({});

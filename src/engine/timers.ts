@@ -1,6 +1,6 @@
 import { AppError } from '../model/appError';
 import type { Step } from '../model/run';
-import { getErrorMessage } from '../nodes/getErrorMessage';
+import { getErrorMessage } from '../i18n/getErrorMessage';
 import { findWrappedIndexes } from './executionPlan';
 import type { Deadline, RunProgress, Suspension } from './runProgress';
 import { formatStepMessage, markStepFailed } from './steps';

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { getErrorMessage } from '../nodes/getErrorMessage';
+import { getErrorMessage } from '../i18n/getErrorMessage';
 
 interface AsyncResult<Value> {
   /** `null` until a load succeeds, and after one fails. */

@@ -69,7 +69,7 @@ function hasUnsafeNumber(value: JsonValue, remainingDepth: number): boolean {
   }
   let isFound = false;
   // No early return: the depth of every item is checked.
-  for (const item of Object.values(value)) {
+  for (const item of Array.isArray(value) ? value : Object.values(value)) {
     isFound = hasUnsafeNumber(item, remainingDepth - 1) || isFound;
   }
   return isFound;

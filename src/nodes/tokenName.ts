@@ -1,7 +1,7 @@
 import { t } from '../i18n';
 import { NOW_KEY, SECRETS_KEY } from '../model/template';
 import { normalizeText } from '../model/text';
-import { getNameLengthProblem } from '../storage/nameLength';
+import { getNameLengthProblem } from '../i18n/nameLength';
 
 /** Returns why a token cannot start with `name`, or `null` if it can. */
 export function getTokenNameProblem(name: string): string | null {

@@ -5,7 +5,7 @@ import { createId } from '../model/id';
 import type { Workflow } from '../model/workflow';
 import type { ValidationContext } from '../nodes/definition';
 import type { Clock } from '../platform/scheduling';
-import { createMutex } from '../storage/mutex';
+import { createMutex } from '../model/mutex';
 import type { RecordEntry, RecordStore } from '../storage/recordStore';
 import {
   createWorkflowRepository,

@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { createMutex } from './mutex';
+import { createMutex } from '../model/mutex';
 import type { RecordStore } from './recordStore';
 
 /** One small record, mirrored in memory. */

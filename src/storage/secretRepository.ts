@@ -4,7 +4,7 @@ import { AppError } from '../model/appError';
 import type { Secret, SecretWithValue } from '../model/secret';
 import { normalizeText } from '../model/text';
 import type { SecretStore } from '../platform/storage';
-import { createMutex } from './mutex';
+import { createMutex } from '../model/mutex';
 import { createPersistedState } from './persistedState';
 import type { RecordStore } from './recordStore';
 

@@ -1,5 +1,5 @@
 import { toAppError } from '../model/appError';
-import { getErrorMessage } from '../nodes/getErrorMessage';
+import { getErrorMessage } from '../i18n/getErrorMessage';
 import { showToast, useToastStore } from './toasts';
 
 /** Shows the user-facing message of any thrown value, unless the focused screen does; fits `promise.catch`. */

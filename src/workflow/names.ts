@@ -4,7 +4,7 @@ import { normalizeText, truncateText } from '../model/text';
 import type { WorkflowNode } from '../model/workflow';
 import { getTokenNameProblem } from '../nodes/tokenName';
 import { getConfig, getDefinition } from '../nodes/registry';
-import { getNameLengthProblem } from '../storage/nameLength';
+import { getNameLengthProblem } from '../i18n/nameLength';
 
 /** Returns the name of the variable that `node` sets, or empty text. */
 export function getVariableName(node: WorkflowNode): string {

@@ -7,7 +7,7 @@ import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import { formatDateTime } from '../../i18n/formatTime';
 import { getProviderName, type AiProvider } from '../../model/aiProvider';
-import { getErrorMessage } from '../../nodes/getErrorMessage';
+import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { hasUsableKey } from '../../storage/ai/providerKeyRepository';
 import { showErrorToast } from '../../store/showErrorToast';
 import { spacing } from '../../theme';

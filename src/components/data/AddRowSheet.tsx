@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
-import { getErrorMessage } from '../../nodes/getErrorMessage';
+import { getErrorMessage } from '../../i18n/getErrorMessage';
 import type { DataTable } from '../../storage/tables/tableRecords';
 import { confirmDiscardChanges } from '../../store/dialogs';
 import { showToast } from '../../store/toasts';

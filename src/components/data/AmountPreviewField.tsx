@@ -9,7 +9,7 @@ import {
   type NumberOptions,
 } from '../../nodes/data/amount/findNumber';
 import { extractNumberConfigSchema } from '../../nodes/data/extractNumber';
-import { getErrorMessage } from '../../nodes/getErrorMessage';
+import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { formatLine } from '../../nodes/summaryText';
 import { getTint, radii, spacing, useTheme } from '../../theme';
 import type { FieldProps } from '../fields/fieldProps';

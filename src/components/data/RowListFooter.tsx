@@ -2,7 +2,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { t } from '../../i18n';
-import { getErrorMessage } from '../../nodes/getErrorMessage';
+import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { formatLine } from '../../nodes/summaryText';
 import type { RowListState } from '../../services/tables/rowList';
 import { spacing } from '../../theme';

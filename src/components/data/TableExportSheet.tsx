@@ -3,7 +3,7 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
-import { getErrorMessage } from '../../nodes/getErrorMessage';
+import { getErrorMessage } from '../../i18n/getErrorMessage';
 import type { ExportFormat } from '../../services/tables/tableExport';
 import type { DataTable } from '../../storage/tables/tableRecords';
 import { showToast } from '../../store/toasts';

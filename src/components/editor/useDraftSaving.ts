@@ -5,7 +5,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import type { Workflow } from '../../model/workflow';
-import { getErrorMessage } from '../../nodes/getErrorMessage';
+import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { MANUAL_TRIGGER_TYPE } from '../../nodes/trigger/manual';
 import type { SaveResult } from '../../services/workflowService';
 import { showDialog, showNotice } from '../../store/dialogs';

@@ -7,7 +7,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { t } from '../../i18n';
 import { formatValue, type JsonObject } from '../../model/json';
 import type { Workflow, WorkflowNode } from '../../model/workflow';
-import { getErrorMessage } from '../../nodes/getErrorMessage';
+import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { getDefinition } from '../../nodes/registry';
 import { confirmDiscardChanges } from '../../store/dialogs';
 import { spacing } from '../../theme';

@@ -2,7 +2,7 @@ import Download from 'lucide-react-native/icons/download';
 import { useState, type ReactElement } from 'react';
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
-import { getErrorMessage } from '../../nodes/getErrorMessage';
+import { getErrorMessage } from '../../i18n/getErrorMessage';
 import {
   pickImportFile,
   type ImportReview,

@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { Controller, useForm, type Control } from 'react-hook-form';
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
-import { getErrorMessage } from '../../nodes/getErrorMessage';
+import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { confirmDiscardChanges } from '../../store/dialogs';
 import { showToast } from '../../store/toasts';
 import {

@@ -3,7 +3,7 @@ import { t } from '../../i18n';
 import { AppError } from '../../model/appError';
 import { memoizeByIdentity } from '../../model/memoize';
 import type { DeviceControls } from '../../platform/device';
-import { createMutex, type Mutex } from '../../storage/mutex';
+import { createMutex, type Mutex } from '../../model/mutex';
 import { defineNode } from '../definition';
 import {
   createActionField,

@@ -9,7 +9,7 @@ import { openTab } from '../../hooks/editorNavigation';
 import { useAppNavigation, useRouteParams } from '../../hooks/useAppNavigation';
 import { useRun } from '../../hooks/useRun';
 import { t } from '../../i18n';
-import { getErrorMessage } from '../../nodes/getErrorMessage';
+import { getErrorMessage } from '../../i18n/getErrorMessage';
 
 export function RunScreen(): ReactElement {
   const navigation = useAppNavigation();

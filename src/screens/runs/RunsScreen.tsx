@@ -9,7 +9,7 @@ import { useRunList } from '../../components/runs/list/useRunList';
 import { EmptyState, ErrorState, LoadingState } from '../../components/shared';
 import type { TabRouteParams } from '../../hooks/useAppNavigation';
 import { t } from '../../i18n';
-import { getErrorMessage } from '../../nodes/getErrorMessage';
+import { getErrorMessage } from '../../i18n/getErrorMessage';
 
 export function RunsScreen({
   navigation,

@@ -6,7 +6,7 @@ import {
 import { AppError, toAppError } from '../../model/appError';
 import { isRunFinished, type Run, type RunSummary } from '../../model/run';
 import type { NodeServices } from '../../nodes/execution';
-import { getErrorMessage } from '../../nodes/getErrorMessage';
+import { getErrorMessage } from '../../i18n/getErrorMessage';
 import type { RunRepository } from '../../storage/runs/runRepository';
 import { createCheckpointWriter } from './checkpoint';
 import { getUpdatedRun, loadRunJob, type RunJob } from './runJob';

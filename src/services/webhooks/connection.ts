@@ -3,7 +3,7 @@ import { AppError } from '../../model/appError';
 import { MAX_WEBHOOK_IDLE_MS } from '../../model/limits';
 import type { TcpConnection } from '../../platform/network';
 import type { Clock } from '../../platform/scheduling';
-import { createMutex } from '../../storage/mutex';
+import { createMutex } from '../../model/mutex';
 import type { RequestHead } from './requestHead';
 import { createRequestParser } from './requestParser';
 import {

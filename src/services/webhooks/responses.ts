@@ -1,7 +1,7 @@
 import { toAppError, type ErrorCode } from '../../model/appError';
 import type { JsonObject } from '../../model/json';
 import { getByteCount } from '../../model/text';
-import { getErrorMessage } from '../../nodes/getErrorMessage';
+import { getErrorMessage } from '../../i18n/getErrorMessage';
 
 export const CONTINUE_RESPONSE = 'HTTP/1.1 100 Continue\r\n\r\n';
 

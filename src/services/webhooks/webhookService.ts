@@ -5,7 +5,7 @@ import { AppError } from '../../model/appError';
 import { isJsonObject } from '../../model/json';
 import type { TcpListener } from '../../platform/network';
 import type { Platform } from '../../platform/platform';
-import { createMutex } from '../../storage/mutex';
+import { createMutex } from '../../model/mutex';
 import { createPersistedState } from '../../storage/persistedState';
 import type { RecordStore } from '../../storage/recordStore';
 import { applyKeystoreChange } from '../../storage/secretRepository';

@@ -6,7 +6,7 @@ import {
   type AiProvider,
 } from '../../model/aiProvider';
 import type { SecretStore } from '../../platform/storage';
-import { createMutex } from '../mutex';
+import { createMutex } from '../../model/mutex';
 import type { RecordStore } from '../recordStore';
 import { applyKeystoreChange } from '../secretRepository';
 

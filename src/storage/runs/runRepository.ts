@@ -7,7 +7,7 @@ import {
   type RunSummary,
 } from '../../model/run';
 import { jsonObjectSchema } from '../../model/workflow';
-import { createMutex } from '../mutex';
+import { createMutex } from '../../model/mutex';
 import type { RecordEntry, RecordStore } from '../recordStore';
 import {
   EMPTY_RUN_INDEX,

@@ -1,6 +1,6 @@
 import { t } from '../../i18n';
 import { normalizeText } from '../../model/text';
-import { getNameLengthProblem } from '../nameLength';
+import { getNameLengthProblem } from '../../i18n/nameLength';
 import type { DataTable } from './tableRecords';
 
 const MAX_FORMER_NAME_COUNT = 20;

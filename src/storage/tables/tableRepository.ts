@@ -6,7 +6,7 @@ import type { JsonObject } from '../../model/json';
 import { MAX_ROW_BYTES } from '../../model/limits';
 import { exceedsByteCount } from '../../model/text';
 import type { Clock } from '../../platform/scheduling';
-import { createMutex } from '../mutex';
+import { createMutex } from '../../model/mutex';
 import type { RecordEntry, RecordStore } from '../recordStore';
 import { scanPages, type ScanRequest } from './rowScan';
 import { createTableCatalog } from './tableCatalog';

@@ -6,7 +6,7 @@ import {
 } from '../../../dev/testing/factories';
 import { createValueNode } from '../../../dev/testing/sampleNodes';
 import { AppError } from '../../model/appError';
-import { getErrorMessage } from '../../nodes/getErrorMessage';
+import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { formatExportFile, parseExportFile } from '../exportFile';
 
 const workflow = createManualWorkflow(

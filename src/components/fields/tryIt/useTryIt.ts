@@ -3,7 +3,7 @@ import { useServices } from '../../../hooks/useServices';
 import type { JsonObject } from '../../../model/json';
 import type { Step } from '../../../model/run';
 import type { WorkflowNode } from '../../../model/workflow';
-import { getErrorMessage } from '../../../nodes/getErrorMessage';
+import { getErrorMessage } from '../../../i18n/getErrorMessage';
 import type { TokenSource } from '../../../workflow/samples/tokenSources';
 import {
   createTryValues,

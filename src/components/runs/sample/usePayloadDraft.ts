@@ -7,7 +7,7 @@ import {
   type JsonObject,
   type JsonValue,
 } from '../../../model/json';
-import { getErrorMessage } from '../../../nodes/getErrorMessage';
+import { getErrorMessage } from '../../../i18n/getErrorMessage';
 
 export interface PayloadDraft {
   /** The last valid payload. */

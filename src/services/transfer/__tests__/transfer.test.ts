@@ -11,7 +11,7 @@ import {
 } from '../../../../dev/testing/testApp';
 import { MAX_IMPORT_BYTES } from '../../../model/limits';
 import type { Workflow } from '../../../model/workflow';
-import { getErrorMessage } from '../../../nodes/getErrorMessage';
+import { getErrorMessage } from '../../../i18n/getErrorMessage';
 import { getConfig, getDefinition } from '../../../nodes/registry';
 import {
   createExportDocument,

@@ -5,7 +5,7 @@ import {
 } from '../../../../dev/testing/factories';
 import { createValueNode } from '../../../../dev/testing/sampleNodes';
 import { MAX_NODE_COUNT } from '../../../model/limits';
-import { getErrorMessage } from '../../../nodes/getErrorMessage';
+import { getErrorMessage } from '../../../i18n/getErrorMessage';
 import { getCardCenter } from '../../layout/cardLayout';
 import { getRunRefusal } from '../../validateWorkflow';
 import {

@@ -1,4 +1,4 @@
-import { t } from '../i18n';
+import { t } from './index';
 import { MAX_NAME_LENGTH } from '../model/limits';
 
 /** Returns the error message if the trimmed `name` is empty or too long, or `null`. */

@@ -1,5 +1,5 @@
 import type { ParseKeys } from 'i18next';
-import { t } from '../i18n';
+import { t } from './index';
 import { toAppError } from '../model/appError';
 
 /** Returns the text that the user reads for any thrown value. */
