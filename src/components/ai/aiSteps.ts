@@ -1,5 +1,6 @@
 import type { WorkflowNode } from '../../model/workflow';
 import { promptConfigSchema } from '../../nodes/ai/promptConfig';
+import { getConfig } from '../../nodes/registry';
 import { isAiNode } from '../../services/templates/templates';
 import type { AiStep } from './costWarningText';
 
@@ -9,8 +10,11 @@ interface AcknowledgeableStep extends AiStep {
 }
 
 export function listAiSteps(nodes: WorkflowNode[]): AcknowledgeableStep[] {
-  return nodes.filter(isAiNode).map(({ id, label, config }) => {
-    const provider = promptConfigSchema.shape.provider.parse(config.provider);
+  return nodes.filter(isAiNode).map(node => {
+    const { id, label } = node;
+    const provider = promptConfigSchema.shape.provider.parse(
+      getConfig(node).provider,
+    );
     return { label, provider, acknowledgementId: `${provider}:${id}` };
   });
 }

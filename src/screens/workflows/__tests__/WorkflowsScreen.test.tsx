@@ -6,7 +6,7 @@ import {
   createWorkflow,
 } from '../../../../dev/testing/factories';
 import { renderInApp } from '../../../../dev/testing/renderApp';
-import { resetScreens } from '../../../../dev/testing/runScreens';
+import { resetDialogs } from '../../../../dev/testing/runScreens';
 import {
   restartApp,
   runWorkflow,
@@ -42,7 +42,7 @@ async function searchWorkflows(query: string) {
   });
 }
 
-beforeEach(resetScreens);
+beforeEach(resetDialogs);
 
 describe('WorkflowsScreen', () => {
   it('shows the status and time of the last run', async () => {
@@ -154,6 +154,12 @@ describe('WorkflowsScreen', () => {
     const app = await renderList(workflow);
     await act(() => app.workflows.setEnabled(workflow.id, true));
     expect(screen.getByText('Key needed')).toBeOnTheScreen();
+  });
+
+  it('lists a workflow whose file gave `null` as the provider', async () => {
+    const nodes = [createNode('ai.prompt', 'Ask', { provider: null })];
+    await renderList(createWorkflow(nodes, { name: 'Imported' }));
+    expect(screen.getByText('Imported')).toBeOnTheScreen();
   });
 
   it('reports a failed write', async () => {
