@@ -63,7 +63,8 @@ export const documentStorage: DocumentStorage = {
     const [{ uri, name, size }] = documents;
     return {
       fileName: name ?? IMPORT_FILE_NAME,
-      byteCount: size ?? Number((await readLocalCopy(uri, BlobUtil.fs.stat)).size),
+      // A provider that does not know the size reports `null` or 0.
+      byteCount: size || Number((await readLocalCopy(uri, BlobUtil.fs.stat)).size),
       readText: () => readLocalCopy(uri, path => BlobUtil.fs.readFile(path, 'utf8')),
     };
   },
