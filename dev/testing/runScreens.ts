@@ -6,7 +6,7 @@ import { useDialogStore } from '../../src/store/dialogs';
 import type { TestApp } from './testApp';
 
 /** For `beforeEach`: closes the previous test's dialogs. */
-export function resetScreens(): void {
+export function resetDialogs(): void {
   useDialogStore.setState(useDialogStore.getInitialState());
 }
 

@@ -6,7 +6,7 @@ import type { Edge, Workflow, WorkflowNode } from '../../model/workflow';
 import { getConfig, getDefinition } from '../../nodes/registry';
 import { getTokenNameProblem } from '../../nodes/tokenName';
 import { getCardLayout, getPortIndex } from '../layout/cardLayout';
-import { clearRow } from '../layout/placement';
+import { shiftNeighborCards } from '../layout/placement';
 import { getLabelProblem, getVariableName } from '../names';
 import { getNode, replaceConfig, replaceNode } from './nodeEdits';
 
@@ -117,7 +117,7 @@ export function updateNode(
   }
   const renames = findRenames(oldNode, newNode, workflow.nodes);
   const isWidened = getCardLayout(newNode).width > getCardLayout(oldNode).width;
-  const placedNodes = isWidened ? clearRow(nodes, newNode) : nodes;
+  const placedNodes = isWidened ? shiftNeighborCards(nodes, newNode) : nodes;
   return {
     ...workflow,
     nodes:

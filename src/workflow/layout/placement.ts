@@ -69,7 +69,7 @@ export function placeCard(
 }
 
 /** Moves the cards on either side of `widenedNode` outward, as far as the nearest one needs. */
-export function clearRow(
+export function shiftNeighborCards(
   nodes: WorkflowNode[],
   widenedNode: WorkflowNode,
 ): WorkflowNode[] {

@@ -52,7 +52,7 @@ function pressBackdrop() {
 }
 
 beforeEach(() => {
-  useDialogStore.setState(useDialogStore.getInitialState());
+  resetDialogs();
   renderInShell(<AppText>Workflows</AppText>);
 });
 

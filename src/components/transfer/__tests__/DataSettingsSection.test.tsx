@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createManualWorkflow } from '../../../../dev/testing/factories';
 import { renderInApp } from '../../../../dev/testing/renderApp';
-import { resetScreens } from '../../../../dev/testing/runScreens';
+import { resetDialogs } from '../../../../dev/testing/runScreens';
 import { runWorkflow, startApp } from '../../../../dev/testing/testApp';
 import { DataSettingsSection } from '../DataSettingsSection';
 
@@ -23,7 +23,7 @@ async function pressText(text: string) {
   });
 }
 
-beforeEach(resetScreens);
+beforeEach(resetDialogs);
 
 describe('DataSettingsSection', () => {
   it('saves an export before clearing, and then asks again', async () => {

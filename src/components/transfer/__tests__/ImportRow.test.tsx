@@ -3,7 +3,7 @@ import { pressControl } from '../../../../dev/testing/controls';
 import { createManualWorkflow } from '../../../../dev/testing/factories';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { pressBackButton } from '../../../../dev/testing/renderInShell';
-import { resetScreens } from '../../../../dev/testing/runScreens';
+import { resetDialogs } from '../../../../dev/testing/runScreens';
 import { startApp } from '../../../../dev/testing/testApp';
 import { saveWorkflowsToFile } from '../../../services/transfer/exportWorkflows';
 
@@ -21,7 +21,7 @@ async function openSettings() {
   return app;
 }
 
-beforeEach(resetScreens);
+beforeEach(resetDialogs);
 
 it('adds nothing when the review is cancelled', async () => {
   const app = await openSettings();

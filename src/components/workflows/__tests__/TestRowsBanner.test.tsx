@@ -4,7 +4,7 @@ import {
   createNode,
 } from '../../../../dev/testing/factories';
 import { renderInApp } from '../../../../dev/testing/renderApp';
-import { resetScreens } from '../../../../dev/testing/runScreens';
+import { resetDialogs } from '../../../../dev/testing/runScreens';
 import { startApp } from '../../../../dev/testing/testApp';
 import type { RunOrigin } from '../../../model/run';
 import { TestRowsBanner } from '../TestRowsBanner';
@@ -30,7 +30,7 @@ async function renderBanner(origin: RunOrigin) {
   return renderInApp(<TestRowsBanner run={run} />, app);
 }
 
-beforeEach(resetScreens);
+beforeEach(resetDialogs);
 
 describe('TestRowsBanner', () => {
   it('deletes only the row that the test run added', async () => {

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { pressControl } from '../../../../dev/testing/controls';
 import { renderApp } from '../../../../dev/testing/renderApp';
-import { resetScreens } from '../../../../dev/testing/runScreens';
+import { resetDialogs } from '../../../../dev/testing/runScreens';
 import { insertRows } from '../../../../dev/testing/tables';
 import { startApp, type TestApp } from '../../../../dev/testing/testApp';
 
@@ -49,7 +49,7 @@ async function searchRows(text: string) {
   );
 }
 
-beforeEach(resetScreens);
+beforeEach(resetDialogs);
 
 it('stops reading rows when the table is left during a search', async () => {
   const app = await openNotes();

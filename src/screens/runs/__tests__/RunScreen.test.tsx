@@ -11,7 +11,7 @@ import {
   listRouteNames,
   openRun,
   pressAfterDoubleTapTimeout,
-  resetScreens,
+  resetDialogs,
 } from '../../../../dev/testing/runScreens';
 import {
   restartApp,
@@ -52,7 +52,7 @@ function expectRunStatus(status: string) {
   expect(screen.getByTestId('run-status')).toHaveTextContent(status);
 }
 
-beforeEach(resetScreens);
+beforeEach(resetDialogs);
 
 test('follows a waiting run to its end', async () => {
   const app = await renderRun(createManualWorkflow(DELAY, AMOUNT), {

@@ -6,7 +6,7 @@ import {
 import { renderApp } from '../../../../dev/testing/renderApp';
 import {
   pressAfterDoubleTapTimeout,
-  resetScreens,
+  resetDialogs,
 } from '../../../../dev/testing/runScreens';
 import { runWorkflow, startApp } from '../../../../dev/testing/testApp';
 import { navigationRef } from '../../../app/navigationRef';
@@ -47,7 +47,7 @@ function expectRows(...patterns: RegExp[]) {
   );
 }
 
-beforeEach(resetScreens);
+beforeEach(resetDialogs);
 
 test('replaces "No runs yet" with a new run, marked as a test', async () => {
   const app = await renderApp();
@@ -99,11 +99,7 @@ test('filters by a deleted workflow whose runs are kept', async () => {
   const app = await renderRuns();
   await act(() => app.workflows.deleteWorkflow(GREETER.id));
   await pressAfterDoubleTapTimeout(app, /^Filter by workflow/);
-  await pressAfterDoubleTapTimeout(
-    app,
-    /Deleted or never saved/,
-    'radio',
-  );
+  await pressAfterDoubleTapTimeout(app, /Deleted or never saved/, 'radio');
   expectRows(/Greeter/);
 });
 

@@ -9,7 +9,7 @@ import {
   findLatestRun,
   listRouteNames,
   pressAfterDoubleTapTimeout,
-  resetScreens,
+  resetDialogs,
 } from '../../../../dev/testing/runScreens';
 import { runWorkflow, startApp } from '../../../../dev/testing/testApp';
 import { navigationRef } from '../../../app/navigationRef';
@@ -34,7 +34,7 @@ async function renderWorkflow(workflow: Workflow) {
   return renderApp(app);
 }
 
-beforeEach(resetScreens);
+beforeEach(resetDialogs);
 
 describe('Run now', () => {
   test('starts one run on a double tap', async () => {

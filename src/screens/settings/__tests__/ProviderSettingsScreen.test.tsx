@@ -8,7 +8,7 @@ import {
 } from '../../../../dev/testing/aiTesting';
 import { pressControl } from '../../../../dev/testing/controls';
 import { renderApp } from '../../../../dev/testing/renderApp';
-import { resetScreens } from '../../../../dev/testing/runScreens';
+import { resetDialogs } from '../../../../dev/testing/runScreens';
 import type { TestApp } from '../../../../dev/testing/testApp';
 
 async function openSettings(app?: TestApp) {
@@ -31,7 +31,7 @@ function getGeminiState(app: TestApp) {
   return app.ai.state.getState().gemini;
 }
 
-beforeEach(resetScreens);
+beforeEach(resetDialogs);
 
 describe('the key', () => {
   it("is created on the provider's own page", async () => {

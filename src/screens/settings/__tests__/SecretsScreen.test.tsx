@@ -5,7 +5,7 @@ import {
   createNode,
 } from '../../../../dev/testing/factories';
 import { renderInApp } from '../../../../dev/testing/renderApp';
-import { resetScreens } from '../../../../dev/testing/runScreens';
+import { resetDialogs } from '../../../../dev/testing/runScreens';
 import { startApp, type TestApp } from '../../../../dev/testing/testApp';
 import { SecretsScreen } from '../SecretsScreen';
 
@@ -30,7 +30,7 @@ function saveUsingWorkflow() {
   return app.workflows.saveWorkflow(createManualWorkflow(node));
 }
 
-beforeEach(resetScreens);
+beforeEach(resetDialogs);
 
 it('adds a secret for the host of a pasted URL', async () => {
   await renderInApp(<SecretsScreen />, app);

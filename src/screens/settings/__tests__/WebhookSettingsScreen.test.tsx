@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { pressControl } from '../../../../dev/testing/controls';
 import { createNode, createWorkflow } from '../../../../dev/testing/factories';
 import { renderApp, renderInApp } from '../../../../dev/testing/renderApp';
-import { resetScreens } from '../../../../dev/testing/runScreens';
+import { resetDialogs } from '../../../../dev/testing/runScreens';
 import {
   listRouteNames,
   pressAfterDoubleTapTimeout,
@@ -20,7 +20,7 @@ async function submitPort(text: string) {
   await pressControl('Save');
 }
 
-beforeEach(resetScreens);
+beforeEach(resetDialogs);
 
 it('shows the address once it listens', async () => {
   await renderInApp(<WebhookSettingsScreen />);
