@@ -43,11 +43,14 @@ export async function enableWorkflowTrigger(
 }
 
 /** Starts an app with an enabled notification workflow that runs a chain of `nodes`. */
-export async function startWatching(...nodes: WorkflowNode[]) {
+export async function startNotificationApp(
+  config: JsonObject = {},
+  ...nodes: WorkflowNode[]
+) {
   const app = await startApp();
   const workflow = await enableWorkflowTrigger(
     app,
-    createNotificationWorkflow({}, ...nodes),
+    createNotificationWorkflow(config, ...nodes),
   );
   const { clock, phone, keyValueStore } = app.platform;
   return { app, workflow, clock, phone, keyValueStore };

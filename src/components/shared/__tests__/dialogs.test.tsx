@@ -6,11 +6,11 @@ import {
   pressBackButton,
   renderInShell,
 } from '../../../../dev/testing/renderInShell';
+import { resetDialogs } from '../../../../dev/testing/runScreens';
 import {
   showConfirmation,
   showDialog,
   showPrompt,
-  useDialogStore,
 } from '../../../store/dialogs';
 import { showToast } from '../../../store/toasts';
 

@@ -11,7 +11,7 @@ import {
 import {
   deliverNotification,
   listRuns,
-  startWatching,
+  startNotificationApp,
 } from '../../../../dev/testing/triggers';
 import { createAppServices } from '../../../app/createAppServices';
 
@@ -20,7 +20,7 @@ const FAILING = createNode('device.launchApp', 'Open', { package: 'absent' });
 
 describe('the failure notification', () => {
   it('is updated per workflow, and opens the latest failed run', async () => {
-    const { app, phone } = await startWatching(FAILING);
+    const { app, phone } = await startNotificationApp({}, FAILING);
     await deliverNotification(app, { title: 'First' });
     await deliverNotification(app, { title: 'Second' });
     expect(phone.getState().postedNotifications).toMatchObject([
@@ -34,7 +34,7 @@ describe('the failure notification', () => {
   });
 
   it('is posted before the headless task ends', async () => {
-    const { app, clock } = await startWatching(FAILING);
+    const { app, clock } = await startNotificationApp({}, FAILING);
     const { platform } = app;
     await platform.killProcess();
     await deliverNotification(app);
@@ -56,7 +56,8 @@ describe('the failure notification', () => {
   });
 
   it('reports a run that a process death interrupted', async () => {
-    const { app, clock, phone } = await startWatching(
+    const { app, clock, phone } = await startNotificationApp(
+      {},
       createNode('device.flashlight', 'Light'),
     );
     app.platform.deviceControls.setFlashlight = () => new Promise(() => {});

@@ -5,24 +5,23 @@ import {
   enableWorkflowTrigger,
   listRuns,
   MESSAGES_PACKAGE,
+  startNotificationApp,
 } from '../../../../dev/testing/triggers';
 import type { JsonObject } from '../../../model/json';
 import { MAX_SEEN_NOTIFICATION_COUNT } from '../../../storage/triggers/seenNotificationRepository';
 
-async function startWatching(config: JsonObject = {}) {
-  const app = await startApp();
-  const workflow = await enableWorkflowTrigger(
-    app,
-    createNotificationWorkflow(config),
-  );
+async function startDispatcher(config?: JsonObject) {
+  const context = await startNotificationApp(config);
   const getSeenRecord = () =>
-    app.platform.keyValueStore.entries.get(`seenNotifications:${workflow.id}`);
-  return { app, workflow, clock: app.platform.clock, getSeenRecord };
+    context.keyValueStore.entries.get(
+      `seenNotifications:${context.workflow.id}`,
+    );
+  return { ...context, getSeenRecord };
 }
 
 describe('matching', () => {
   it('starts a run whose first step outputs the notification', async () => {
-    const { app } = await startWatching();
+    const { app } = await startDispatcher();
     await deliverNotification(app, { key: 'k', title: 'Ana', text: 'Lunch?' });
     expect((await app.runs.findLatestRun({}))?.steps[0]?.output).toEqual({
       app: MESSAGES_PACKAGE,
@@ -36,7 +35,7 @@ describe('matching', () => {
   });
 
   it('runs only the workflows that watch the package', async () => {
-    const { app, workflow } = await startWatching();
+    const { app, workflow } = await startDispatcher();
     await enableWorkflowTrigger(
       app,
       createNotificationWorkflow({ packages: ['com.example.mail'] }),
@@ -52,7 +51,7 @@ describe('matching', () => {
     [{ textContains: '42 € AT CAFÉ' }, 1],
     [{ textContains: '.*' }, 0],
   ])('with the filters %j starts %i runs', async (config, expectedCount) => {
-    const { app } = await startWatching(config);
+    const { app } = await startDispatcher(config);
     await deliverNotification(app, {
       title: 'Card payment',
       text: 'Spent 42\u00a0€ at Cafe\u0301',
@@ -63,7 +62,7 @@ describe('matching', () => {
   it.each(['isOngoing', 'hasProgress', 'isGroupSummary', 'isFromUser'])(
     'drops a notification with %s',
     async flag => {
-      const { app } = await startWatching();
+      const { app } = await startDispatcher();
       await deliverNotification(app, { [flag]: true });
       expect(await listRuns(app)).toEqual([]);
       expect(app.platform.phone.getState().nativeEvents).toEqual([]);
@@ -89,7 +88,7 @@ describe('matching', () => {
 
 describe('deduplication', () => {
   it('runs once for a message and its group summary 5 ms later', async () => {
-    const { app, clock } = await startWatching();
+    const { app, clock } = await startDispatcher();
     await deliverNotification(app);
     await clock.advance(5);
     await deliverNotification(app, { key: 'summary', isGroupSummary: true });
@@ -106,7 +105,7 @@ describe('deduplication', () => {
   ])(
     'handles the same key with %s after %i ms',
     async (_change, delayMs, text, contentTimestampMs, expectedCount) => {
-      const { app, clock } = await startWatching();
+      const { app, clock } = await startDispatcher();
       await deliverNotification(app, { text: 'First', contentTimestampMs: 1 });
       await clock.advance(delayMs);
       await deliverNotification(app, { text, contentTimestampMs });
@@ -115,7 +114,7 @@ describe('deduplication', () => {
   );
 
   it('ignores a later repost of a suppressed update', async () => {
-    const { app, clock } = await startWatching();
+    const { app, clock } = await startDispatcher();
     await deliverNotification(app, { text: 'Photo', contentTimestampMs: 1 });
     const update = { text: 'Photo: beach', contentTimestampMs: 1 };
     await deliverNotification(app, update);
@@ -125,7 +124,7 @@ describe('deduplication', () => {
   });
 
   it('ignores a repost after a restart', async () => {
-    const { app, clock } = await startWatching();
+    const { app, clock } = await startDispatcher();
     const { contentTimestampMs } = await deliverNotification(app);
     const restartedApp = await restartApp(app);
     await clock.advance(60_000);
@@ -134,21 +133,21 @@ describe('deduplication', () => {
   });
 
   it('does not count a post that the filters rejected', async () => {
-    const { app } = await startWatching({ textContains: 'paid' });
+    const { app } = await startDispatcher({ textContains: 'paid' });
     await deliverNotification(app, { text: 'Processing' });
     await deliverNotification(app, { text: 'Paid 12.00' });
     expect(await listRuns(app)).toHaveLength(1);
   });
 
   it('runs each matching workflow', async () => {
-    const { app } = await startWatching();
+    const { app } = await startDispatcher();
     await enableWorkflowTrigger(app, createNotificationWorkflow());
     await deliverNotification(app);
     expect(await listRuns(app)).toHaveLength(2);
   });
 
   it('stores a bounded number of fingerprints', async () => {
-    const { app, getSeenRecord } = await startWatching();
+    const { app, getSeenRecord } = await startDispatcher();
     for (let index = 0; index <= MAX_SEEN_NOTIFICATION_COUNT; index++) {
       await deliverNotification(app, {
         title: `Private ${index}`,
@@ -161,13 +160,13 @@ describe('deduplication', () => {
   });
 
   it('stores no text with the fingerprints', async () => {
-    const { app, getSeenRecord } = await startWatching();
+    const { app, getSeenRecord } = await startDispatcher();
     await deliverNotification(app, { title: 'Private', text: 'Private' });
     expect(getSeenRecord()).not.toContain('Private');
   });
 
   it('deletes the fingerprints with their workflow', async () => {
-    const { app, clock, workflow, getSeenRecord } = await startWatching();
+    const { app, clock, workflow, getSeenRecord } = await startDispatcher();
     await deliverNotification(app);
     expect(getSeenRecord()).toBeDefined();
     await app.workflows.deleteWorkflow(workflow.id);

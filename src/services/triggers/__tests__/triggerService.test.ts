@@ -11,7 +11,7 @@ import {
   enableWorkflowTrigger,
   listRuns,
   MESSAGES_PACKAGE,
-  startWatching,
+  startNotificationApp,
 } from '../../../../dev/testing/triggers';
 import { createAppServices } from '../../../app/createAppServices';
 import { MAX_PENDING_RUN_COUNT } from '../../../model/limits';
@@ -22,7 +22,7 @@ const NOTIFY = createNode('device.notify', 'Notify', { title: '{{T.text}}' });
 
 describe('the event queue', () => {
   it('is handled by the headless task with no screen mounted', async () => {
-    const { app, phone } = await startWatching(NOTIFY);
+    const { app, phone } = await startNotificationApp({}, NOTIFY);
     await app.platform.killProcess();
     await deliverNotification(app, { text: 'While closed' });
     await createAppServices(app.platform).runInBackground();
@@ -33,7 +33,7 @@ describe('the event queue', () => {
   });
 
   it('runs each event once, in order, under concurrent drains', async () => {
-    const { app, phone } = await startWatching(NOTIFY);
+    const { app, phone } = await startNotificationApp({}, NOTIFY);
     const texts = ['a', 'b', 'c', 'd', 'e'];
     await Promise.all(
       texts.map(text => {
@@ -53,7 +53,7 @@ describe('the event queue', () => {
     let isHalted = true;
     let writeNumber = 0;
     while (isHalted) {
-      const { app, clock, phone, keyValueStore } = await startWatching();
+      const { app, clock, phone, keyValueStore } = await startNotificationApp();
       await enableWorkflowTrigger(app, createNotificationWorkflow());
       keyValueStore.haltAtWrite(++writeNumber);
       await deliverNotification(app, { text: 'a', contentTimestampMs: 1 });
@@ -70,7 +70,7 @@ describe('the event queue', () => {
   });
 
   it('keeps an event through a failed write, and retries it with a backoff', async () => {
-    const { app, clock, phone, keyValueStore } = await startWatching();
+    const { app, clock, phone, keyValueStore } = await startNotificationApp();
     let attemptCount = 0;
     keyValueStore.beforeWrite = () => {
       attemptCount++;
@@ -84,7 +84,7 @@ describe('the event queue', () => {
   });
 
   it('tells the user once that an event cannot be stored', async () => {
-    const { app, clock, phone, keyValueStore } = await startWatching();
+    const { app, clock, phone, keyValueStore } = await startNotificationApp();
     keyValueStore.setDiskFull(true);
     await deliverNotification(app);
     expect(phone.getState().postedNotifications).toMatchObject([
@@ -97,7 +97,7 @@ describe('the event queue', () => {
   });
 
   it('runs a kept event once writes succeed again', async () => {
-    const { app, clock, phone, keyValueStore } = await startWatching();
+    const { app, clock, phone, keyValueStore } = await startNotificationApp();
     keyValueStore.setDiskFull(true);
     await deliverNotification(app);
     keyValueStore.setDiskFull(false);
@@ -110,7 +110,7 @@ describe('the event queue', () => {
   });
 
   it('records a failed run for an event that finds the queue full', async () => {
-    const { app, clock, phone } = await startWatching();
+    const { app, clock, phone } = await startNotificationApp();
     const waitingWorkflow = createManualWorkflow(
       createDelayNode('Wait', DAY_MS),
     );
@@ -127,7 +127,7 @@ describe('the event queue', () => {
   });
 
   it('records a failed run for an enabled workflow that became invalid', async () => {
-    const { app, workflow } = await startWatching(NOTIFY);
+    const { app, workflow } = await startNotificationApp({}, NOTIFY);
     await app.workflows.rewriteWorkflows(
       saved => ({
         ...saved,
@@ -144,14 +144,14 @@ describe('the event queue', () => {
 
 describe('the watched packages', () => {
   it('follow the enabled workflows', async () => {
-    const { app, workflow, phone } = await startWatching();
+    const { app, workflow, phone } = await startNotificationApp();
     expect(phone.getState().watchedPackages).toEqual([MESSAGES_PACKAGE]);
     await app.workflows.setEnabled(workflow.id, false);
     expect(phone.getState().watchedPackages).toEqual([]);
   });
 
   it('are set again at launch', async () => {
-    const { app, phone } = await startWatching();
+    const { app, phone } = await startNotificationApp();
     phone.setState({ watchedPackages: [] });
     await restartApp(app);
     expect(phone.getState().watchedPackages).toEqual([MESSAGES_PACKAGE]);
@@ -160,7 +160,8 @@ describe('the watched packages', () => {
 
 describe('the alarm', () => {
   it('resumes a 24-hour delay after a process death', async () => {
-    const { app, clock, phone } = await startWatching(
+    const { app, clock, phone } = await startNotificationApp(
+      {},
       createDelayNode('Wait', DAY_MS),
       NOTIFY,
     );
@@ -176,7 +177,8 @@ describe('the alarm', () => {
   });
 
   it('covers the earlier of a waiting run and a schedule', async () => {
-    const { app, clock, phone } = await startWatching(
+    const { app, clock, phone } = await startNotificationApp(
+      {},
       createDelayNode('Wait', 1000),
     );
     await enableWorkflowTrigger(app, createScheduleWorkflow({ time: '23:59' }));
@@ -188,7 +190,8 @@ describe('the alarm', () => {
   });
 
   it('resumes a run that a clock change made due', async () => {
-    const { app, clock } = await startWatching(
+    const { app, clock } = await startNotificationApp(
+      {},
       createDelayNode('Wait', HOUR_MS),
     );
     await deliverNotification(app);
@@ -200,7 +203,7 @@ describe('the alarm', () => {
 
 describe('clearing all data', () => {
   it('cancels the alarm, clears the watched packages and drops queued events', async () => {
-    const { app, clock, phone } = await startWatching();
+    const { app, clock, phone } = await startNotificationApp();
     await enableWorkflowTrigger(app, createScheduleWorkflow({}));
     app.platform.notificationListener.receiveNotification();
     await app.clearAllData();
@@ -214,7 +217,7 @@ describe('clearing all data', () => {
   });
 
   it('leaves the triggers working', async () => {
-    const { app, workflow } = await startWatching();
+    const { app, workflow } = await startNotificationApp();
     await deliverNotification(app);
     await app.clearAllData();
     await enableWorkflowTrigger(app, workflow);
