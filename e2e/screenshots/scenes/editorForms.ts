@@ -180,7 +180,7 @@ export const FORM_SCENES: Scenes = {
         ({ editor }) => editor.addNode('Notify'),
         'Connect after',
       ],
-      tokens: ['Insert a value into Title', waitForText('From the latest run')],
+      tokens: ['Insert a value into Title', waitForText('Latest run, shortened')],
     },
   },
 };
