@@ -120,7 +120,7 @@ export const EDITOR_SCENES: Scenes = {
         'Duplicate',
         'Save',
       ],
-      problem: ['OK', ({ page }) => page.getByText(/to fix$/).tap()],
+      problem: ['OK', '1 to fix'],
     },
   },
   ...FORM_SCENES,

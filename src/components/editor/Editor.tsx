@@ -16,7 +16,6 @@ import { Canvas, type CanvasControls } from '../canvas/Canvas';
 import { NodeConfigSheet } from '../fields/NodeConfigSheet';
 import { Screen, ScreenHeader } from '../layout';
 import { useRunLauncher } from '../runs/useRunLauncher';
-import { StatusChip } from '../shared';
 import { useWorkflowSwitch } from '../workflows/useWorkflowSwitch';
 import { CanvasOverlay } from './CanvasOverlay';
 import { ConnectAfterButton } from './ConnectAfterButton';
@@ -26,6 +25,7 @@ import { EditorToolbar, TOOLBAR_HEIGHT } from './EditorToolbar';
 import { GuideCard } from './GuideCard';
 import { listMostSevereProblems } from './listMostSevereProblems';
 import { NextActionButton } from './NextActionButton';
+import { ProblemCountButton } from './ProblemCountButton';
 import { useDraftSaving } from './useDraftSaving';
 import { useGuidedSetup } from './useGuidedSetup';
 
@@ -108,11 +108,9 @@ export function Editor({ store }: { store: EditorStore }): ReactElement {
       }}
       trailing={
         severity && (
-          <StatusChip
-            tone={severity}
-            label={t(`canvas.problemCounts.${severity}`, {
-              problemCount: severeProblems.length,
-            })}
+          <ProblemCountButton
+            severity={severity}
+            problemCount={severeProblems.length}
             onPress={commands.showNextProblem}
           />
         )
