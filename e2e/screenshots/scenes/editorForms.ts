@@ -180,7 +180,10 @@ export const FORM_SCENES: Scenes = {
         ({ editor }) => editor.addNode('Notify'),
         'Connect after',
       ],
-      tokens: ['Insert a value into Title', waitForText('Latest run, shortened')],
+      tokens: [
+        'Insert a value into Title',
+        waitForText('Latest run, shortened'),
+      ],
     },
   },
 };
